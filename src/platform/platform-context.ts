@@ -1,0 +1,11 @@
+import { createContext, useContext } from 'react';
+
+import type { Platform } from './platform';
+
+export const PlatformContext = createContext<Platform | null>(null);
+
+export function usePlatform(): Platform {
+  const platform = useContext(PlatformContext);
+  if (platform === null) throw new Error('usePlatform requires a PlatformContext provider');
+  return platform;
+}
