@@ -1,0 +1,56 @@
+import io
+
+from alembic import command
+from sqlalchemy import text
+
+from turnout.migration import get_alembic_config
+from turnout.openapi import OPENAPI_PATH, render_openapi_document
+
+
+def test_health_succeeds_when_the_database_answers(client):
+    assert client.get("/health").json() == {"status": "ok"}
+
+
+def test_request_succeeds_after_postgresql_drops_the_pooled_connections(client, session):
+    session.connection()
+    client.get("/health")
+    session.execute(
+        text(
+            "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity "
+            "WHERE datname = current_database() AND pid <> pg_backend_pid()"
+        )
+    )
+
+    assert client.get("/health").status_code == 200
+
+
+def test_unknown_path_has_an_error_code(client):
+    response = client.get("/unknown")
+
+    assert (response.status_code, response.json()["code"]) == (404, "not_found")
+
+
+def test_unsupported_method_has_an_error_code(client):
+    response = client.post("/health")
+
+    assert (response.status_code, response.json()["code"]) == (405, "method_not_allowed")
+
+
+def test_body_over_one_megabyte_is_refused_with_the_limit(client):
+    response = client.post("/login", json={"password": "x" * 1024**2})
+
+    assert response.status_code == 413
+    assert response.json() == {"code": "request_too_large", "detail": "The request body exceeds the limit of 1 MB"}
+
+
+def test_migrations_match_the_models(database):
+    config = get_alembic_config()
+    config.stdout = io.StringIO()
+
+    command.check(config)
+
+    assert "No new upgrade operations detected" in config.stdout.getvalue()
+
+
+def test_openapi_file_is_current():
+    assert OPENAPI_PATH.read_text(encoding="utf-8") == render_openapi_document(), "Run `turnout openapi`"

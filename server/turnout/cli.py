@@ -1,0 +1,39 @@
+"""The `turnout` command. Commands import FastAPI and Alembic only when they run, which keeps start-up fast."""
+
+import sys
+
+import typer
+from pydantic import ValidationError
+from sqlalchemy.exc import OperationalError
+
+from turnout.errors import ApiError
+
+app = typer.Typer(help="Administer a Turnout server.", no_args_is_help=True, pretty_exceptions_enable=False)
+
+
+@app.command("migrate")
+def run_migrations() -> None:
+    """Upgrade the database to the newest revision."""
+    from turnout.migration import migrate_database
+
+    migrate_database()
+
+
+@app.command("openapi")
+def write_openapi_document() -> None:
+    """Write the API contract to openapi.json."""
+    from turnout.openapi import OPENAPI_PATH, render_openapi_document
+
+    OPENAPI_PATH.write_text(render_openapi_document(), encoding="utf-8")
+
+
+def main() -> None:
+    """Run a command, and report an expected failure on standard error with exit status 1."""
+    try:
+        app()
+    except ApiError as error:
+        sys.exit(error.detail)
+    except ValidationError as error:
+        sys.exit("\n".join(f"{error.title}.{'.'.join(map(str, e['loc']))}: {e['msg']}" for e in error.errors()))
+    except OperationalError as error:
+        sys.exit(f"PostgreSQL is unavailable: {str(error.orig).splitlines()[0]}")

@@ -1,0 +1,56 @@
+"""Converts every exception of a request to an `ErrorResponse`."""
+
+from collections.abc import Mapping, Sequence
+from http import HTTPStatus
+from typing import Any
+
+import structlog
+from fastapi import FastAPI, Request
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import JSONResponse
+from sqlalchemy import exc
+from starlette.exceptions import HTTPException
+
+from turnout.errors import ApiError, DatabaseUnavailableError, InternalServerError, InvalidInputError
+
+MAX_REPORTED_FIELD_ERRORS = 10
+
+logger = structlog.get_logger()
+
+
+def create_error_response(error: ApiError) -> JSONResponse:
+    return JSONResponse({"code": error.code, "detail": error.detail}, error.status_code, error.headers)
+
+
+def format_field_errors(field_errors: Sequence[Mapping[str, Any]]) -> str:
+    """Name each invalid field without echoing its value, which can be a password."""
+    return "; ".join(
+        f"{'.'.join(map(str, field_error['loc']))}: {field_error['msg']}"
+        for field_error in field_errors[:MAX_REPORTED_FIELD_ERRORS]
+    )
+
+
+def register_error_handlers(app: FastAPI) -> None:
+    @app.exception_handler(ApiError)
+    async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
+        return create_error_response(error)
+
+    @app.exception_handler(RequestValidationError)
+    async def handle_validation_error(_request: Request, error: RequestValidationError) -> JSONResponse:
+        return create_error_response(InvalidInputError(format_field_errors(error.errors())))
+
+    @app.exception_handler(HTTPException)
+    async def handle_http_exception(_request: Request, error: HTTPException) -> JSONResponse:
+        code = HTTPStatus(error.status_code).name.lower()
+        return JSONResponse({"code": code, "detail": error.detail}, error.status_code, error.headers)
+
+    @app.exception_handler(exc.OperationalError)
+    @app.exception_handler(exc.TimeoutError)
+    async def handle_database_error(_request: Request, error: Exception) -> JSONResponse:
+        logger.error("database_unavailable", error=str(error))
+        return create_error_response(DatabaseUnavailableError())
+
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
+        # Starlette raises the exception again after this response, and uvicorn logs its traceback.
+        return create_error_response(InternalServerError())

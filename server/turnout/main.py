@@ -1,0 +1,66 @@
+"""The ASGI application: `uvicorn turnout.main:create_app --factory`."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+
+from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
+from fastapi.routing import APIRoute
+
+from turnout import health
+from turnout.config import MEGABYTE
+from turnout.error_handlers import register_error_handlers
+from turnout.errors import (
+    BadRequestError,
+    DatabaseUnavailableError,
+    InvalidInputError,
+    RequestTooLargeError,
+    describe_errors,
+)
+from turnout.logs import configure_logging
+from turnout.middleware import BodyLimitMiddleware, RequestLogMiddleware
+
+MAX_JSON_BODY_BYTES = MEGABYTE
+
+ROUTERS = [
+    health.router,
+]
+
+
+def get_operation_id(route: APIRoute) -> str:
+    return route.name
+
+
+@asynccontextmanager
+async def run_lifespan(_app: FastAPI) -> AsyncIterator[None]:
+    yield
+
+
+def create_api() -> FastAPI:
+    """Build the routes of the phone's API. This reads no settings, so `turnout openapi` needs none."""
+    app = FastAPI(
+        title="Turnout",
+        version=version("turnout"),
+        lifespan=run_lifespan,
+        generate_unique_id_function=get_operation_id,
+        separate_input_output_schemas=False,
+        responses=describe_errors(BadRequestError, RequestTooLargeError, InvalidInputError, DatabaseUnavailableError),
+        # Both pages load scripts from a CDN.
+        docs_url=None,
+        redoc_url=None,
+    )
+    register_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app
+
+
+def create_app() -> FastAPI:
+    """Build the complete application. Raises ValidationError when a setting is missing or invalid."""
+    configure_logging()
+    app = create_api()
+    app.add_middleware(BodyLimitMiddleware, max_body_size=MAX_JSON_BODY_BYTES)
+    app.add_middleware(GZipMiddleware, compresslevel=6)
+    app.add_middleware(RequestLogMiddleware)
+    return app

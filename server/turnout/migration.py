@@ -1,0 +1,12 @@
+from pathlib import Path
+
+from alembic import command
+from alembic.config import Config
+
+
+def get_alembic_config() -> Config:
+    return Config(toml_file=Path(__file__).parents[1] / "pyproject.toml")
+
+
+def migrate_database() -> None:
+    command.upgrade(get_alembic_config(), "head")

@@ -1,0 +1,61 @@
+"""The Celery application: `celery --app turnout.worker worker --beat`.
+
+The PostgreSQL broker loses the task of a killed worker. Every task is therefore periodic and idempotent: it reads
+its work from the database, and the next run completes whatever an interrupted run left.
+"""
+
+from collections.abc import Callable
+from datetime import timedelta
+
+from celery import Celery, signals
+from sqlalchemy import inspect, text
+from sqlalchemy.orm import Session
+
+from turnout.config import get_settings
+from turnout.database import open_session
+from turnout.logs import configure_logging
+
+
+def purge_consumed_messages(session: Session) -> None:
+    """Delete the rows that the PostgreSQL broker keeps after delivery. Another broker has no such table."""
+    if inspect(session.connection()).has_table("kombu_message"):
+        session.execute(text("DELETE FROM kombu_message WHERE NOT visible"))
+
+
+PERIODIC_TASKS: dict[Callable[[Session], object], timedelta] = {
+    purge_consumed_messages: timedelta(minutes=10),
+}
+
+
+def get_broker_url() -> str:
+    settings = get_settings()
+    return settings.celery_broker_url or f"sqla+{settings.sqlalchemy_url.render_as_string(hide_password=False)}"
+
+
+def register_periodic_task(celery: Celery, function: Callable[[Session], object], interval: timedelta) -> None:
+    """Run `function` in one transaction every `interval`."""
+
+    @celery.task(name=function.__name__, shared=False)
+    def run_task() -> None:
+        with open_session() as session:
+            function(session)
+
+    # An expiry keeps a backlog from running all at once after a worker outage.
+    seconds = interval.total_seconds()
+    celery.add_periodic_task(seconds, run_task.s(), name=function.__name__, expires=seconds)
+
+
+def create_worker() -> Celery:
+    celery = Celery("turnout", broker=get_broker_url())
+    celery.conf.update(task_ignore_result=True, broker_connection_max_retries=None)
+    for function, interval in PERIODIC_TASKS.items():
+        register_periodic_task(celery, function, interval)
+    return celery
+
+
+@signals.setup_logging.connect
+def configure_worker_logging(**_signal_arguments: object) -> None:
+    configure_logging()
+
+
+app = create_worker()
