@@ -1,0 +1,56 @@
+import { getLocale } from './i18n';
+
+const BYTE_UNITS = ['B', 'kB', 'MB', 'GB'];
+const MINUS_SIGN = '−';
+
+// Constructing an Intl formatter crosses into native code on Hermes.
+const numberFormats = new Map<string, Intl.NumberFormat>();
+
+function getNumberFormat(options: Intl.NumberFormatOptions): Intl.NumberFormat {
+  const key = JSON.stringify([getLocale(), options]);
+  const numberFormat = numberFormats.get(key) ?? new Intl.NumberFormat(getLocale(), options);
+  numberFormats.set(key, numberFormat);
+  return numberFormat;
+}
+
+/** 1818.5 gives "1,818.5". */
+export function formatNumber(value: number, maximumFractionDigits = 2): string {
+  return getNumberFormat({ maximumFractionDigits }).format(value);
+}
+
+/** 0.155 gives "15.5%". */
+export function formatPercent(fraction: number): string {
+  return getNumberFormat({ style: 'percent', maximumFractionDigits: 2 }).format(fraction);
+}
+
+/** Decimal places of an ISO 4217 `currency`: 2 for "EUR", 0 for "JPY". */
+export function getCurrencyFractionDigits(currency: string): number {
+  return getNumberFormat({ style: 'currency', currency }).resolvedOptions().maximumFractionDigits ?? 2;
+}
+
+/** -735 and "EUR" give "−€7.35". */
+export function formatMoney(minorUnits: number, currency: string): string {
+  const amount = Math.abs(minorUnits) / 10 ** getCurrencyFractionDigits(currency);
+  return getSign(minorUnits) + getNumberFormat({ style: 'currency', currency }).format(amount);
+}
+
+/** 450 gives "7 h 30", 720 "12 h" and 45 "45 min". */
+export function formatDuration(totalMinutes: number): string {
+  const sign = getSign(totalMinutes);
+  const magnitude = Math.round(Math.abs(totalMinutes));
+  const hours = Math.floor(magnitude / 60);
+  const minutes = magnitude % 60;
+  if (hours === 0) return `${sign}${minutes} min`;
+  const hoursText = `${sign}${formatNumber(hours)} h`;
+  return minutes === 0 ? hoursText : `${hoursText} ${String(minutes).padStart(2, '0')}`;
+}
+
+/** Decimal units: 1,500,000 gives "1.5 MB". */
+export function formatByteCount(byteCount: number): string {
+  const unitIndex = Math.min(Math.floor(Math.log10(Math.max(byteCount, 1)) / 3), BYTE_UNITS.length - 1);
+  return `${formatNumber(byteCount / 1000 ** unitIndex, 1)} ${BYTE_UNITS[unitIndex]}`;
+}
+
+function getSign(value: number): string {
+  return value < 0 ? MINUS_SIGN : '';
+}

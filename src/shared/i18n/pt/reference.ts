@@ -1,0 +1,3 @@
+import type { reference as english } from '../en/reference';
+
+export const reference: typeof english = {};
