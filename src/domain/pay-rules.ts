@@ -1,12 +1,7 @@
 import type { ClockTime, IsoDate } from './dates';
 
 export type AllowanceUnit =
-  | 'worked-day'
-  | 'rest-away'
-  | 'night-hour'
-  | 'overtime-hour'
-  | 'public-holiday-worked'
-  | 'rest-day-worked';
+  'worked-day' | 'rest-away' | 'night-hour' | 'overtime-hour' | 'public-holiday-worked' | 'rest-day-worked';
 
 /** `rate` is in minor currency units for one `unit`. */
 export type Allowance = { id: string; name: string; unit: AllowanceUnit; rate: number; isTaxable: boolean };

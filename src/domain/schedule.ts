@@ -1,7 +1,7 @@
-import type { IsoDate } from './dates';
+import type { IsoDate, WeekStart } from './dates';
 import type { Rotation } from './rotation';
 
-export type WeekStart = 'monday' | 'sunday';
+export type { WeekStart };
 
 /** `weekIndex` counts from 0, and `weekday` is ISO (1 is Monday). */
 export type RotationTemplate = Rotation & { weekIndex: number; weekday: number };
