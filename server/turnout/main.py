@@ -20,11 +20,15 @@ from turnout.errors import (
 )
 from turnout.logs import configure_logging
 from turnout.middleware import BodyLimitMiddleware, RequestLogMiddleware
+from turnout.reference.router import router as reference_router
+from turnout.schedules.router import router as schedules_router
 
 MAX_JSON_BODY_BYTES = MEGABYTE
 
 ROUTERS = [
     health.router,
+    reference_router,
+    schedules_router,
 ]
 
 
