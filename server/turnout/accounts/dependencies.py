@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from turnout.accounts.models import AuthSession, User
@@ -32,3 +32,11 @@ async def get_current_user(auth_session: CurrentAuthSession) -> User:
 
 
 CurrentUser = Annotated[User, Depends(get_current_user)]
+
+
+async def get_client_address(request: Request) -> str:
+    """Behind a proxy, uvicorn takes this from X-Forwarded-For when FORWARDED_ALLOW_IPS lists the proxy."""
+    return request.client.host if request.client else "unknown"
+
+
+ClientAddress = Annotated[str, Depends(get_client_address)]

@@ -1,0 +1,72 @@
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import AfterValidator, AwareDatetime, EmailStr, Field, StringConstraints
+
+from turnout.depots.schemas import DepotResponse, Name
+from turnout.schemas import Schema
+
+Email = Annotated[EmailStr, AfterValidator(str.lower)]
+Code = Annotated[str, Field(max_length=100, description="Case, spaces and hyphens are ignored.")]
+Password = Annotated[str, Field(min_length=1, max_length=256)]
+NewPassword = Annotated[str, Field(min_length=8, max_length=256)]
+DeviceName = Annotated[str, StringConstraints(strip_whitespace=True, max_length=200)]
+
+
+class Device(Schema):
+    device_id: str = Field(min_length=1, max_length=200)
+    device_name: DeviceName | None = None
+
+
+class ActivateRequest(Device):
+    code: Code
+    name: Name
+    email: Email
+    password: NewPassword
+
+
+class LoginRequest(Device):
+    email: Email
+    password: Password
+
+
+class PasswordResetRequest(Schema):
+    email: Email
+
+
+class ConfirmPasswordResetRequest(Device):
+    email: Email
+    code: Code
+    new_password: NewPassword
+
+
+class ChangePasswordRequest(Schema):
+    current_password: Password
+    new_password: NewPassword
+
+
+class DeleteAccountRequest(Schema):
+    password: Password
+
+
+class UserResponse(Schema):
+    id: UUID
+    name: str
+    email: str
+    initials: str
+    depot: DepotResponse
+
+
+class AuthResponse(Schema):
+    token: str
+    user: UserResponse
+
+
+class AuthSessionResponse(Schema):
+    """A signed-in phone."""
+
+    id: UUID
+    device_name: str | None
+    created_at: AwareDatetime
+    renewed_at: AwareDatetime = Field(description="The time of the sign-in or of the last `POST /refresh`.")
+    is_current: bool

@@ -1,0 +1,82 @@
+"""Archive files, stored as BACKUP_DIRECTORY/<user id>/<backup id>.zip."""
+
+import hashlib
+import os
+import shutil
+import time
+from collections.abc import AsyncIterator, Awaitable, Callable
+from contextlib import asynccontextmanager, suppress
+from dataclasses import dataclass
+from pathlib import Path
+from uuid import UUID, uuid4
+
+import aiofiles
+import aiofiles.os
+
+from turnout.config import MEGABYTE, get_settings
+
+CHUNK_BYTES = MEGABYTE
+MAX_STAGED_FILE_AGE_SECONDS = 24 * 60 * 60
+
+_fsync = aiofiles.os.wrap(os.fsync)
+
+
+@dataclass(frozen=True)
+class StagedFile:
+    path: Path
+    size_bytes: int
+    sha256: str
+
+
+def _get_staging_directory() -> Path:
+    return get_settings().backup_directory / "staging"
+
+
+def _get_user_directory(user_id: UUID) -> Path:
+    return get_settings().backup_directory / str(user_id)
+
+
+def get_backup_path(user_id: UUID, backup_id: UUID) -> Path:
+    return _get_user_directory(user_id) / f"{backup_id}.zip"
+
+
+async def _write_file(path: Path, read_chunk: Callable[[int], Awaitable[bytes]]) -> StagedFile:
+    digest = hashlib.sha256()
+    size_bytes = 0
+    async with aiofiles.open(path, "xb") as file:
+        while chunk := await read_chunk(CHUNK_BYTES):
+            digest.update(chunk)
+            size_bytes += await file.write(chunk)
+        await file.flush()
+        await _fsync(file.fileno())
+    return StagedFile(path, size_bytes, digest.hexdigest())
+
+
+@asynccontextmanager
+async def stage_file(read_chunk: Callable[[int], Awaitable[bytes]]) -> AsyncIterator[StagedFile]:
+    """Copy a stream to the staging directory. On exit the file is deleted, unless `publish_file` has moved it."""
+    await aiofiles.os.makedirs(_get_staging_directory(), mode=0o700, exist_ok=True)
+    path = _get_staging_directory() / uuid4().hex
+    try:
+        yield await _write_file(path, read_chunk)
+    finally:
+        with suppress(FileNotFoundError):
+            await aiofiles.os.remove(path)
+
+
+def publish_file(staged_file: StagedFile, user_id: UUID, backup_id: UUID) -> None:
+    _get_user_directory(user_id).mkdir(mode=0o700, exist_ok=True)
+    staged_file.path.replace(get_backup_path(user_id, backup_id))
+
+
+def delete_user_directory(user_id: UUID) -> None:
+    with suppress(FileNotFoundError):
+        shutil.rmtree(_get_user_directory(user_id))
+
+
+def purge_staged_files() -> None:
+    """Delete the files that a killed process left in the staging directory."""
+    for path in _get_staging_directory().glob("*"):
+        with suppress(FileNotFoundError):
+            if time.time() - path.stat().st_mtime > MAX_STAGED_FILE_AGE_SECONDS:
+                path.unlink()

@@ -1,0 +1,56 @@
+from collections.abc import Mapping
+from datetime import date
+from functools import lru_cache
+
+import holidays
+from sqlalchemy import delete, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Session
+
+from turnout.depots.models import Depot, DepotPublicHoliday
+from turnout.depots.schemas import PublicHoliday
+from turnout.errors import InvalidInputError, NotFoundError
+
+MAX_YEAR_COUNT = 50
+
+
+@lru_cache(maxsize=256)
+def _get_regional_holidays(country: str, subdivision: str | None, years: range) -> Mapping[date, str]:
+    return dict(holidays.country_holidays(country, subdiv=subdivision, years=years, language="en_US"))
+
+
+def list_public_holidays(session: Session, depot: Depot, from_year: int, to_year: int) -> list[PublicHoliday]:
+    """Merge the region's holidays with the depot's own dates. On a shared date the depot's name is used."""
+    years = range(from_year, to_year + 1)
+    if not 1 <= len(years) <= MAX_YEAR_COUNT:
+        raise InvalidInputError(f"fromYear={from_year} to toYear={to_year} must span 1 to {MAX_YEAR_COUNT} years")
+    depot_holidays = session.scalars(
+        select(DepotPublicHoliday).where(
+            DepotPublicHoliday.depot_id == depot.id,
+            DepotPublicHoliday.date.between(date(from_year, 1, 1), date(to_year, 12, 31)),
+        )
+    )
+    names_by_date = {
+        **_get_regional_holidays(depot.country, depot.subdivision, years),
+        **{holiday.date: holiday.name for holiday in depot_holidays},
+    }
+    return [PublicHoliday(date=day, name=name) for day, name in sorted(names_by_date.items())]
+
+
+def save_public_holiday(session: Session, depot: Depot, day: date, name: str) -> None:
+    """Add one of the depot's own dates, or rename it."""
+    session.execute(
+        insert(DepotPublicHoliday)
+        .values(depot_id=depot.id, date=day, name=name)
+        .on_conflict_do_update(index_elements=["depot_id", "date"], set_={"name": name})
+    )
+
+
+def delete_public_holiday(session: Session, depot: Depot, day: date) -> None:
+    deleted_id = session.scalar(
+        delete(DepotPublicHoliday)
+        .where(DepotPublicHoliday.depot_id == depot.id, DepotPublicHoliday.date == day)
+        .returning(DepotPublicHoliday.id)
+    )
+    if deleted_id is None:
+        raise NotFoundError(f"Depot {depot.name!r} has no public holiday of its own on {day}")
