@@ -40,7 +40,12 @@ def test_duplicate_depot_name_is_refused(run_command, create_depot):
 
 @pytest.mark.parametrize(
     ("option", "expected"),
-    [("--time-zone Lisbon", "'Lisbon'"), ("--country XX", "'XX'"), ("--subdivision X", "'X'"), ("--currency E", "currency")],
+    [
+        ("--time-zone Lisbon", "'Lisbon'"),
+        ("--country XX", "'XX'"),
+        ("--subdivision X", "'X'"),
+        ("--currency E", "currency"),
+    ],
 )
 def test_invalid_depot_field_is_named(run_command, option, expected):
     assert expected in run_command(f"{CREATE_DEPOT} {option}").error

@@ -6,9 +6,15 @@ import typer
 from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
 
-from turnout.errors import ApiError
+from turnout.accounts.cli import codes_app, workers_app
+from turnout.depots.cli import depots_app, public_holidays_app
+from turnout.errors import ApiError, format_field_errors
 
 app = typer.Typer(help="Administer a Turnout server.", no_args_is_help=True, pretty_exceptions_enable=False)
+app.add_typer(depots_app, name="depots")
+app.add_typer(public_holidays_app, name="public-holidays")
+app.add_typer(codes_app, name="codes")
+app.add_typer(workers_app, name="workers")
 
 
 @app.command("migrate")
@@ -34,6 +40,6 @@ def main() -> None:
     except ApiError as error:
         sys.exit(error.detail)
     except ValidationError as error:
-        sys.exit("\n".join(f"{error.title}.{'.'.join(map(str, e['loc']))}: {e['msg']}" for e in error.errors()))
+        sys.exit(f"Invalid {error.title}: {format_field_errors(error.errors())}")
     except OperationalError as error:
         sys.exit(f"PostgreSQL is unavailable: {str(error.orig).splitlines()[0]}")

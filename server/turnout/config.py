@@ -4,7 +4,7 @@ from functools import cache
 from pathlib import Path
 from typing import Literal
 
-from pydantic import EmailStr, Field, PositiveInt, PostgresDsn, SecretStr, field_validator
+from pydantic import EmailStr, Field, PositiveInt, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import URL, make_url
 
@@ -22,7 +22,7 @@ class Settings(BaseSettings):
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
     secret_key: SecretStr
-    database_url: PostgresDsn
+    database_url: str = Field(pattern=r"^postgres(ql)?(\+psycopg)?://", repr=False)
     database_pool_size: PositiveInt = 10
     celery_broker_url: str | None = None
     log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
@@ -51,7 +51,7 @@ class Settings(BaseSettings):
 
     @property
     def sqlalchemy_url(self) -> URL:
-        return to_sqlalchemy_url(str(self.database_url))
+        return to_sqlalchemy_url(self.database_url)
 
 
 @cache

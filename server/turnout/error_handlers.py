@@ -1,8 +1,6 @@
 """Converts every exception of a request to an `ErrorResponse`."""
 
-from collections.abc import Mapping, Sequence
 from http import HTTPStatus
-from typing import Any
 
 import structlog
 from fastapi import FastAPI, Request
@@ -11,23 +9,19 @@ from fastapi.responses import JSONResponse
 from sqlalchemy import exc
 from starlette.exceptions import HTTPException
 
-from turnout.errors import ApiError, DatabaseUnavailableError, InternalServerError, InvalidInputError
-
-MAX_REPORTED_FIELD_ERRORS = 10
+from turnout.errors import (
+    ApiError,
+    DatabaseUnavailableError,
+    InternalServerError,
+    InvalidInputError,
+    format_field_errors,
+)
 
 logger = structlog.get_logger()
 
 
 def create_error_response(error: ApiError) -> JSONResponse:
     return JSONResponse({"code": error.code, "detail": error.detail}, error.status_code, error.headers)
-
-
-def format_field_errors(field_errors: Sequence[Mapping[str, Any]]) -> str:
-    """Name each invalid field without echoing its value, which can be a password."""
-    return "; ".join(
-        f"{'.'.join(map(str, field_error['loc']))}: {field_error['msg']}"
-        for field_error in field_errors[:MAX_REPORTED_FIELD_ERRORS]
-    )
 
 
 def register_error_handlers(app: FastAPI) -> None:

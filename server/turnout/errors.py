@@ -1,9 +1,12 @@
 """Errors that services raise. The API sends them as `{code, detail}`, and the CLI prints the detail."""
 
 from collections import defaultdict
+from collections.abc import Mapping, Sequence
 from typing import Any, ClassVar
 
 from turnout.schemas import ErrorResponse
+
+MAX_REPORTED_FIELD_ERRORS = 10
 
 
 class ApiError(Exception):
@@ -63,6 +66,14 @@ class DatabaseUnavailableError(ApiError):
     status_code = 503
     code = "database_unavailable"
     detail = "The database is unavailable"
+
+
+def format_field_errors(field_errors: Sequence[Mapping[str, Any]]) -> str:
+    """Name each invalid field without echoing its value, which can be a password."""
+    return "; ".join(
+        f"{'.'.join(map(str, field_error['loc']))}: {field_error['msg']}".removeprefix(": ")
+        for field_error in field_errors[:MAX_REPORTED_FIELD_ERRORS]
+    )
 
 
 def describe_errors(*error_types: type[ApiError]) -> dict[int | str, dict[str, Any]]:

@@ -9,7 +9,11 @@ from fastapi.middleware.gzip import GZipMiddleware
 from fastapi.routing import APIRoute
 
 from turnout import health
-from turnout.config import MEGABYTE
+from turnout.accounts.router import public_router as public_accounts_router
+from turnout.accounts.router import router as accounts_router
+from turnout.backups.router import router as backups_router
+from turnout.config import GIGABYTE, MEGABYTE, get_settings
+from turnout.depots.router import router as depots_router
 from turnout.error_handlers import register_error_handlers
 from turnout.errors import (
     BadRequestError,
@@ -27,6 +31,9 @@ MAX_JSON_BODY_BYTES = MEGABYTE
 
 ROUTERS = [
     health.router,
+    public_accounts_router,
+    accounts_router,
+    depots_router,
     reference_router,
     schedules_router,
 ]
@@ -41,7 +48,7 @@ async def run_lifespan(_app: FastAPI) -> AsyncIterator[None]:
     yield
 
 
-def create_api() -> FastAPI:
+def create_api(backup_max_bytes: int = GIGABYTE) -> FastAPI:
     """Build the routes of the phone's API. This reads no settings, so `turnout openapi` needs none."""
     app = FastAPI(
         title="Turnout",
@@ -57,13 +64,14 @@ def create_api() -> FastAPI:
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
+    app.include_router(backups_router, max_body_size=backup_max_bytes)
     return app
 
 
 def create_app() -> FastAPI:
     """Build the complete application. Raises ValidationError when a setting is missing or invalid."""
     configure_logging()
-    app = create_api()
+    app = create_api(get_settings().backup_max_bytes)
     app.add_middleware(BodyLimitMiddleware, max_body_size=MAX_JSON_BODY_BYTES)
     app.add_middleware(GZipMiddleware, compresslevel=6)
     app.add_middleware(RequestLogMiddleware)

@@ -4,6 +4,7 @@ The PostgreSQL broker loses the task of a killed worker. Every task is therefore
 its work from the database, and the next run completes whatever an interrupted run left.
 """
 
+import logging
 from collections.abc import Callable
 from datetime import timedelta
 
@@ -11,9 +12,12 @@ from celery import Celery, signals
 from sqlalchemy import inspect, text
 from sqlalchemy.orm import Session
 
+from turnout.accounts.service import purge_expired_credentials
+from turnout.backups.storage import purge_staged_files
 from turnout.config import get_settings
 from turnout.database import open_session
 from turnout.logs import configure_logging
+from turnout.mail.delivery import send_pending_emails
 
 
 def purge_consumed_messages(session: Session) -> None:
@@ -22,7 +26,14 @@ def purge_consumed_messages(session: Session) -> None:
         session.execute(text("DELETE FROM kombu_message WHERE NOT visible"))
 
 
+def purge_interrupted_uploads(_session: Session) -> None:
+    purge_staged_files()
+
+
 PERIODIC_TASKS: dict[Callable[[Session], object], timedelta] = {
+    send_pending_emails: timedelta(seconds=5),
+    purge_expired_credentials: timedelta(hours=1),
+    purge_interrupted_uploads: timedelta(hours=1),
     purge_consumed_messages: timedelta(minutes=10),
 }
 
@@ -56,6 +67,9 @@ def create_worker() -> Celery:
 @signals.setup_logging.connect
 def configure_worker_logging(**_signal_arguments: object) -> None:
     configure_logging()
+    # At INFO level these log three lines for every run of a periodic task.
+    for logger_name in ("celery.beat", "celery.worker.strategy", "celery.app.trace"):
+        logging.getLogger(logger_name).setLevel(logging.WARNING)
 
 
 app = create_worker()

@@ -116,7 +116,8 @@ def test_duplicate_email_leaves_the_code_unused(activate, issue_code, user):
 
 
 @pytest.mark.parametrize(
-    ("field", "value"), [("name", "  "), ("name", "Ri\x00ta"), ("email", "rita"), ("password", "short"), ("deviceId", "")]
+    ("field", "value"),
+    [("name", "  "), ("name", "Ri\x00ta"), ("email", "rita"), ("password", "short"), ("deviceId", "")],
 )
 def test_invalid_field_is_named(activate, issue_code, field, value):
     response = activate(issue_code(), **{field: value})

@@ -56,7 +56,7 @@ def test_request_without_a_token_is_unauthorized(client):
 
 
 def test_token_signed_with_another_key_is_unauthorized(get_me, create_user_token, user):
-    token = jwt.encode(read_claims(create_user_token(user)), "another key of at least 32 bytes")
+    token = jwt.encode(read_claims(create_user_token(user)), jwt.Key.load("another key of at least 32 bytes", "HS256"))
 
     assert get_me(token).status_code == 401
 

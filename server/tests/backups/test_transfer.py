@@ -18,7 +18,10 @@ def send_interrupted_upload(app, token):
     """Send the start of a body and disconnect. Return the status and the number of reads by the server."""
     incoming = [{"type": "http.request", "body": INCOMPLETE_BODY, "more_body": True}, {"type": "http.disconnect"}]
     outgoing = []
-    headers = [(b"authorization", f"Bearer {token}".encode()), (b"content-type", b"multipart/form-data; boundary=boundary")]
+    headers = [
+        (b"authorization", f"Bearer {token}".encode()),
+        (b"content-type", b"multipart/form-data; boundary=boundary"),
+    ]
     scope = {"type": "http", "method": "PUT", "path": f"/backups/{uuid4()}", "query_string": b"", "headers": headers}
 
     async def receive():

@@ -1,5 +1,6 @@
 """Bearer tokens: a JWT whose subject is the id of an auth session."""
 
+from functools import cache
 from uuid import UUID
 
 import jwt
@@ -23,16 +24,22 @@ _AUTH_SESSION_QUERY = (
 )
 
 
+@cache
+def _get_signing_key() -> jwt.Key:
+    return jwt.Key.load(get_settings().secret_key.get_secret_value(), ALGORITHM)
+
+
 def create_token(auth_session: AuthSession) -> str:
     claims = {"sub": str(auth_session.id), "aud": AUDIENCE, "exp": auth_session.expires_at}
-    return jwt.encode(claims, get_settings().secret_key.get_secret_value(), ALGORITHM)
+    return jwt.encode(claims, _get_signing_key(), ALGORITHM)
 
 
 def authenticate_token(session: Session, token: str) -> AuthSession:
     """Return the token's auth session with its user and depot loaded, or raise UnauthorizedError."""
-    secret_key = get_settings().secret_key.get_secret_value()
     try:
-        claims = jwt.decode(token, secret_key, [ALGORITHM], audience=AUDIENCE, options={"require": ["exp", "sub"]})
+        claims = jwt.decode(
+            token, _get_signing_key(), [ALGORITHM], audience=AUDIENCE, options={"require": ["exp", "sub"]}
+        )
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError from error
     auth_session = session.scalar(_AUTH_SESSION_QUERY, {"auth_session_id": UUID(claims["sub"])})
