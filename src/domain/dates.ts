@@ -43,6 +43,10 @@ export function getDaysBetween(startDate: IsoDate, endDate: IsoDate): number {
   return toDayNumber(endDate) - toDayNumber(startDate);
 }
 
+export function getLaterDate(first: IsoDate, second: IsoDate): IsoDate {
+  return first > second ? first : second;
+}
+
 /** 1 is Monday and 7 is Sunday. */
 export function getWeekday(date: IsoDate): number {
   // Day number 0 is a Thursday.
@@ -95,7 +99,7 @@ export function expandRange(range: DateRange, dayCount: number): DateRange {
 
 /** Null when the ranges share no day. */
 export function intersectRanges(first: DateRange, second: DateRange): DateRange | null {
-  const startDate = first.startDate > second.startDate ? first.startDate : second.startDate;
+  const startDate = getLaterDate(first.startDate, second.startDate);
   const endDate = first.endDate < second.endDate ? first.endDate : second.endDate;
   return startDate <= endDate ? { startDate, endDate } : null;
 }

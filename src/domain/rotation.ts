@@ -37,6 +37,8 @@ export type TimeOfDayBand = 'early' | 'day' | 'late' | 'night';
 
 export type ShiftTimesError = 'missing-start' | 'missing-end' | 'equal-times';
 
+export const NIGHT_BAND_END: ClockTime = '03:00';
+
 export const REST_ROTATION: Rotation = {
   code: '',
   startTime: null,
@@ -56,7 +58,7 @@ export function isTimedRotation(rotation: Rotation): rotation is TimedRotation {
 
 /** Early is 03:00–07:59, day 08:00–11:59, late 12:00–19:59 and night 20:00–02:59. */
 export function getTimeOfDayBand(startTime: ClockTime): TimeOfDayBand {
-  if (startTime < '03:00' || startTime >= '20:00') return 'night';
+  if (startTime < NIGHT_BAND_END || startTime >= '20:00') return 'night';
   if (startTime < '08:00') return 'early';
   return startTime < '12:00' ? 'day' : 'late';
 }

@@ -1,5 +1,7 @@
 import type { AccountingEntry } from '../../src/domain/accounting';
+import type { TotalsInputs } from '../../src/domain/day-figures';
 import type { Allowance, PayRules } from '../../src/domain/pay-rules';
+import { createCalendarInputs } from './calendar';
 
 /** Night 22:00–06:00 and 7 daily hours, without allowances or withholding. */
 export function createPayRules(fields: Partial<PayRules> = {}): PayRules {
@@ -29,4 +31,8 @@ export function createAccountingEntry(fields: Partial<AccountingEntry> = {}): Ac
     isTaxable: true,
     ...fields,
   };
+}
+
+export function createTotalsInputs(fields: Partial<TotalsInputs> = {}): TotalsInputs {
+  return { calendar: createCalendarInputs(), payRules: [createPayRules()], publicHolidayDates: new Set(), ...fields };
 }

@@ -1,0 +1,72 @@
+import type { AccountingEntry, MonthAccounting } from './accounting';
+import type { AllowanceLine } from './allowances';
+import type { IsoDate, IsoMonth } from './dates';
+import { sumBy } from './numbers';
+
+/** What the user copied from a payslip: minor currency units by line id. `checkedAt` is in epoch milliseconds. */
+export type PayslipCheck = { month: IsoMonth; paidAmounts: Record<string, number>; checkedAt: number };
+
+/** Amounts are in minor currency units, and positive for a deduction and for withholding too. */
+type ExpectedLine = { id: string; expectedAmount: number; dates: IsoDate[] } & (
+  | { kind: 'allowance'; allowanceLine: AllowanceLine }
+  | { kind: 'entry'; entry: AccountingEntry }
+  | { kind: 'withholding' }
+);
+
+export type PayslipLine = ExpectedLine & {
+  /** Null until the user enters it. */
+  paidAmount: number | null;
+  /** The effect on net pay: negative when the payslip pays less, or deducts more, than expected. */
+  difference: number | null;
+};
+
+export type PayslipReconciliation = {
+  lines: PayslipLine[];
+  /** The sum of the differences of the entered lines. */
+  netDifference: number;
+  /** `incomplete` has no difference so far, but has lines without a paid amount. */
+  status: 'unchecked' | 'incomplete' | 'matches' | 'differs';
+};
+
+export function reconcilePayslip(
+  accounting: MonthAccounting,
+  paidAmounts: PayslipCheck['paidAmounts'],
+): PayslipReconciliation {
+  const lines = listExpectedLines(accounting).map((line) => {
+    const paidAmount = paidAmounts[line.id] ?? null;
+    return { ...line, paidAmount, difference: paidAmount === null ? null : getDifference(line, paidAmount) };
+  });
+  return { lines, netDifference: sumBy(lines, ({ difference }) => difference ?? 0), status: getStatus(lines) };
+}
+
+function listExpectedLines({
+  allowanceLines,
+  entries,
+  withholdingAmount,
+  taxableAmount,
+}: MonthAccounting): ExpectedLine[] {
+  const lines: ExpectedLine[] = [];
+  for (const allowanceLine of allowanceLines) {
+    const { id, amount, dates } = allowanceLine;
+    lines.push({ kind: 'allowance', id, expectedAmount: amount, dates, allowanceLine });
+  }
+  for (const entry of entries) {
+    lines.push({ kind: 'entry', id: `entry:${entry.id}`, expectedAmount: entry.amount, dates: [entry.date], entry });
+  }
+  if (taxableAmount > 0) {
+    lines.push({ kind: 'withholding', id: 'withholding', expectedAmount: withholdingAmount, dates: [] });
+  }
+  return lines;
+}
+
+function getDifference(line: ExpectedLine, paidAmount: number): number {
+  const lowersNet = line.kind === 'withholding' || (line.kind === 'entry' && line.entry.type === 'deduction');
+  return lowersNet ? line.expectedAmount - paidAmount : paidAmount - line.expectedAmount;
+}
+
+function getStatus(lines: readonly PayslipLine[]): PayslipReconciliation['status'] {
+  const enteredLines = lines.filter(({ paidAmount }) => paidAmount !== null);
+  if (enteredLines.length === 0) return 'unchecked';
+  if (enteredLines.some(({ difference }) => difference !== 0)) return 'differs';
+  return enteredLines.length === lines.length ? 'matches' : 'incomplete';
+}
