@@ -1,0 +1,19 @@
+import type { ServerContext } from './context';
+import { type AccountsResource, createAccountsResource } from './routes/accounts';
+import { createDepotsResource, type DepotsResource } from './routes/depots';
+import { createSchedulesResource, type SchedulesResource } from './routes/schedules';
+
+/** Each resource has `routes`, and functions that arrange or inspect its state. */
+export type Resources = {
+  accounts: AccountsResource;
+  depots: DepotsResource;
+  schedules: SchedulesResource;
+};
+
+export function createResources(context: ServerContext): Resources {
+  return {
+    accounts: createAccountsResource(context),
+    depots: createDepotsResource(context),
+    schedules: createSchedulesResource(context),
+  };
+}
