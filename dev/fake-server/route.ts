@@ -57,7 +57,7 @@ export function defineRoute<Data extends OperationData, Result = void>(
   url: Data['url'],
   handle: RouteHandler<Data, Result>,
 ): Route {
-  return { method, url, handle };
+  return { method, url, handle: (request) => handle(request as RouteRequest<Data>) };
 }
 
 /** The path parameters of `pathname`, e.g. `{ id: '7' }` for "/swaps/{id}" and "/swaps/7", or null for no match. */
