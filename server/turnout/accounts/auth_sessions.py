@@ -9,6 +9,7 @@ from turnout.accounts.models import AuthSession, User
 from turnout.clock import get_current_time
 from turnout.config import get_settings
 from turnout.errors import NotFoundError, UnauthorizedError
+from turnout.websocket.publisher import revalidate_sockets
 
 
 def create_auth_session(session: Session, user: User, device_id: str, device_name: str | None) -> AuthSession:
@@ -54,8 +55,10 @@ def revoke_auth_session(session: Session, user: User, auth_session_id: UUID) -> 
     )
     if deleted_id is None:
         raise NotFoundError
+    revalidate_sockets(session, user.id)
 
 
 def revoke_all_auth_sessions(session: Session, user: User, *, except_id: UUID | None = None) -> None:
     """Sign the user out everywhere and close their sockets, apart from the auth session `except_id`."""
     session.execute(delete(AuthSession).where(AuthSession.user_id == user.id, AuthSession.id != except_id))
+    revalidate_sockets(session, user.id)

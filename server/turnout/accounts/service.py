@@ -10,6 +10,7 @@ from turnout.accounts.passwords import hash_password, verify_password
 from turnout.backups.storage import delete_user_directory
 from turnout.clock import get_current_time
 from turnout.depots.models import Depot
+from turnout.websocket.publisher import revalidate_sockets
 
 
 def lock_user_by_email(session: Session, email: str) -> User | None:
@@ -47,11 +48,13 @@ def deactivate_user(session: Session, user: User) -> None:
 
 def move_user(session: Session, user: User, depot: Depot) -> None:
     user.depot = depot
+    revalidate_sockets(session, user.id)
 
 
 def delete_user(session: Session, user: User) -> None:
     """Delete the account with all its rows and backup files. Commits, because files are deleted only after that."""
     session.execute(delete(User).where(User.id == user.id))
+    revalidate_sockets(session, user.id)
     session.commit()
     delete_user_directory(user.id)
 
