@@ -1,3 +1,4 @@
+import { MINUTES_PER_HOUR } from '../../domain/dates';
 import { getLocale } from './i18n';
 
 const BYTE_UNITS = ['B', 'kB', 'MB', 'GB'];
@@ -38,8 +39,8 @@ export function formatMoney(minorUnits: number, currency: string): string {
 export function formatDuration(totalMinutes: number): string {
   const sign = getSign(totalMinutes);
   const magnitude = Math.round(Math.abs(totalMinutes));
-  const hours = Math.floor(magnitude / 60);
-  const minutes = magnitude % 60;
+  const hours = Math.floor(magnitude / MINUTES_PER_HOUR);
+  const minutes = magnitude % MINUTES_PER_HOUR;
   if (hours === 0) return `${sign}${minutes} min`;
   const hoursText = `${sign}${formatNumber(hours)} h`;
   return minutes === 0 ? hoursText : `${hoursText} ${String(minutes).padStart(2, '0')}`;

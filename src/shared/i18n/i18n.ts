@@ -8,6 +8,7 @@ import { type Language, LOCALES } from './language';
 import { ptResources } from './pt/resources';
 
 declare module 'i18next' {
+  // eslint-disable-next-line @typescript-eslint/consistent-type-definitions -- only an interface merges declarations
   interface CustomTypeOptions {
     defaultNS: 'common';
     resources: typeof enResources;

@@ -7,6 +7,7 @@ import { calendar } from './calendar';
 import { calendarExport } from './calendar-export';
 import { common } from './common';
 import { day } from './day';
+import { errors } from './errors';
 import { holidays } from './holidays';
 import { limits } from './limits';
 import { pay } from './pay';
@@ -29,6 +30,7 @@ export const enResources = {
   calendarExport,
   common,
   day,
+  errors,
   holidays,
   limits,
   pay,

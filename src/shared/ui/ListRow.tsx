@@ -1,0 +1,111 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { spacing } from '../theme/tokens';
+import { Icon, type IconName } from './Icon';
+import { RowContainer } from './RowContainer';
+import { Text } from './Text';
+
+export type ListRowProps = Pick<ViewProps, 'role' | 'aria-label' | 'aria-checked' | 'style' | 'testID'> & {
+  title: string;
+  subtitle?: string;
+  value?: string;
+  /** "strong" is for amounts. */
+  valueVariant?: 'default' | 'strong';
+  variant?: 'default' | 'strong' | 'accent' | 'danger';
+  icon?: IconName;
+  leading?: ReactNode;
+  /** Static content after the value, such as a badge. */
+  trailing?: ReactNode;
+  /** A separate control, such as a Switch. It stays outside the row's own press target. */
+  control?: ReactNode;
+  onPress?: () => void;
+  /** Defaults to true for a default or strong row with `onPress` and no `control`. */
+  hasChevron?: boolean;
+  isDisabled?: boolean;
+  titleLineCount?: number;
+};
+
+export function ListRow({ control, style, ...rowProps }: ListRowProps): ReactElement {
+  if (!control) return <ListRowBody {...rowProps} style={style} />;
+  return (
+    <RowContainer style={[styles.controlRow, style]}>
+      <ListRowBody hasChevron={false} {...rowProps} style={styles.bodyBesideControl} />
+      {control}
+    </RowContainer>
+  );
+}
+
+function ListRowBody({
+  title,
+  subtitle,
+  value,
+  valueVariant = 'default',
+  variant = 'default',
+  icon,
+  leading,
+  trailing,
+  hasChevron,
+  titleLineCount,
+  ...containerProps
+}: Omit<ListRowProps, 'control'>): ReactElement {
+  const titleColor = variant === 'accent' || variant === 'danger' ? variant : 'primary';
+  const isChevronVisible = hasChevron ?? (containerProps.onPress !== undefined && titleColor === 'primary');
+  const isValueStrong = valueVariant === 'strong';
+  return (
+    <RowContainer {...containerProps}>
+      {icon && <Icon name={icon} size={22} color={variant === 'danger' ? 'danger' : 'accent'} />}
+      {leading}
+      <View style={styles.content}>
+        <View style={[styles.labels, subtitle ? styles.wrappingLabels : null]}>
+          <Text
+            color={titleColor}
+            weight={variant === 'strong' ? 'semibold' : 'regular'}
+            numberOfLines={titleLineCount}
+          >
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="caption" color="secondary">
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {value ? (
+          <Text
+            isTabular
+            color={isValueStrong ? 'primary' : 'secondary'}
+            weight={isValueStrong ? 'semibold' : 'regular'}
+            style={styles.value}
+          >
+            {value}
+          </Text>
+        ) : null}
+      </View>
+      {trailing}
+      {isChevronVisible && (
+        <View style={styles.chevron}>
+          <Icon name="chevron_right" size={20} color="secondary" />
+        </View>
+      )}
+    </RowContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A value that does not fit beside the labels moves under them.
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: spacing.md,
+  },
+  labels: { flexGrow: 1, flexShrink: 1 },
+  wrappingLabels: { flexBasis: '50%' },
+  value: { flexShrink: 1 },
+  chevron: { marginHorizontal: -spacing.xs },
+  controlRow: { gap: 0, paddingLeft: 0, paddingVertical: 0 },
+  bodyBesideControl: { flex: 1, paddingRight: spacing.md },
+});
