@@ -9,7 +9,8 @@ from typing import TypeVar
 from turnout.importers.gtfs_files import GtfsFiles
 from turnout.importers.issues import ImportIssue, InvalidFileError, IssueCollector, quote_value
 from turnout.importers.limits import MAX_STOP_TIME_COUNT, check_count
-from turnout.importers.tables import Layout, Row, stream_csv_rows
+from turnout.importers.rows import Layout, Row
+from turnout.importers.tables import stream_csv_rows
 from turnout.importers.trip_stops import StopColumns, StopRow, build_stops
 from turnout.importers.values import WEEKDAY_NAMES, parse_boolean, parse_date, parse_integer, parse_time
 from turnout.reference.schemas import Trip

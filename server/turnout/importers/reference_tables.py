@@ -4,7 +4,8 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 
 from turnout.importers.issues import IssueCollector
-from turnout.importers.tables import Layout, Row, normalize_word, read_table
+from turnout.importers.rows import Layout, Row, normalize_word
+from turnout.importers.tables import read_table
 from turnout.reference.schemas import Code, Contact, ErrorCode, RadioChannel, ReferenceItem, ReferenceTable
 
 _CODE_KIND_BY_WORD = {"absence": "absence", "due": "due", "duedate": "due"}

@@ -3,7 +3,7 @@
 import re
 
 from turnout.importers.issues import quote_value
-from turnout.importers.tables import normalize_word
+from turnout.importers.rows import normalize_word
 from turnout.importers.values import MINUTES_PER_DAY, RANGE_SEPARATOR, format_time, parse_time
 from turnout.schedules.schemas import RestType, Rotation
 
@@ -81,6 +81,8 @@ def parse_grid_cell(text: str) -> dict[str, object]:
     match = _SHIFT.fullmatch(" ".join(text.split())) if len(text) <= _MAX_CELL_LENGTH else None
     if match is None or re.search(r"\d[:.]\d\d|\d{4}-\d{4}", match["code"] or ""):
         raise ValueError(f"{quote_value(text)} is not a shift. Write 06:20-14:20, 101 06:20-14:20, RD or SPARE.")
+    if is_rest_word(match["code"] or ""):
+        raise ValueError("A rest day cannot have times.")
     start_minutes, end_minutes = parse_start_time(match["start"]), parse_end_time(match["end"])
     if start_minutes == end_minutes:
         raise ValueError(f"{quote_value(text)} starts and ends at the same time. Write 24 hours as 06:00-30:00.")

@@ -14,7 +14,8 @@ from turnout.importers.roster_cells import (
     parse_start_time,
 )
 from turnout.importers.roster_grid import WEEK_ALIASES, parse_week_number
-from turnout.importers.tables import Layout, Row, Table, normalize_word
+from turnout.importers.rows import Layout, Row, normalize_word
+from turnout.importers.tables import Table
 from turnout.importers.values import WEEKDAY_NAMES, parse_boolean, parse_integer, parse_weekday
 from turnout.schedules.schemas import RestType, Roster, RotationTemplate, WeekStart
 

@@ -5,7 +5,8 @@ import re
 from turnout.importers.issues import ImportIssue, InvalidFileError, IssueCollector, quote_value
 from turnout.importers.limits import MAX_WEEK_COUNT, check_count
 from turnout.importers.roster_cells import parse_grid_cell
-from turnout.importers.tables import Layout, Row, Table
+from turnout.importers.rows import Layout, Row
+from turnout.importers.tables import Table
 from turnout.importers.values import WEEKDAY_NAMES, get_weekday_spellings
 from turnout.schedules.schemas import Roster, RotationTemplate, WeekStart
 
@@ -47,7 +48,7 @@ def _get_week_start(table: Table) -> WeekStart:
     first_day = next(name for name in table.header.column_indexes if name in WEEKDAY_NAMES)
     if first_day not in {"Monday", "Sunday"}:
         message = "The first day column must be Monday or Sunday."
-        raise InvalidFileError(ImportIssue(message, table.header.row_number, first_day))
+        raise InvalidFileError(ImportIssue(message, table.header.row_number, table.header.get_heading(first_day)))
     return WeekStart(first_day.lower())
 
 

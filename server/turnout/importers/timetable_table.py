@@ -6,7 +6,8 @@ from datetime import date
 from typing import NamedTuple
 
 from turnout.importers.issues import ImportIssue, IssueCollector
-from turnout.importers.tables import Layout, Row, read_table
+from turnout.importers.rows import Layout, Row
+from turnout.importers.tables import read_table
 from turnout.importers.trip_stops import StopColumns, StopRow, build_stops
 from turnout.importers.values import DASH, parse_date, parse_dates, parse_integer, parse_time, parse_weekdays
 from turnout.reference.schemas import Trip

@@ -16,9 +16,8 @@ _TIME = re.compile(
 )
 # A spreadsheet writes 06:00 as 0.25 when the cell loses its time format, which also reads as 00:25.
 _DAY_FRACTION = re.compile(r"0\.\d+")
-_YEAR_FIRST_DATE = re.compile(
-    r"(?P<year>\d{4})(?:[-/.]|(?=\d{4}$))(?P<month>\d\d?)[-/.]?(?P<day>\d\d?)(?:[ T]00:00(?::00)?)?"
-)
+_COMPACT_DATE = re.compile(r"(\d{4})(\d\d)(\d\d)")
+_YEAR_FIRST_DATE = re.compile(r"(\d{4})[-/.](\d\d?)[-/.](\d\d?)(?:[ T]00:00(?::00)?)?")
 _YEAR_LAST_DATE = re.compile(r"(\d\d?)[-/.](\d\d?)[-/.](\d{4})")
 _TRUE_WORDS = frozenset({"true", "t", "yes", "y", "1", "x"})
 _FALSE_WORDS = frozenset({"false", "f", "no", "n", "0"})
@@ -90,8 +89,8 @@ def parse_weekdays(text: str) -> list[int]:
 def parse_date(text: str) -> date:
     """Accepts 2026-12-25, 20261225 and 25/12/2026. Refuses 01/02/2026, which has two readings."""
     readings: set[tuple[int, int, int]] = set()
-    if match := _YEAR_FIRST_DATE.fullmatch(text):
-        readings = {(int(match["year"]), int(match["month"]), int(match["day"]))}
+    if match := _COMPACT_DATE.fullmatch(text) or _YEAR_FIRST_DATE.fullmatch(text):
+        readings = {(int(match[1]), int(match[2]), int(match[3]))}
     elif match := _YEAR_LAST_DATE.fullmatch(text):
         first, second, year = map(int, match.groups())
         readings = {(year, month, day) for month, day in ((first, second), (second, first)) if month <= 12}

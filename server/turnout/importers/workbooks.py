@@ -1,41 +1,82 @@
 """Reads the sheets of an XLSX workbook as text."""
 
 import io
+import re
 import zipfile
+import zlib
+from contextlib import closing
 from datetime import date, datetime, time, timedelta
 
-from python_calamine import CalamineError, CalamineWorkbook, SheetVisibleEnum
+import openpyxl
+from python_calamine import CalamineError, CalamineSheet, CalamineWorkbook, CellError, SheetTypeEnum, SheetVisibleEnum
 
 from turnout.importers.issues import ImportIssue, InvalidFileError
-from turnout.importers.limits import MAX_UNCOMPRESSED_BYTES, check_size
+from turnout.importers.limits import MAX_HEADER_ROW, MAX_ROW_COUNT, MAX_UNCOMPRESSED_BYTES, check_count, check_size
 
+Cells = list[list[str]]
+
+_STYLES_PATH = "xl/styles.xml"
+_ZERO_PADDED_FORMAT = re.compile(r"(?P<integer>00[0 \\-]*)(?P<fraction>\.0+)?")
 # A time cell of 24 hours or more is stored as a date and time this long after the workbook's epoch.
 _EPOCH = datetime.fromisoformat("1899-12-31")
 _MAX_TIME_OFFSET = timedelta(days=4)
 
 
-def read_sheets(content: bytes) -> dict[str, list[list[str]]]:
+def read_sheets(content: bytes) -> dict[str, Cells]:
     """Returns the rows of each visible sheet by sheet name."""
     try:
         with zipfile.ZipFile(io.BytesIO(content)) as archive:
             byte_count = sum(member.file_size for member in archive.infolist())
         check_size(byte_count, MAX_UNCOMPRESSED_BYTES, "The uncompressed workbook")
         workbook = CalamineWorkbook.from_filelike(io.BytesIO(content))
-        return {
-            sheet.name: [
-                [_format_cell(cell) for cell in row]
-                for row in workbook.get_sheet_by_name(sheet.name).to_python(skip_empty_area=False)
-            ]
+        sheets = {
+            sheet.name: _read_cells(workbook.get_sheet_by_name(sheet.name, load_merged_cells=True))
             for sheet in workbook.sheets_metadata
-            if sheet.visible == SheetVisibleEnum.Visible
+            if sheet.visible == SheetVisibleEnum.Visible and sheet.typ == SheetTypeEnum.WorkSheet
         }
-    except (CalamineError, zipfile.BadZipFile) as error:
-        message = "The workbook is damaged, protected by a password or in an older format. Save it as XLSX or CSV."
+        if _has_zero_padded_format(content):
+            _restore_leading_zeros(content, sheets)
+    except (CalamineError, zipfile.BadZipFile, zlib.error) as error:
+        message = f"The workbook cannot be read ({error}). Save it again as XLSX or CSV, without a password."
         raise InvalidFileError(ImportIssue(message)) from error
+    return sheets
+
+
+def _read_cells(sheet: CalamineSheet) -> Cells:
+    check_count(sheet.height - MAX_HEADER_ROW, MAX_ROW_COUNT, "rows")
+    cells = [
+        [_format_cell(value) for value in row] for row in sheet.to_python(skip_empty_area=False, preserve_errors=True)
+    ]
+    # A cell merged downwards, such as a week number beside its seven days, applies to each of its rows.
+    for (first_row, column), (last_row, _) in sheet.merged_cell_ranges:
+        for row in cells[first_row + 1 : last_row + 1]:
+            if column < len(row) and any(row):
+                row[column] = cells[first_row][column]
+    return cells
+
+
+def _has_zero_padded_format(content: bytes) -> bool:
+    with zipfile.ZipFile(io.BytesIO(content)) as archive:
+        return _STYLES_PATH in archive.namelist() and b'formatCode="00' in archive.read(_STYLES_PATH)
+
+
+def _restore_leading_zeros(content: bytes, sheets: dict[str, Cells]) -> None:
+    """Writes the number 7 in the format 000 as "007". Only openpyxl, which is much slower, reads number formats."""
+    with closing(openpyxl.load_workbook(io.BytesIO(content), read_only=True, data_only=True)) as workbook:
+        for name, cells in sheets.items():
+            for row, styled_row in zip(cells, workbook[name].iter_rows(), strict=False):
+                for index, cell in enumerate(styled_row[: len(row)]):
+                    match = _ZERO_PADDED_FORMAT.fullmatch(cell.number_format or "")
+                    if match and isinstance(cell.value, int | float):
+                        fraction = match["fraction"] or ""
+                        width = match["integer"].count("0") + len(fraction)
+                        row[index] = f"{cell.value:0{width}.{fraction.count('0')}f}"
 
 
 def _format_cell(value: object) -> str:
     match value:
+        case CellError():
+            return value.value
         case float() if value.is_integer():
             return str(int(value))
         case time():

@@ -68,7 +68,7 @@ class Contact(ReferenceItem):
         if re.fullmatch(r"\d[.,]\d+E\+?\d+", phone, re.IGNORECASE):
             raise ValueError(f'A spreadsheet shortened the number to "{phone}". Format it as text and type it again.')
         if not re.fullmatch(r"[+(*#]*\d[\d ().*#-]*", phone):
-            raise ValueError(f'"{phone}" is not a phone number. Write one number, such as +44 20 7946 0100.')
+            raise ValueError(f'"{phone}" cannot be dialled. Write one number, and put an extension in the role.')
         return phone
 
 

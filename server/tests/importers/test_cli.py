@@ -1,0 +1,79 @@
+import json
+import subprocess
+import sys
+
+from typer.testing import CliRunner
+
+from tests.importers.files import GTFS_FILES, build_csv, build_grid, build_zip
+from turnout.cli import app
+
+CODES_FILE = build_csv("kind,code,label", "absence,SL,Sick leave")
+
+
+def write_file(directory, name, content):
+    path = directory / name
+    path.write_bytes(content)
+    return str(path)
+
+
+def run_without_settings(*arguments):
+    command = [sys.executable, "-c", "from turnout.cli import main; main()", *arguments]
+    return subprocess.run(command, env={}, capture_output=True, text=True, check=False)
+
+
+def run_command(*arguments):
+    return CliRunner().invoke(app, arguments, catch_exceptions=False).stdout
+
+
+def test_schedules_validate_prints_json_without_settings(tmp_path):
+    result = run_without_settings("schedules", "validate", write_file(tmp_path, "a.csv", build_grid(week_count=2)))
+
+    roster = json.loads(result.stdout)
+    assert (roster["weekCount"], roster["weekStartsOn"], len(roster["templates"])) == (2, "monday", 14)
+
+
+def test_schedules_validate_exits_with_the_errors(tmp_path):
+    result = run_without_settings("schedules", "validate", write_file(tmp_path, "a.csv", build_grid("early")))
+
+    assert (result.returncode, result.stdout) == (1, "")
+    assert result.stderr.startswith('row 2, column "Mon": "early" is not a shift.')
+
+
+def test_timetables_validate_prints_counts_without_settings(tmp_path):
+    result = run_without_settings("timetables", "validate", write_file(tmp_path, "a.zip", build_zip(GTFS_FILES)))
+
+    assert json.loads(result.stdout) == {"trainCount": 1, "tripCount": 1, "stopTimeCount": 3}
+
+
+def test_reference_validate_prints_the_rows(tmp_path):
+    output = run_command("reference", "validate", "codes", write_file(tmp_path, "a.csv", CODES_FILE))
+
+    assert json.loads(output) == {"items": [{"kind": "absence", "code": "SL", "label": "Sick leave"}]}
+
+
+def test_imported_schedule_is_listed(tmp_path, depot):
+    path = write_file(tmp_path, "a.csv", build_grid(week_count=2))
+
+    run_command("schedules", "import", path, "--depot", depot.name, "--name", "Drivers A")
+
+    assert f"{depot.name}\tDrivers A\t2 weeks\tversion 1" in run_command("schedules", "list")
+
+
+def test_dry_run_publishes_nothing(tmp_path, depot):
+    path = write_file(tmp_path, "a.csv", build_grid())
+
+    run_command("schedules", "import", path, "--depot", depot.name, "--name", "Drivers A", "--dry-run")
+
+    assert run_command("schedules", "list") == ""
+
+
+def test_imported_timetable_is_served(tmp_path, user_client):
+    run_command("timetables", "import", write_file(tmp_path, "a.zip", build_zip(GTFS_FILES)))
+
+    assert user_client.get("/reference/timetables").json()["trips"][0]["trainNumber"] == "0529"
+
+
+def test_imported_codes_are_served(tmp_path, user_client):
+    run_command("reference", "import", "codes", write_file(tmp_path, "a.csv", CODES_FILE))
+
+    assert user_client.get("/reference/codes").json()["items"][0]["code"] == "SL"
