@@ -1,0 +1,58 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { radius, spacing } from '../theme/tokens';
+import { Icon, type IconName } from './Icon';
+import { useSurfaceColors } from './surface';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+type ActionTileProps = {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  isDisabled?: boolean;
+  'aria-label'?: string;
+};
+
+export function ActionTile({
+  icon,
+  label,
+  onPress,
+  isDisabled,
+  'aria-label': ariaLabel,
+}: ActionTileProps): ReactElement {
+  const { raised } = useSurfaceColors();
+  return (
+    <Touchable
+      aria-label={ariaLabel}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={[styles.tile, { backgroundColor: raised }]}
+    >
+      <Icon name={icon} size={22} color="accent" />
+      <Text variant="footnote" weight="medium" align="center">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** Tiles share the width, and move to a second line when their labels do not fit. */
+export function ActionTileRow({ children }: { children: ReactNode }): ReactElement {
+  return <View style={styles.row}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  tile: {
+    flexGrow: 1,
+    minHeight: 60,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.card,
+  },
+});
