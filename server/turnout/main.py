@@ -12,6 +12,7 @@ from turnout import health
 from turnout.accounts.router import public_router as public_accounts_router
 from turnout.accounts.router import router as accounts_router
 from turnout.backups.router import router as backups_router
+from turnout.colleagues.router import router as colleagues_router
 from turnout.config import GIGABYTE, MEGABYTE, get_settings
 from turnout.depots.router import router as depots_router
 from turnout.error_handlers import register_error_handlers
@@ -22,10 +23,16 @@ from turnout.errors import (
     RequestTooLargeError,
     describe_errors,
 )
+from turnout.holidays.router import router as holidays_router
 from turnout.logs import configure_logging
 from turnout.middleware import BodyLimitMiddleware, RequestLogMiddleware
 from turnout.reference.router import router as reference_router
 from turnout.schedules.router import router as schedules_router
+from turnout.sharing.router import feed_router
+from turnout.sharing.router import router as sharing_router
+from turnout.swaps.router import router as swaps_router
+from turnout.websocket.hub import EventHub, run_event_hub
+from turnout.websocket.router import router as websocket_router
 
 MAX_JSON_BODY_BYTES = MEGABYTE
 
@@ -36,6 +43,12 @@ ROUTERS = [
     depots_router,
     reference_router,
     schedules_router,
+    colleagues_router,
+    holidays_router,
+    swaps_router,
+    sharing_router,
+    feed_router,
+    websocket_router,
 ]
 
 
@@ -44,8 +57,9 @@ def get_operation_id(route: APIRoute) -> str:
 
 
 @asynccontextmanager
-async def run_lifespan(_app: FastAPI) -> AsyncIterator[None]:
-    yield
+async def run_lifespan(_app: FastAPI) -> AsyncIterator[dict[str, EventHub]]:
+    async with run_event_hub() as event_hub:
+        yield {"event_hub": event_hub}
 
 
 def create_api(backup_max_bytes: int = GIGABYTE) -> FastAPI:

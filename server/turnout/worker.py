@@ -16,8 +16,11 @@ from turnout.accounts.service import purge_expired_credentials
 from turnout.backups.storage import purge_staged_files
 from turnout.config import get_settings
 from turnout.database import open_session
+from turnout.idempotency.service import purge_idempotency_keys
 from turnout.logs import configure_logging
 from turnout.mail.delivery import send_pending_emails
+from turnout.sharing.service import purge_shared_days
+from turnout.swaps.lifecycle import expire_offers, purge_offers
 
 
 def purge_consumed_messages(session: Session) -> None:
@@ -34,6 +37,10 @@ PERIODIC_TASKS: dict[Callable[[Session], object], timedelta] = {
     send_pending_emails: timedelta(seconds=5),
     purge_expired_credentials: timedelta(hours=1),
     purge_interrupted_uploads: timedelta(hours=1),
+    expire_offers: timedelta(minutes=1),
+    purge_offers: timedelta(hours=1),
+    purge_shared_days: timedelta(hours=1),
+    purge_idempotency_keys: timedelta(hours=1),
     purge_consumed_messages: timedelta(minutes=10),
 }
 

@@ -1,0 +1,61 @@
+"""Tests against a uvicorn process. The workers' HTTP requests run in the test process, on the same database."""
+
+import json
+import socket
+import subprocess
+import sys
+from contextlib import contextmanager
+from pathlib import PurePosixPath
+
+import httpx
+import pytest
+from websockets.sync.client import connect
+
+TIMEOUT_SECONDS = 60
+
+
+@pytest.fixture(scope="module")
+def log_path(tmp_path_factory):
+    return tmp_path_factory.mktemp("uvicorn") / "output.log"
+
+
+@pytest.fixture(scope="module")
+def server_address(database, log_path):
+    # The socket is bound here, so connections wait in its backlog until uvicorn has started.
+    with socket.create_server(("127.0.0.1", 0)) as listener, log_path.open("w") as log_file:
+        arguments = ["turnout.main:create_app", "--factory", "--fd", str(listener.fileno())]
+        with subprocess.Popen(
+            [sys.executable, "-m", "uvicorn", *arguments],
+            pass_fds=[listener.fileno()],
+            stdout=log_file,
+            stderr=log_file,
+        ) as process:
+            yield f"127.0.0.1:{listener.getsockname()[1]}"
+            process.terminate()
+
+
+@contextmanager
+def open_socket(server_address, token):
+    with connect(f"ws://{server_address}/ws", open_timeout=TIMEOUT_SECONDS, proxy=None) as websocket:
+        websocket.send(json.dumps({"type": "authenticate", "token": token}))
+        assert json.loads(websocket.recv(TIMEOUT_SECONDS)) == {"type": "ready"}
+        yield websocket
+
+
+def test_event_reaches_a_client_of_another_process(server_address, sender, recipient):
+    with open_socket(server_address, recipient.token) as websocket:
+        offer = sender.create_offer(recipientId=recipient.id)
+
+        assert json.loads(websocket.recv(TIMEOUT_SECONDS)) == {"type": "swapChanged", "offerId": offer["id"]}
+
+
+def test_log_contains_neither_the_feed_secret_nor_the_socket_token(server_address, log_path, sender):
+    feed_path = sender.create_feed()
+
+    httpx.get(f"http://{server_address}{feed_path}", timeout=TIMEOUT_SECONDS, trust_env=False).raise_for_status()
+    with open_socket(server_address, sender.token):
+        log = log_path.read_text()
+
+    assert "/feeds/" in log
+    assert PurePosixPath(feed_path).stem not in log
+    assert sender.token not in log
