@@ -109,10 +109,11 @@ def test_sunday_first_grid_starts_its_weeks_on_sunday():
     assert [template.weekday for template in roster.templates if not template.is_rest_day] == [7]
 
 
-def test_grid_that_starts_midweek_is_refused():
-    content = build_csv("week,wed,thu,fri,sat,sun,mon,tue", "1,RD,RD,RD,RD,RD,RD,RD")
+@pytest.mark.parametrize("days", ["wed,thu,fri,sat,sun,mon,tue", "sun,sat,fri,thu,wed,tue,mon"])
+def test_grid_with_an_unclear_week_start_is_refused(days):
+    content = build_csv(days, "RD,RD,RD,RD,RD,RD,RD")
 
-    assert get_locations(parse_roster, content, "grid.csv") == [(1, "wed")]
+    assert get_locations(parse_roster, content, "grid.csv") == [(1, days[:3])]
 
 
 @pytest.mark.parametrize(

@@ -50,6 +50,13 @@ def test_stop_after_midnight_counts_from_the_service_day(arrival):
     assert trip.stops[1] == TripStop("B", 1510, None)
 
 
+@pytest.mark.parametrize("text", ["4 412", "4.412", '"4,412"', "4412.0"])
+def test_number_format_is_removed_from_a_train_number(text):
+    [trip] = parse_rows(f"{text},A,,14:02", "4412,B,15:26,")
+
+    assert trip.train_number == "4412"
+
+
 def test_sequence_column_orders_the_stops():
     [trip] = parse_rows("1,10,B,15:26,", "1,9,A,,14:02", header="trainNo,seq,station,arr,dep")
 

@@ -48,7 +48,7 @@ def test_weekday_lists_and_ranges_are_expanded(text, expected):
     assert parse_weekdays(text) == expected
 
 
-@pytest.mark.parametrize("text", ["2026-12-25", "20261225", "25/12/2026", "12/25/2026", "25.12.2026"])
+@pytest.mark.parametrize("text", ["2026-12-25", "20261225", "25/12/2026", "12/25/2026", "25.12.2026", "25 Dec 2026"])
 def test_date_with_one_reading_is_accepted(text):
     assert parse_date(text) == date(2026, 12, 25)
 

@@ -59,4 +59,6 @@ class IssueCollector:
 
 
 def quote_value(value: str) -> str:
+    """Returns `value` in quotes, shortened and on one line."""
+    value = " ".join(value.split())
     return f'"{value}"' if len(value) <= MAX_QUOTED_LENGTH else f'"{value[:MAX_QUOTED_LENGTH]}…"'

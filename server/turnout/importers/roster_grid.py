@@ -45,11 +45,13 @@ def parse_week_number(text: str) -> int:
 
 
 def _get_week_start(table: Table) -> WeekStart:
-    first_day = next(name for name in table.header.column_indexes if name in WEEKDAY_NAMES)
-    if first_day not in {"Monday", "Sunday"}:
-        message = "The first day column must be Monday or Sunday."
-        raise InvalidFileError(ImportIssue(message, table.header.row_number, table.header.get_heading(first_day)))
-    return WeekStart(first_day.lower())
+    days = [name for name in table.header.column_indexes if name in WEEKDAY_NAMES]
+    if days[0] == "Monday":
+        return WeekStart.MONDAY
+    if days[:2] == ["Sunday", "Monday"]:
+        return WeekStart.SUNDAY
+    message = "The day columns must run from Monday to Sunday, or from Sunday to Saturday."
+    raise InvalidFileError(ImportIssue(message, table.header.row_number, table.header.get_heading(days[0])))
 
 
 def _is_note(row: Row) -> bool:

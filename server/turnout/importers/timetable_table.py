@@ -48,7 +48,7 @@ def parse_timetable_table(content: bytes, file_name: str) -> list[Trip]:
     dates_by_train: dict[str, ServiceDates] = defaultdict(ServiceDates)
     for row in table.rows:
         with issues.capture():
-            train_number = row.parse_required("train", str)
+            train_number = row.parse_required("train", _parse_train_number)
             if any(row.get_text(name) for name in CALENDAR_FIELDS):
                 dates_by_train[train_number] = _parse_service_dates(row)
             rows_by_trip[train_number, dates_by_train[train_number]].append(_parse_stop(row))
@@ -65,6 +65,13 @@ def parse_timetable_table(content: bytes, file_name: str) -> list[Trip]:
             trips.append(Trip.model_validate({"train_number": train_number, "stops": stops, **dates._asdict()}))
     issues.raise_if_any()
     return trips
+
+
+def _parse_train_number(text: str) -> str:
+    """Removes a spreadsheet's number format, so that "4,412" and "4412.0" can be found as 4412."""
+    if re.fullmatch(r"\d{1,3}([\s,.]\d{3})+", text):
+        return re.sub(r"\D", "", text)
+    return re.sub(r"^(\d+)[.,]00?$", r"\1", text)
 
 
 def _parse_stop(row: Row) -> StopRow:

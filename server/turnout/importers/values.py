@@ -19,6 +19,8 @@ _DAY_FRACTION = re.compile(r"0\.\d+")
 _COMPACT_DATE = re.compile(r"(\d{4})(\d\d)(\d\d)")
 _YEAR_FIRST_DATE = re.compile(r"(\d{4})[-/.](\d\d?)[-/.](\d\d?)(?:[ T]00:00(?::00)?)?")
 _YEAR_LAST_DATE = re.compile(r"(\d\d?)[-/.](\d\d?)[-/.](\d{4})")
+_NAMED_MONTH_DATE = re.compile(r"(\d\d?)[ -]([a-z]{3})[a-z]*[ -](\d{4})")
+_MONTH_PREFIXES = ("jan", "feb", "mar", "apr", "may", "jun", "jul", "aug", "sep", "oct", "nov", "dec")
 _TRUE_WORDS = frozenset({"true", "t", "yes", "y", "1", "x"})
 _FALSE_WORDS = frozenset({"false", "f", "no", "n", "0"})
 _WEEKDAY_BY_PREFIX = {
@@ -87,13 +89,15 @@ def parse_weekdays(text: str) -> list[int]:
 
 @lru_cache(maxsize=8192)
 def parse_date(text: str) -> date:
-    """Accepts 2026-12-25, 20261225 and 25/12/2026. Refuses 01/02/2026, which has two readings."""
+    """Accepts 2026-12-25, 20261225, 25 Dec 2026 and 25/12/2026. Refuses 01/02/2026, which has two readings."""
     readings: set[tuple[int, int, int]] = set()
     if match := _COMPACT_DATE.fullmatch(text) or _YEAR_FIRST_DATE.fullmatch(text):
         readings = {(int(match[1]), int(match[2]), int(match[3]))}
     elif match := _YEAR_LAST_DATE.fullmatch(text):
         first, second, year = map(int, match.groups())
         readings = {(year, month, day) for month, day in ((first, second), (second, first)) if month <= 12}
+    elif (match := _NAMED_MONTH_DATE.fullmatch(text.casefold())) and match[2] in _MONTH_PREFIXES:
+        readings = {(int(match[3]), _MONTH_PREFIXES.index(match[2]) + 1, int(match[1]))}
     if len(readings) > 1:
         raise ValueError(f"{quote_value(text)} could start with the day or the month. Write it as YYYY-MM-DD.")
     try:
