@@ -3,7 +3,8 @@ from functools import partial
 import pytest
 
 from tests.collaboration.factories import build_holiday, build_holiday_deletion, build_holiday_edit
-from tests.collaboration.workers import get_error, run_in_parallel
+from tests.collaboration.workers import run_in_parallel
+from tests.responses import get_error
 
 
 def list_holiday_ids(worker):

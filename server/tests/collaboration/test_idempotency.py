@@ -5,7 +5,8 @@ from uuid import uuid4
 from sqlalchemy import select, update
 
 from tests.collaboration.factories import build_offer
-from tests.collaboration.workers import get_error, run_in_parallel
+from tests.collaboration.workers import run_in_parallel
+from tests.responses import get_error
 from turnout.clock import get_current_time
 from turnout.idempotency.models import IdempotencyKey
 from turnout.idempotency.service import purge_idempotency_keys

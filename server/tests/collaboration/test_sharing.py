@@ -7,7 +7,7 @@ import pytest
 from sqlalchemy import select
 
 from tests.collaboration.factories import LATE_SHIFT, OFFER_DATE, build_rotation
-from tests.collaboration.workers import get_error
+from tests.responses import get_error
 from turnout.sharing.models import SharedDayRecord
 from turnout.sharing.service import purge_shared_days
 

@@ -1,7 +1,7 @@
 import pytest
 
 from tests.collaboration.factories import build_holiday
-from tests.collaboration.workers import get_error
+from tests.responses import get_error
 
 
 @pytest.fixture(params=["colleague", "other_depot_worker"])

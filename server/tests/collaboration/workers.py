@@ -3,6 +3,7 @@ from threading import Barrier
 from uuid import uuid4
 
 from tests.collaboration.factories import LATE_SHIFT, build_offer
+from tests.responses import get_error
 
 
 class Worker:
@@ -67,8 +68,8 @@ class Worker:
         self.upload_days(rotations_by_date).raise_for_status()
 
 
-def get_error(response):
-    return response.status_code, response.json().get("code")
+def list_errors(responses):
+    return [get_error(response) for response in responses if not response.is_success]
 
 
 def run_in_parallel(functions):

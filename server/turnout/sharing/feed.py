@@ -41,7 +41,7 @@ def _create_calendar() -> Calendar:
     calendar.add("prodid", "-//Turnout//Calendar feed//EN")
     calendar.add("version", "2.0")
     calendar.calendar_name = "Turnout"
-    calendar.refresh_interval = REFRESH_INTERVAL
+    calendar.add("refresh-interval", REFRESH_INTERVAL, parameters={"VALUE": "DURATION"})
     return calendar
 
 
