@@ -1,0 +1,35 @@
+import { calculateMonthAccounting } from '../../src/domain/accounting';
+import { reconcilePayslip } from '../../src/domain/payslip';
+import { createInputsWithDays } from '../factories/calendar';
+import { createAccountingEntry, createAllowance, createPayRules, createTotalsInputs } from '../factories/pay';
+
+const accounting = calculateMonthAccounting(
+  createTotalsInputs({
+    calendar: createInputsWithDays({ '2026-03-10': '07:00-15:00', '2026-03-11': '07:00-15:00' }),
+    payRules: [createPayRules({ allowances: [createAllowance({ isTaxable: true })], withholdingBasisPoints: 1000 })],
+  }),
+  [createAccountingEntry({ type: 'deduction', amount: 500 })],
+  '2026-03',
+);
+const EXPECTED_AMOUNTS = { 'allowance:allowance-1': 2000, 'entry:entry-1': 500, withholding: 200 };
+
+test('an underpaid allowance has a negative difference and the days behind it', () => {
+  expect(reconcilePayslip(accounting, { 'allowance:allowance-1': 1000 }).lines[0]).toMatchObject({
+    difference: -1000,
+    dates: ['2026-03-10', '2026-03-11'],
+  });
+});
+
+test.each([{ 'entry:entry-1': 550 }, { withholding: 250 }])('deducting 0.50 too much in %o lowers the net', (paid) => {
+  expect(reconcilePayslip(accounting, { ...EXPECTED_AMOUNTS, ...paid }).netDifference).toBe(-50);
+});
+
+test.each([
+  ['unchecked', {}],
+  ['incomplete', { withholding: 200 }],
+  ['matches', EXPECTED_AMOUNTS],
+  ['differs', { 'allowance:allowance-1': 0 }],
+  ['differs', { 'allowance:allowance-1': 2050, withholding: 250 }],
+])('the status is %s for %o', (status, paidAmounts) => {
+  expect(reconcilePayslip(accounting, paidAmounts).status).toBe(status);
+});
