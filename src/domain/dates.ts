@@ -79,9 +79,10 @@ export function listMonths(year: number): IsoMonth[] {
   return Array.from({ length: MONTHS_PER_YEAR }, (_, index) => `${year}-${padTwoDigits(index + 1)}`);
 }
 
-export function getMonthRange(month: IsoMonth): DateRange {
-  return { startDate: `${month}-01`, endDate: addDays(`${addMonths(month, 1)}-01`, -1) };
-}
+export const getMonthRange = memoize((month: IsoMonth): Readonly<DateRange> => ({
+  startDate: `${month}-01`,
+  endDate: addDays(`${addMonths(month, 1)}-01`, -1),
+}));
 
 export function getYearRange(year: number): DateRange {
   return { startDate: `${year}-01-01`, endDate: `${year}-12-31` };

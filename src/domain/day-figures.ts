@@ -1,9 +1,9 @@
-import { addDays, getMinutesBetween, type DateRange, type IsoDate } from './dates';
+import { getMinutesBetween, type DateRange, type IsoDate } from './dates';
+import { getNightMinutes } from './night-minutes';
 import { sumBy } from './numbers';
 import { getPayRulesOn, type PayRules } from './pay-rules';
 import { getScheduledRotation, resolveDays } from './resolve-days';
-import type { CalendarInputs, ResolvedDay } from './resolved-day';
-import { getShiftInterval, type Interval } from './rotation';
+import type { ActualDay, CalendarInputs, ResolvedDay } from './resolved-day';
 
 export type TotalsInputs = {
   calendar: CalendarInputs;
@@ -69,35 +69,13 @@ export function listFigureDays(days: readonly MeasuredDay[], name: FigureName): 
 }
 
 function calculateFigures(inputs: TotalsInputs, day: ResolvedDay, payRules: PayRules): Figures {
-  const { actual } = day;
   const figures = createZeroFigures();
-  if (actual.kind === 'shift' || actual.kind === 'spare') {
-    figures.partialAbsenceMinutes = sumBy(day.partialAbsences, ({ minutes }) => minutes ?? 0);
-  }
-  switch (actual.kind) {
+  switch (day.actual.kind) {
     case 'shift':
-      figures.workedMinutes = Math.max(
-        0,
-        getMinutesBetween(actual.startAt, actual.endAt) - figures.partialAbsenceMinutes,
-      );
-      if (figures.workedMinutes === 0) break;
-      figures.nightMinutes = Math.min(
-        figures.workedMinutes,
-        getNightMinutes(day.date, actual, payRules, inputs.calendar.timeZone),
-      );
-      figures.overtimeMinutes = Math.max(0, figures.workedMinutes - payRules.dailyMinutes);
-      figures.workedDays = 1;
-      figures.restDaysWorked = Number(day.planned?.rotation.isRestDay === true);
-      figures.restsAway = Number(actual.rotation.restType === 'away');
-      figures.publicHolidaysWorked = Number(inputs.publicHolidayDates.has(day.date));
-      break;
-    case 'absence':
-      // A rest day inside an absence stays a rest day.
-      figures.restDays = Number(getScheduledRotation(day)?.isRestDay === true);
-      figures.absenceDays = 1 - figures.restDays;
-      break;
+      return calculateShiftFigures(inputs, day, day.actual, payRules);
     case 'spare':
       figures.spareDays = 1;
+      figures.partialAbsenceMinutes = sumPartialAbsences(day);
       break;
     case 'rest':
       figures.restDays = 1;
@@ -105,17 +83,38 @@ function calculateFigures(inputs: TotalsInputs, day: ResolvedDay, payRules: PayR
     case 'holiday':
       figures.holidayDays = 1;
       break;
+    case 'absence':
+      // A rest day inside an absence stays a rest day.
+      if (getScheduledRotation(day)?.isRestDay) figures.restDays = 1;
+      else figures.absenceDays = 1;
+      break;
   }
   return figures;
 }
 
-/** A shift can touch the nights that begin on the day before its date, on its date and on the day after. */
-function getNightMinutes(date: IsoDate, shift: Interval, payRules: PayRules, timeZone: string): number {
-  const nightTimes = { startTime: payRules.nightStart, endTime: payRules.nightEnd, endsNextDay: false };
-  return sumBy([-1, 0, 1], (dayOffset) => {
-    const night = getShiftInterval(addDays(date, dayOffset), nightTimes, timeZone);
-    return Math.max(0, getMinutesBetween(Math.max(shift.startAt, night.startAt), Math.min(shift.endAt, night.endAt)));
-  });
+function calculateShiftFigures(
+  { calendar, publicHolidayDates }: TotalsInputs,
+  day: ResolvedDay,
+  shift: Extract<ActualDay, { kind: 'shift' }>,
+  payRules: PayRules,
+): Figures {
+  const figures = createZeroFigures();
+  figures.partialAbsenceMinutes = sumPartialAbsences(day);
+  const workedMinutes = getMinutesBetween(shift.startAt, shift.endAt) - figures.partialAbsenceMinutes;
+  if (workedMinutes <= 0) return figures;
+
+  figures.workedMinutes = workedMinutes;
+  figures.nightMinutes = Math.min(workedMinutes, getNightMinutes(day.date, shift, payRules, calendar.timeZone));
+  figures.overtimeMinutes = Math.max(0, workedMinutes - payRules.dailyMinutes);
+  figures.workedDays = 1;
+  figures.restDaysWorked = day.planned?.rotation.isRestDay ? 1 : 0;
+  figures.restsAway = shift.rotation.restType === 'away' ? 1 : 0;
+  figures.publicHolidaysWorked = publicHolidayDates.has(day.date) ? 1 : 0;
+  return figures;
+}
+
+function sumPartialAbsences(day: ResolvedDay): number {
+  return sumBy(day.partialAbsences, ({ minutes }) => minutes ?? 0);
 }
 
 function createZeroFigures(): Figures {
