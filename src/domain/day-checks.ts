@@ -36,7 +36,7 @@ export function checkRotationChange(
   return checkDay({ ...inputs, overridesByDate }, change.date, limits);
 }
 
-/** `checkRotationChange` on a plain list, such as a colleague's shared rotations. A missing date counts as not worked. */
+/** `checkRotationChange` on a plain list, such as a colleague's rotations. A missing date counts as not worked. */
 export function checkChangeInRotations(
   rotations: readonly DatedRotation[],
   change: DatedRotation,

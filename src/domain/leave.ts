@@ -48,7 +48,7 @@ export function calculateLeaveCost(inputs: CalendarInputs, range: DateRange & { 
   };
 }
 
-/** Counts each working day once, in the year in which it falls. `remainingDayCount` is negative past the entitlement. */
+/** Counts each working day once, in its own year. `remainingDayCount` is negative past the entitlement. */
 export function calculateLeaveBalance(inputs: CalendarInputs, year: number, entitlementDays: number): LeaveBalance {
   const days = resolveDays(inputs, getYearRange(year));
   const confirmedDayCount = days.filter(({ actual }) => actual.kind === 'holiday').length;

@@ -31,7 +31,7 @@ export function getEarliestNextStart(shift: Shift, limits: RestLimits): number {
   return addMinutes(shift.endAt, getMinimumRestMinutes(shift.rotation.restType, limits));
 }
 
-/** The rests between consecutive shifts. One that contains a spare day has no known length, and is listed only as a conflict. */
+/** The rests between shifts. One that contains a spare day has no known length, so only a conflict is listed. */
 export function listRestPeriods(workDays: readonly WorkDay[], limits: RestLimits): RestPeriod[] {
   const periods: RestPeriod[] = [];
   let previous: Shift | null = null;

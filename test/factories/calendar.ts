@@ -30,7 +30,7 @@ export function parseRotation(cell: string, fields: Partial<Rotation> = {}): Rot
   return createRotation({ startTime: cell.slice(0, 5), endTime: cell.slice(6), ...fields });
 }
 
-/** By default 6 weeks of 07:00–15:00 from Monday to Friday, with week and weekday in the code: "501" is Monday of week 5. */
+/** By default 6 weeks of 07:00–15:00 from Monday to Friday. The code "501" is Monday of week 5. */
 export function createScheduleVersion(fields: Partial<ScheduleVersion> = {}): ScheduleVersion {
   const weekCount = fields.weekCount ?? 6;
   return {
