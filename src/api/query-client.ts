@@ -1,0 +1,46 @@
+import { experimental_createQueryPersister } from '@tanstack/query-persist-client-core';
+import { QueryClient } from '@tanstack/react-query';
+
+import type { KeyValueStore } from '../platform/key-value-store';
+
+/** Spread into the options of a query that must not outlive the process, such as a read of the local database. */
+export const TRANSIENT_QUERY_OPTIONS = { persister: undefined, gcTime: 5 * 60_000 } as const;
+
+/** Resolves to a client that already holds every response stored under `keyPrefix`. Responses never expire. */
+export async function createPersistedQueryClient(
+  keyValueStore: KeyValueStore,
+  keyPrefix: string,
+): Promise<QueryClient> {
+  const prefix = `${keyPrefix}query`;
+  const persister = experimental_createQueryPersister({
+    prefix,
+    maxAge: Infinity,
+    storage: {
+      getItem: (key) => keyValueStore.getItem(key),
+      setItem: (key, value) => keyValueStore.setItem(key, value),
+      removeItem: (key) => keyValueStore.removeItem(key),
+      entries: () => readEntries(keyValueStore, prefix),
+    },
+  });
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      queries: {
+        persister: persister.persisterFn,
+        gcTime: Infinity,
+        staleTime: 60_000,
+        // An offline request fails at once instead of pausing, so a screen can show its offline state.
+        networkMode: 'always',
+        refetchOnReconnect: true,
+        retry: false,
+      },
+      mutations: { networkMode: 'always' },
+    },
+  });
+  await persister.restoreQueries(queryClient);
+  return queryClient;
+}
+
+async function readEntries(keyValueStore: KeyValueStore, prefix: string): Promise<[string, string][]> {
+  const keys = (await keyValueStore.getAllKeys()).filter((key) => key.startsWith(prefix));
+  return Promise.all(keys.map(async (key): Promise<[string, string]> => [key, (await keyValueStore.getItem(key)) ?? '']));
+}
