@@ -1,0 +1,12 @@
+import { renewToken } from '../services/token-renewal';
+import type { Account } from '../state/account';
+import type { AppRuntime } from '../state/runtime';
+
+/** A task is idempotent, does nothing costly when nothing is due, and keeps its own runs from overlapping. */
+export type SyncTask = (account: Account, runtime: AppRuntime) => Promise<void>;
+
+/** Derive their output from the store. They run after every store change and with every full synchronisation. */
+export const DATA_CHANGE_TASKS: SyncTask[] = [];
+
+/** Run with every full synchronisation: at launch, on foreground, on reconnection and in background fetch. */
+export const REFRESH_TASKS: SyncTask[] = [renewToken];

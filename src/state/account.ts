@@ -1,0 +1,84 @@
+import type { QueryClient } from '@tanstack/react-query';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { type ApiClient, createApiClient, type Credentials } from '../api/client';
+import type { User } from '../api/accounts';
+import { createPersistedQueryClient } from '../api/query-client';
+import type { Platform } from '../platform/platform';
+import {
+  getAccountKeyPrefix,
+  getDeviceDatabasePath,
+  getPersonalDatabasePath,
+  getPhotoDirectory,
+  readDataDirectory,
+} from '../storage/account-locations';
+import { type Database, openDatabase } from '../storage/database';
+import { DEVICE_MIGRATIONS } from '../storage/migrations/device';
+import { PERSONAL_MIGRATIONS } from '../storage/migrations/personal';
+import { loadPersonalData, PERSONAL_DATA_KEYS, type PersonalData } from '../storage/personal-data';
+import { readSettings, type Settings } from '../storage/settings';
+
+export type AccountState = PersonalData & { user: User; settings: Settings };
+
+/** One user's open data. Actions and services take it as their first argument. */
+export type Account = {
+  userId: string;
+  platform: Platform;
+  credentials: Credentials;
+  api: ApiClient;
+  queryClient: QueryClient;
+  /** FileSystem path of the directory that holds the personal database and the photos. */
+  dataDirectory: string;
+  personalDatabase: Database;
+  deviceDatabase: Database;
+  store: StoreApi<AccountState>;
+  /** Aborted when the account closes. Long work checks it between steps. */
+  signal: AbortSignal;
+  close(): Promise<void>;
+};
+
+export async function openAccount(platform: Platform, user: User, sessionCredentials: Credentials): Promise<Account> {
+  const { fileSystem, keyValueStore, network, sqlite } = platform;
+  const dataDirectory = await readDataDirectory(keyValueStore, user.id);
+  await fileSystem.createDirectory(getPhotoDirectory(dataDirectory));
+
+  const [personalDatabase, deviceDatabase, settings, queryClient] = await Promise.all([
+    openDatabase(sqlite, getPersonalDatabasePath(dataDirectory), PERSONAL_MIGRATIONS),
+    openDatabase(sqlite, getDeviceDatabasePath(user.id), DEVICE_MIGRATIONS),
+    readSettings(keyValueStore, user.id),
+    createPersistedQueryClient(keyValueStore, getAccountKeyPrefix(user.id)),
+  ]);
+  const personalData = await loadPersonalData(personalDatabase, PERSONAL_DATA_KEYS);
+
+  const controller = new AbortController();
+  const credentials = restrictCredentials(sessionCredentials, controller.signal);
+  return {
+    userId: user.id,
+    platform,
+    credentials,
+    api: createApiClient(network, credentials),
+    queryClient,
+    dataDirectory,
+    personalDatabase,
+    deviceDatabase,
+    store: createStore<AccountState>(() => ({ ...personalData, user, settings })),
+    signal: controller.signal,
+    async close() {
+      controller.abort();
+      queryClient.clear();
+      await Promise.all([personalDatabase.close(), deviceDatabase.close()]);
+    },
+  };
+}
+
+/** Keeps work that outlives its account from sending requests with the next account's token. */
+function restrictCredentials(credentials: Credentials, signal: AbortSignal): Credentials {
+  return {
+    ...credentials,
+    async getToken() {
+      const token = await credentials.getToken();
+      if (signal.aborted) throw new Error('The account is closed');
+      return token;
+    },
+  };
+}
