@@ -1,7 +1,10 @@
 import { experimental_createQueryPersister } from '@tanstack/query-persist-client-core';
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type QueryKey } from '@tanstack/react-query';
 
 import type { KeyValueStore } from '../platform/key-value-store';
+
+/** What a resource's query factory returns, for `useQuery` and `fetchQuery` alike. */
+export type ResourceQuery<Data> = { queryKey: QueryKey; queryFn: () => Promise<Data>; staleTime?: number };
 
 /** Spread into the options of a query that must not outlive the process, such as a read of the local database. */
 export const TRANSIENT_QUERY_OPTIONS = { persister: undefined, gcTime: 5 * 60_000 } as const;
@@ -42,5 +45,7 @@ export async function createPersistedQueryClient(
 
 async function readEntries(keyValueStore: KeyValueStore, prefix: string): Promise<[string, string][]> {
   const keys = (await keyValueStore.getAllKeys()).filter((key) => key.startsWith(prefix));
-  return Promise.all(keys.map(async (key): Promise<[string, string]> => [key, (await keyValueStore.getItem(key)) ?? '']));
+  return Promise.all(
+    keys.map(async (key): Promise<[string, string]> => [key, (await keyValueStore.getItem(key)) ?? '']),
+  );
 }

@@ -35,7 +35,8 @@ export function useLifecycleSync(): void {
   );
 
   useEffect(
-    () => runtime.platform.scheduler.subscribe((event) => void handleNotificationEvent(runtime, event).catch(reportError)),
+    () =>
+      runtime.platform.scheduler.subscribe((event) => void handleNotificationEvent(runtime, event).catch(reportError)),
     [runtime],
   );
 }

@@ -2,7 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { type ApiClient, createApiClient, type Credentials } from '../api/client';
-import type { User } from '../api/accounts';
+import type { UserResponse } from '../api/generated/types.gen';
 import { createPersistedQueryClient } from '../api/query-client';
 import type { Platform } from '../platform/platform';
 import {
@@ -18,7 +18,7 @@ import { PERSONAL_MIGRATIONS } from '../storage/migrations/personal';
 import { loadPersonalData, PERSONAL_DATA_KEYS, type PersonalData } from '../storage/personal-data';
 import { readSettings, type Settings } from '../storage/settings';
 
-export type AccountState = PersonalData & { user: User; settings: Settings };
+export type AccountState = PersonalData & { user: UserResponse; settings: Settings };
 
 /** One user's open data. Actions and services take it as their first argument. */
 export type Account = {
@@ -37,7 +37,11 @@ export type Account = {
   close(): Promise<void>;
 };
 
-export async function openAccount(platform: Platform, user: User, sessionCredentials: Credentials): Promise<Account> {
+export async function openAccount(
+  platform: Platform,
+  user: UserResponse,
+  sessionCredentials: Credentials,
+): Promise<Account> {
   const { fileSystem, keyValueStore, network, sqlite } = platform;
   const dataDirectory = await readDataDirectory(keyValueStore, user.id);
   await fileSystem.createDirectory(getPhotoDirectory(dataDirectory));

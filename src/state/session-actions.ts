@@ -1,6 +1,7 @@
-import { type SignInResult, type User, userSchema } from '../api/accounts';
 import type { Credentials } from '../api/client';
 import { ApiError } from '../api/errors';
+import type { AuthResponse, UserResponse } from '../api/generated/types.gen';
+import { zUserResponse } from '../api/generated/zod.gen';
 import { type Account, openAccount } from './account';
 import type { AppRuntime } from './runtime';
 
@@ -11,7 +12,7 @@ export function restoreSession(runtime: AppRuntime): Promise<void> {
   return runtime.enqueueTransition(() => openStoredAccount(runtime));
 }
 
-export function startSession(runtime: AppRuntime, { token, user }: SignInResult): Promise<void> {
+export function startSession(runtime: AppRuntime, { token, user }: AuthResponse): Promise<void> {
   return runtime.enqueueTransition(async () => {
     const { account } = runtime.sessionStore.getState();
     if (account?.userId !== user.id) await closeCurrentAccount(runtime);
@@ -27,7 +28,7 @@ export function startSession(runtime: AppRuntime, { token, user }: SignInResult)
 }
 
 /** Stores a renewed token, unless the session of `account` ended while the request was in flight. */
-export function renewSession(runtime: AppRuntime, account: Account, result: SignInResult): Promise<void> {
+export function renewSession(runtime: AppRuntime, account: Account, result: AuthResponse): Promise<void> {
   return runtime.enqueueTransition(async () => {
     const session = runtime.sessionStore.getState();
     if (session.status !== 'signed-in' || session.account !== account) return;
@@ -66,7 +67,7 @@ async function openStoredAccount(runtime: AppRuntime): Promise<void> {
       return;
     }
     const [account, isTokenMissing] = await Promise.all([
-      openAccount(platform, userSchema.parse(JSON.parse(storedUser)), createCredentials(runtime)),
+      openAccount(platform, zUserResponse.parse(JSON.parse(storedUser)), createCredentials(runtime)),
       platform.tokenStore.getToken().then(
         (token) => token === null,
         () => false,
@@ -87,13 +88,13 @@ async function closeCurrentAccount({ platform, sessionStore }: AppRuntime): Prom
   await platform.tokenStore.clearToken();
 }
 
-async function storeSignIn({ platform }: AppRuntime, { token, user }: SignInResult): Promise<void> {
+async function storeSignIn({ platform }: AppRuntime, { token, user }: AuthResponse): Promise<void> {
   await platform.tokenStore.setToken(token);
   await platform.keyValueStore.setItem(CURRENT_USER_KEY, JSON.stringify(user));
 }
 
 /** An unchanged user leaves the store alone, because every store change starts a synchronisation. */
-function updateUser(account: Account, user: User): void {
+function updateUser(account: Account, user: UserResponse): void {
   if (JSON.stringify(account.store.getState().user) !== JSON.stringify(user)) account.store.setState({ user });
 }
 

@@ -1,0 +1,30 @@
+import { type InitialState, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+
+import type { RootStackParamList } from '../shared/navigation/routes';
+import { navigationThemes } from '../shared/theme/navigation-theme';
+import { useTheme } from '../shared/theme/ThemeProvider';
+import { useAccountState } from '../state/context';
+import { RootStack } from './RootStack';
+import { useDeepLinks } from './use-deep-links';
+
+const SETUP_STATE: InitialState = { routes: [{ name: 'Tabs' }, { name: 'ScheduleSetup' }] };
+
+export function SignedInNavigator(): ReactElement {
+  const { colorScheme } = useTheme();
+  const hasSchedule = useAccountState((state) => state.assignments.length > 0);
+  const navigationRef = useNavigationContainerRef<RootStackParamList>();
+  const [isReady, setIsReady] = useState(false);
+  useDeepLinks(navigationRef, isReady);
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={navigationThemes[colorScheme]}
+      initialState={hasSchedule ? undefined : SETUP_STATE}
+      onReady={() => setIsReady(true)}
+    >
+      <RootStack />
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,47 @@
+import { type BottomTabNavigationOptions, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { TabParamList } from '../shared/navigation/routes';
+import type { Theme } from '../shared/theme/theme';
+import { useTheme } from '../shared/theme/ThemeProvider';
+import { fontWeights, spacing, typography } from '../shared/theme/tokens';
+import { Icon } from '../shared/ui/Icon';
+import { MoreScreen } from './screens/MoreScreen';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+const TAB_ICONS = {
+  Calendar: 'calendar_month',
+  Alarms: 'alarm',
+  Summary: 'bar_chart',
+  Reference: 'menu_book',
+  More: 'more_horiz',
+} as const;
+
+export function Tabs(): ReactElement {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  return (
+    <Tab.Navigator screenOptions={({ route }) => createTabOptions(theme, route.name)}>
+      <Tab.Screen name="More" component={MoreScreen} options={{ title: t('tabs.more') }} />
+    </Tab.Navigator>
+  );
+}
+
+function createTabOptions({ colors }: Theme, name: keyof TabParamList): BottomTabNavigationOptions {
+  const { fontSize, fontWeight } = typography.title;
+  const icon = TAB_ICONS[name];
+  return {
+    headerStyle: { backgroundColor: colors.background.grouped },
+    headerShadowVisible: false,
+    headerTitleAlign: 'left',
+    headerTitleStyle: { fontSize, fontWeight },
+    headerRightContainerStyle: { paddingRight: spacing.sm },
+    tabBarActiveTintColor: colors.accent.default,
+    tabBarInactiveTintColor: colors.text.secondary,
+    tabBarLabelPosition: 'below-icon',
+    tabBarLabelStyle: { fontSize: 11, fontWeight: fontWeights.medium },
+    tabBarIcon: ({ focused, color }) => <Icon name={focused ? `${icon}-fill` : icon} fill={color} />,
+  };
+}

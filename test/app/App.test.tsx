@@ -1,0 +1,30 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { openTestAccount, stopRuntime } from '../support/open-test-account';
+import { launchApp, renderApp } from '../support/render-app';
+
+afterEach(() => jest.restoreAllMocks());
+
+test('a signed-in user sees the tabs without a network', async () => {
+  await renderApp({ arrange: async ({ platform }) => platform.network.setOnline(false) });
+
+  expect(await screen.findAllByText('More')).not.toHaveLength(0);
+});
+
+test('the language setting applies at launch', async () => {
+  await renderApp({ settings: { language: 'pt' } });
+
+  expect(await screen.findAllByText('Mais')).not.toHaveLength(0);
+});
+
+test('Try again opens the account after a storage failure at launch', async () => {
+  const { platform, runtime } = await openTestAccount();
+  await stopRuntime(runtime);
+  jest.spyOn(console, 'error').mockImplementation();
+  jest.spyOn(platform.fileSystem, 'createDirectory').mockRejectedValueOnce(new Error('I/O error'));
+  await launchApp(platform);
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Try again' }));
+
+  expect(await screen.findAllByText('More')).not.toHaveLength(0);
+});
