@@ -1,0 +1,42 @@
+import initSqlJs from 'sql.js';
+import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
+import { persist } from 'zustand/middleware';
+import { createStore } from 'zustand/vanilla';
+
+import { createSimulatedPlatform, type SimulatedPlatform } from '../../adapters/create-simulated-platform';
+import type { DiskEntry } from '../../adapters/disk';
+import { createPhoneState, type PhoneState } from '../../adapters/phone-store';
+import { PHONE_STATE_KEY } from '../preview';
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { browserFileDialogs, getObjectUrl } from './file-dialogs';
+import { loadIndexedDbMap } from './indexed-db-map';
+import { createBrowserTransport } from './transport';
+
+const DELIVERY_INTERVAL_MS = 250;
+
+function createInitialState(): PhoneState {
+  const state = createPhoneState({ languageTags: [...navigator.languages] });
+  return { ...state, alarmPermissions: { ...state.alarmPermissions, notifications: 'undetermined' } };
+}
+
+export async function createBrowserPlatform(): Promise<SimulatedPlatform> {
+  const sqlJsPromise = initSqlJs({ locateFile: () => wasmUrl });
+  const [files, items] = await Promise.all([loadIndexedDbMap<DiskEntry>('files'), loadIndexedDbMap<string>('items')]);
+
+  const platform = createSimulatedPlatform({
+    store: createStore<PhoneState>()(persist(createInitialState, { name: PHONE_STATE_KEY })),
+    files,
+    items,
+    dateTimePicker: { presentation: 'inline', Component: BrowserDateTimePicker },
+    dialogs: browserFileDialogs,
+    createTransport: createBrowserTransport,
+    createUri: (path, bytes) => (bytes ? getObjectUrl(bytes) : `file:///${path}`),
+    loadSqlJs: () => sqlJsPromise,
+  });
+
+  if (!navigator.onLine) platform.network.setOnline(false);
+  window.addEventListener('online', () => platform.network.setOnline(true));
+  window.addEventListener('offline', () => platform.network.setOnline(false));
+  setInterval(platform.scheduler.deliverDueNotifications, DELIVERY_INTERVAL_MS);
+  return platform;
+}

@@ -1,0 +1,30 @@
+import type { Bytes } from '../../adapters/disk';
+import type { FileDialogs } from '../../adapters/pickers';
+
+const objectUrls = new WeakMap<Bytes, string>();
+
+export function getObjectUrl(bytes: Bytes): string {
+  const url = objectUrls.get(bytes) ?? URL.createObjectURL(new Blob([bytes]));
+  objectUrls.set(bytes, url);
+  return url;
+}
+
+async function pickFiles(accept: string, multiple: boolean): Promise<Bytes[]> {
+  const input = Object.assign(document.createElement('input'), { type: 'file', accept, multiple, hidden: true });
+  document.body.append(input);
+  await new Promise((resolve) => {
+    input.addEventListener('change', resolve);
+    input.addEventListener('cancel', resolve);
+    input.click();
+  });
+  input.remove();
+  return Promise.all([...(input.files ?? [])].map(async (file) => new Uint8Array(await file.arrayBuffer())));
+}
+
+export const browserFileDialogs: FileDialogs = {
+  pickImages: (source) => pickFiles('image/*', source === 'gallery'),
+  pickZipFiles: () => pickFiles('.zip', false),
+  shareFile({ name, bytes }) {
+    Object.assign(document.createElement('a'), { href: getObjectUrl(bytes), download: name }).click();
+  },
+};

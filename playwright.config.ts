@@ -1,0 +1,43 @@
+import { defineConfig } from '@playwright/test';
+
+import {
+  API_COMMAND,
+  API_URL,
+  findChromium,
+  PREVIEW_COMMAND,
+  PREVIEW_URL,
+  SERVER_ENVIRONMENT,
+} from './e2e/support/environment';
+
+const serverOptions = {
+  env: SERVER_ENVIRONMENT,
+  reuseExistingServer: Boolean(process.env.TURNOUT_E2E_REUSE),
+  timeout: 180_000,
+};
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  reporter: 'list',
+  timeout: 90_000,
+  expect: { timeout: 10_000 },
+  use: {
+    baseURL: PREVIEW_URL,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: 'Europe/Lisbon',
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium() },
+  },
+  projects: [
+    { name: 'e2e', testIgnore: 'e2e/screenshots/**' },
+    { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 300_000, use: { deviceScaleFactor: 2 } },
+  ],
+  webServer: [
+    { ...serverOptions, name: 'api', command: API_COMMAND, url: `${API_URL}/health` },
+    { ...serverOptions, name: 'preview', command: PREVIEW_COMMAND, url: PREVIEW_URL },
+  ],
+});
