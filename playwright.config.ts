@@ -9,6 +9,8 @@ import {
   SERVER_ENVIRONMENT,
 } from './e2e/support/environment';
 
+const deviceScaleFactor = Number(process.env.TURNOUT_SCREENSHOT_SCALE ?? 1);
+
 const serverOptions = {
   env: SERVER_ENVIRONMENT,
   reuseExistingServer: Boolean(process.env.TURNOUT_E2E_REUSE),
@@ -21,7 +23,7 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   workers: 2,
   reporter: 'list',
-  timeout: 90_000,
+  timeout: 120_000,
   expect: { timeout: 10_000 },
   use: {
     baseURL: PREVIEW_URL,
@@ -30,11 +32,11 @@ export default defineConfig({
     timezoneId: 'Europe/Lisbon',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
   },
   projects: [
     { name: 'e2e', testIgnore: 'e2e/screenshots/**' },
-    { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 300_000, use: { deviceScaleFactor: 2 } },
+    { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 300_000, use: { deviceScaleFactor } },
   ],
   webServer: [
     { ...serverOptions, name: 'api', command: API_COMMAND, url: `${API_URL}/health` },

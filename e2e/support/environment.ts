@@ -25,7 +25,7 @@ export const SERVER_ENVIRONMENT = {
 
 export const API_COMMAND = [
   'poetry -C server run python ../dev/server/prepare_database.py --recreate',
-  `poetry -C server run uvicorn turnout.main:create_app --factory --port ${apiPort}`,
+  `poetry -C server run uvicorn turnout.main:create_app --factory --port ${apiPort} --log-level warning`,
 ].join(' && ');
 
 const viteOptions = `--host 127.0.0.1 --port ${previewPort}`;

@@ -84,12 +84,9 @@ export function setOnline(page: Page, isOnline: boolean) {
   return page.evaluate((value) => window.preview.network.setOnline(value), isOnline);
 }
 
-/** Sets the frozen clock to an ISO 8601 instant, and shows the notifications that have become due. */
+/** Sets the frozen clock to an ISO 8601 instant. Due notifications show, and the app gets a foreground event. */
 export function setClockTime(page: Page, instant: string) {
-  return page.evaluate((value) => {
-    window.preview.clock.setTime(value);
-    window.preview.scheduler.deliverDueNotifications();
-  }, instant);
+  return page.evaluate((value) => window.preview.clock.setTime(value), instant);
 }
 
 /** Opens a `turnout://` URL in the running app. */

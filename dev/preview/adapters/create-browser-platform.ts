@@ -19,6 +19,17 @@ function createInitialState(): PhoneState {
   return { ...state, alarmPermissions: { ...state.alarmPermissions, notifications: 'undetermined' } };
 }
 
+const SYSTEM_SETTING_KEYS = ['clock', 'timeZone', 'alarmPermissions', 'calendarPermission'] as const;
+
+/** On a phone these settings change outside the app, which then returns to the foreground. */
+function emitForegroundOnSettingChange({ phoneStore, scheduler }: SimulatedPlatform): void {
+  phoneStore.subscribe((state, previousState) => {
+    if (SYSTEM_SETTING_KEYS.every((key) => JSON.stringify(state[key]) === JSON.stringify(previousState[key]))) return;
+    scheduler.deliverDueNotifications();
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+}
+
 export async function createBrowserPlatform(): Promise<SimulatedPlatform> {
   const sqlJsPromise = initSqlJs({ locateFile: () => wasmUrl });
   const [files, items] = await Promise.all([loadIndexedDbMap<DiskEntry>('files'), loadIndexedDbMap<string>('items')]);
@@ -38,5 +49,6 @@ export async function createBrowserPlatform(): Promise<SimulatedPlatform> {
   window.addEventListener('online', () => platform.network.setOnline(true));
   window.addEventListener('offline', () => platform.network.setOnline(false));
   setInterval(platform.scheduler.deliverDueNotifications, DELIVERY_INTERVAL_MS);
+  emitForegroundOnSettingChange(platform);
   return platform;
 }

@@ -48,7 +48,7 @@ body {
 }
 
 .panel-list {
-  max-height: 148px;
+  max-height: 164px;
   overflow-y: auto;
 }
 
