@@ -59,9 +59,11 @@ export const RotationBlock = memo(function RotationBlock({
       : getDayColors(colors, day);
   const sizes = FONT_SIZES[variant === 'compact' ? 'compact' : 'regular'];
   const textWidth = width - 2 * HORIZONTAL_INSET;
+  // A short word such as "Rest" grows no larger than the times beside it.
+  const detailSize = fitFontSize('00:00', textWidth, sizes.detail * scale);
 
-  function getTextStyle(content: string, baseSize: number): TextStyle {
-    const fontSize = Math.max(MIN_FONT_SIZE, fitFontSize(content, textWidth, baseSize * scale));
+  function getTextStyle(content: string, preferredSize: number): TextStyle {
+    const fontSize = Math.max(MIN_FONT_SIZE, fitFontSize(content, textWidth, preferredSize));
     return { color: text, fontSize, lineHeight: Math.ceil(fontSize * LINE_HEIGHT_RATIO) };
   }
 
@@ -80,12 +82,12 @@ export const RotationBlock = memo(function RotationBlock({
       ]}
     >
       {code ? (
-        <Text allowFontScaling={false} style={[styles.text, styles.code, getTextStyle(code, sizes.code)]}>
+        <Text allowFontScaling={false} style={[styles.text, styles.code, getTextStyle(code, sizes.code * scale)]}>
           {code}
         </Text>
       ) : null}
       {detail ? (
-        <Text allowFontScaling={false} style={[styles.text, getTextStyle(detail, sizes.detail)]}>
+        <Text allowFontScaling={false} style={[styles.text, getTextStyle(detail, detailSize)]}>
           {detail}
         </Text>
       ) : null}

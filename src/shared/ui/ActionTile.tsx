@@ -47,6 +47,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
     flexGrow: 1,
+    // Makes five tiles almost equal in width.
+    minWidth: '17%',
     minHeight: 60,
     alignItems: 'center',
     justifyContent: 'center',

@@ -3,7 +3,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { useTheme } from '../theme/ThemeProvider';
 import { radius, spacing } from '../theme/tokens';
-import { SurfaceContext, useSurfaceColors } from './surface';
+import { SurfaceContext, useCardSurface, useSurfaceColors } from './surface';
 import { Touchable } from './Touchable';
 
 type CardProps = ViewProps & {
@@ -15,6 +15,7 @@ type CardProps = ViewProps & {
 export function Card({ variant = 'default', onPress, style, ...viewProps }: CardProps): ReactElement {
   const { colors } = useTheme();
   const { raised } = useSurfaceColors();
+  const surface = useCardSurface();
   const cardStyle = [
     styles.card,
     { backgroundColor: variant === 'accent' ? colors.accent.default : raised },
@@ -22,7 +23,7 @@ export function Card({ variant = 'default', onPress, style, ...viewProps }: Card
     style,
   ];
   return (
-    <SurfaceContext value="plain">
+    <SurfaceContext value={surface}>
       {onPress ? (
         <Touchable {...viewProps} onPress={() => onPress()} style={cardStyle} />
       ) : (

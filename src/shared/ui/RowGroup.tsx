@@ -4,7 +4,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { radius } from '../theme/tokens';
 import { Divider } from './Divider';
 import { DividerContext } from './RowContainer';
-import { SurfaceContext, useSurfaceColors } from './surface';
+import { SurfaceContext, useCardSurface, useSurfaceColors } from './surface';
 
 type RowGroupProps = { children: ReactNode; style?: StyleProp<ViewStyle> };
 
@@ -14,9 +14,10 @@ type RowGroupProps = { children: ReactNode; style?: StyleProp<ViewStyle> };
  */
 export function RowGroup({ children, style }: RowGroupProps): ReactElement {
   const { raised } = useSurfaceColors();
+  const surface = useCardSurface();
   return (
     <View style={[styles.first, styles.last, styles.clip, { backgroundColor: raised }, style]}>
-      <SurfaceContext value="plain">
+      <SurfaceContext value={surface}>
         <DividerContext value={true}>
           <View style={styles.rows}>{children}</View>
         </DividerContext>
@@ -30,6 +31,7 @@ type RowGroupItemProps = { index: number; count: number; children: ReactNode };
 /** Gives row `index` of `count` in a FlatList or SectionList the look of a RowGroup. */
 export function RowGroupItem({ index, count, children }: RowGroupItemProps): ReactElement {
   const { raised } = useSurfaceColors();
+  const surface = useCardSurface();
   return (
     <View
       style={[
@@ -40,7 +42,7 @@ export function RowGroupItem({ index, count, children }: RowGroupItemProps): Rea
       ]}
     >
       {index > 0 && <Divider />}
-      <SurfaceContext value="plain">{children}</SurfaceContext>
+      <SurfaceContext value={surface}>{children}</SurfaceContext>
     </View>
   );
 }

@@ -75,7 +75,7 @@ export function Screen({
               ref={scrollRef}
               keyboardShouldPersistTaps="handled"
               refreshControl={refreshControl}
-              contentContainerStyle={[screenStyles.listContent, styles.spaced, contentStyle]}
+              contentContainerStyle={[screenStyles.listContent, styles[background], contentStyle]}
             >
               {children}
             </ScrollView>
@@ -96,6 +96,7 @@ export const screenStyles = StyleSheet.create({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  spaced: { gap: spacing.md },
+  grouped: { gap: spacing.md },
+  plain: { gap: spacing.lg },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md },
 });

@@ -8,6 +8,8 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const TRACK_INSET = 3;
+/** The share of the track that is divided evenly. The rest goes to the longer labels. */
+const EVEN_WIDTH_PERCENT = 85;
 
 type SegmentedControlProps<Value extends string> = {
   /** The accessible name of the group. */
@@ -40,6 +42,7 @@ export function SegmentedControl<Value extends string>({
           <Segment
             key={option.value}
             label={option.label}
+            minWidth={`${EVEN_WIDTH_PERCENT / options.length}%`}
             isSelected={option.value === value}
             onPress={() => onChange(option.value)}
           />
@@ -49,12 +52,12 @@ export function SegmentedControl<Value extends string>({
   );
 }
 
-type SegmentProps = { label: string; isSelected: boolean; onPress: () => void };
+type SegmentProps = { label: string; minWidth: `${number}%`; isSelected: boolean; onPress: () => void };
 
-function Segment({ label, isSelected, onPress }: SegmentProps): ReactElement {
+function Segment({ label, minWidth, isSelected, onPress }: SegmentProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <Touchable role="radio" aria-checked={isSelected} onPress={onPress} style={styles.segment}>
+    <Touchable role="radio" aria-checked={isSelected} onPress={onPress} style={[styles.segment, { minWidth }]}>
       <View style={[styles.thumb, isSelected && { backgroundColor: colors.control.selected }]}>
         <Text
           variant="caption"
@@ -74,7 +77,6 @@ function Segment({ label, isSelected, onPress }: SegmentProps): ReactElement {
 const styles = StyleSheet.create({
   container: { gap: spacing.sm },
   track: { flexDirection: 'row', borderRadius: radius.control },
-  // Sized from the content, so that a long word takes width from its neighbours before it breaks.
   segment: { flexGrow: 1, flexShrink: 1, padding: TRACK_INSET },
   thumb: { flexGrow: 1, justifyContent: 'center', padding: spacing.xs, borderRadius: radius.control - TRACK_INSET },
   label: { fontSize: 14 },

@@ -14,3 +14,8 @@ export function useSurfaceColors(): { raised: string; recessed: string } {
     ? { raised: colors.background.card, recessed: colors.border }
     : { raised: colors.background.field, recessed: colors.background.field };
 }
+
+/** The surface inside a card: a white card is plain, and a grey card on a plain surface counts as grouped. */
+export function useCardSurface(): Surface {
+  return useContext(SurfaceContext) === 'grouped' ? 'plain' : 'grouped';
+}
