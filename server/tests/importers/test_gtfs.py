@@ -97,8 +97,9 @@ def test_frequency_based_trip_is_refused():
     assert get_issues(parse_feed, {"frequencies.txt": "trip_id,headway_secs\nT1,600\n"})[0].file == "frequencies.txt"
 
 
-def test_truncated_zip_is_refused():
-    assert "damaged" in get_issues(parse_timetable, build_zip(GTFS_FILES)[:-30], "feed.zip")[0].message
+@pytest.mark.parametrize("part", [slice(None, -30), slice(3, None)], ids=["end-missing", "start-missing"])
+def test_truncated_zip_is_refused(part):
+    assert "damaged" in get_issues(parse_timetable, build_zip(GTFS_FILES)[part], "feed.zip")[0].message
 
 
 def test_feed_over_the_stop_time_limit_is_refused():

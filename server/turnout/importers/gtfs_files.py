@@ -32,8 +32,8 @@ def read_gtfs_archive(content: bytes) -> GtfsFiles:
                 if name in FILE_NAMES:
                     with archive.open(member) as stream:
                         files[name] = stream.read(member.file_size)
-    # zipfile raises RuntimeError for an encrypted member and an unsupported compression method.
-    except (zipfile.BadZipFile, zlib.error, EOFError, RuntimeError) as error:
+    # zipfile raises ValueError for a wrong offset, and RuntimeError for encryption or an unsupported compression.
+    except (zipfile.BadZipFile, zlib.error, EOFError, ValueError, RuntimeError) as error:
         raise InvalidFileError(ImportIssue("The zip archive is damaged or protected by a password.")) from error
     return files
 

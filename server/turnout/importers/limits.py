@@ -7,6 +7,7 @@ MAX_TABLE_BYTES = 20 * MEGABYTE
 MAX_UNCOMPRESSED_BYTES = 500 * MEGABYTE
 MAX_ROW_COUNT = 200_000
 MAX_HEADER_ROW = 50  # The last row that is searched for column headings.
+MAX_COLUMN_COUNT = 16_384  # As in Excel; a longer row is not searched for column headings.
 MAX_WEEK_COUNT = 520
 MAX_STOP_TIME_COUNT = 2_000_000
 

@@ -11,7 +11,14 @@ from pathlib import PurePath
 import charset_normalizer
 
 from turnout.importers.issues import ImportIssue, InvalidFileError, quote_value
-from turnout.importers.limits import MAX_HEADER_ROW, MAX_ROW_COUNT, MAX_TABLE_BYTES, check_count, check_size
+from turnout.importers.limits import (
+    MAX_COLUMN_COUNT,
+    MAX_HEADER_ROW,
+    MAX_ROW_COUNT,
+    MAX_TABLE_BYTES,
+    check_count,
+    check_size,
+)
 from turnout.importers.rows import Header, Layout, Row
 from turnout.importers.workbooks import read_sheets
 
@@ -103,6 +110,7 @@ def _find_header(records: Iterable[Sequence[str]], layouts: Sequence[Layout]) ->
     headers = [
         Header(layout, number, cells, {name: index for index, name in enumerate(layout.match_fields(cells)) if name})
         for number, cells in enumerate(islice(records, MAX_HEADER_ROW), start=1)
+        if len(cells) <= MAX_COLUMN_COUNT
         for layout in layouts
     ]
     return max((header for header in headers if header.column_indexes), key=_rank_header, default=None)

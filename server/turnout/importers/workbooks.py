@@ -3,12 +3,11 @@
 import io
 import re
 import zipfile
-import zlib
 from contextlib import closing
 from datetime import date, datetime, time, timedelta
 
 import openpyxl
-from python_calamine import CalamineError, CalamineSheet, CalamineWorkbook, CellError, SheetTypeEnum, SheetVisibleEnum
+from python_calamine import CalamineSheet, CalamineWorkbook, CellError, SheetTypeEnum, SheetVisibleEnum
 
 from turnout.importers.issues import ImportIssue, InvalidFileError
 from turnout.importers.limits import MAX_HEADER_ROW, MAX_ROW_COUNT, MAX_UNCOMPRESSED_BYTES, check_count, check_size
@@ -36,7 +35,10 @@ def read_sheets(content: bytes) -> dict[str, Cells]:
         }
         if _has_zero_padded_format(content):
             _restore_leading_zeros(content, sheets)
-    except (CalamineError, zipfile.BadZipFile, zlib.error) as error:
+    except InvalidFileError:
+        raise
+    # The three libraries report a damaged file with many unrelated exception types.
+    except Exception as error:
         message = f"The workbook cannot be read ({error}). Save it again as XLSX or CSV, without a password."
         raise InvalidFileError(ImportIssue(message)) from error
     return sheets
