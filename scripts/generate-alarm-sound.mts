@@ -25,7 +25,7 @@ function computeSample(secondsIntoCycle: number): number {
   const secondsIntoNote = secondsIntoCycle % NOTE_SECONDS;
   const envelope = Math.min(secondsIntoNote / ATTACK_SECONDS, Math.sqrt(1 - secondsIntoNote / NOTE_SECONDS));
   const phase = 2 * Math.PI * frequencyHz * secondsIntoNote;
-  return envelope * (0.85 * Math.sin(phase) + 0.25 * Math.sin(3 * phase));
+  return envelope * (1.08 * Math.sin(phase) + 0.3 * Math.sin(3 * phase));
 }
 
 function synthesizeCycle(): Buffer {

@@ -8,11 +8,9 @@ import {
 import type { WidgetTimelineEntry, WidgetUpdater } from '../../widget-updater';
 import { adapterStore } from '../key-value-store';
 import { DayWidget } from './DayWidget';
+import { WIDGET_NAMES } from './widget-names';
 
 const TIMELINE_KEY = 'widgetTimeline';
-
-/** The names of the provider classes in android/app/src/main/java/app/turnout/widgets. */
-export const WIDGET_NAMES = { today: 'TodayWidget', tomorrow: 'TomorrowWidget' };
 
 function findCurrentEntry(timeline: WidgetTimelineEntry[]): WidgetTimelineEntry | null {
   const now = Date.now();
