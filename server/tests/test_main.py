@@ -1,4 +1,5 @@
 import io
+from concurrent.futures import ThreadPoolExecutor
 
 from alembic import command
 from sqlalchemy import text
@@ -22,6 +23,13 @@ def test_request_succeeds_after_postgresql_drops_the_pooled_connections(client, 
     )
 
     assert client.get("/health").status_code == 200
+
+
+def test_more_parallel_requests_than_threads_and_connections_all_succeed(client, user_client):
+    with ThreadPoolExecutor(100) as executor:
+        responses = list(executor.map(lambda _: client.get("/depots", headers=user_client.headers), range(100)))
+
+    assert {response.status_code for response in responses} == {200}
 
 
 def test_unknown_path_has_an_error_code(client):

@@ -4,6 +4,8 @@ from uuid import uuid4
 
 import pytest
 
+from tests.backups.factories import create_metadata
+
 
 @pytest.fixture(autouse=True)
 def list_stored_files(override_settings, tmp_path):
@@ -16,14 +18,7 @@ def upload(user_client):
     """Upload `content` as `user`. Other keyword arguments replace metadata fields."""
 
     def put(content=b"archive", *, backup_id=None, client=user_client, params=None, **fields):
-        metadata = {
-            "createdAt": "2026-03-10T03:40:00Z",
-            "installationId": "first",
-            "deviceName": "Pixel 8",
-            "formatVersion": 1,
-            "sha256": hashlib.sha256(content).hexdigest(),
-            "contentCounts": {"notes": 12, "photos": 3},
-        }
+        metadata = create_metadata(hashlib.sha256(content).hexdigest())
         return client.put(
             f"/backups/{backup_id or uuid4()}",
             params=params,

@@ -6,23 +6,17 @@ import anyio
 import pytest
 from fastapi.testclient import TestClient
 
+from tests.backups.factories import FILE_PART_HEADER, create_scope
 from tests.responses import get_error
 from turnout.backups.storage import purge_staged_files
 from turnout.config import MEGABYTE
 from turnout.main import create_app
 
-INCOMPLETE_BODY = b'--boundary\r\nContent-Disposition: form-data; name="file"; filename="backup.zip"\r\n\r\narch'
-
 
 def send_interrupted_upload(app, token):
     """Send the start of a body and disconnect. Return the status and the number of reads by the server."""
-    incoming = [{"type": "http.request", "body": INCOMPLETE_BODY, "more_body": True}, {"type": "http.disconnect"}]
+    incoming = [{"type": "http.request", "body": FILE_PART_HEADER, "more_body": True}, {"type": "http.disconnect"}]
     outgoing = []
-    headers = [
-        (b"authorization", f"Bearer {token}".encode()),
-        (b"content-type", b"multipart/form-data; boundary=boundary"),
-    ]
-    scope = {"type": "http", "method": "PUT", "path": f"/backups/{uuid4()}", "query_string": b"", "headers": headers}
 
     async def receive():
         return incoming.pop(0)
@@ -30,7 +24,7 @@ def send_interrupted_upload(app, token):
     async def send(message):
         outgoing.append(message)
 
-    anyio.run(app, scope, receive, send)
+    anyio.run(app, create_scope("PUT", uuid4(), token), receive, send)
     return outgoing[0]["status"], 2 - len(incoming)
 
 
