@@ -22,7 +22,11 @@ export function createFakeLinks(store: PhoneStore): FakeLinks {
   return {
     openUrl: async (url) => store.setState(({ openedUrls }) => ({ openedUrls: [...openedUrls, url] })),
     openAppSettings: async () => recordSettingsPage(store, 'app'),
-    getLaunchUrl: async () => launchUrl,
+    async getLaunchUrl() {
+      const url = launchUrl;
+      launchUrl = null;
+      return url;
+    },
     subscribe: incomingUrls.subscribe,
     receiveUrl: incomingUrls.emit,
     setLaunchUrl(url) {

@@ -17,8 +17,7 @@ export function createFakeTransport(server: FakeServer, disk: Disk): Transport {
       },
       async download({ url, headers, path, onProgress }) {
         const response = await server.fetch(url, { headers });
-        if (!response.ok) return { status: response.status, body: await response.text() };
-        await disk.writeBytes(path, new Uint8Array(await response.arrayBuffer()));
+        if (response.ok) await disk.writeBytes(path, new Uint8Array(await response.arrayBuffer()));
         onProgress?.(1);
         return { status: response.status, body: '' };
       },

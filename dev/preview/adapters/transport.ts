@@ -51,8 +51,7 @@ export function createBrowserTransport(disk: Disk): Transport {
       },
       async download(request) {
         const { status, content } = await transferFile(request, null);
-        if (status >= 300) return { status, body: new TextDecoder().decode(content) };
-        await disk.writeBytes(request.path, new Uint8Array(content));
+        if (status < 300) await disk.writeBytes(request.path, new Uint8Array(content));
         return { status, body: '' };
       },
     },
