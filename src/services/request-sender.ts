@@ -1,0 +1,80 @@
+import { z } from 'zod';
+
+import { ApiError } from '../api/errors';
+import { zHolidayPlan, zSwapOffer } from '../api/generated/zod.gen';
+import type { Account } from '../state/account';
+import { countUnsentRequests, listRequests, settleRequest } from '../state/request-queue';
+import type { QueuedRequest, RequestKind, RequestOutcome } from '../storage/tables/queued-requests';
+import { getRetryDelayMs } from './backoff';
+import { coalesceRuns } from './coalesce-runs';
+import { getErrorMessage } from './error-message';
+import { reportError } from './report-error';
+
+const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
+
+/** A response is parsed only to tell the server's answer from a Wi-Fi portal's. */
+const RESPONSE_SCHEMAS: Record<RequestKind, z.ZodType> = {
+  'offer-swap': zSwapOffer,
+  'accept-swap': zSwapOffer,
+  'decline-swap': z.void(),
+  'cancel-swap': zSwapOffer,
+  'save-holidays': zHolidayPlan,
+};
+
+/** Sends the pending requests in order. Rejects at the first one that has to be retried, which stays pending. */
+export const sendQueuedRequests = coalesceRuns(async (account) => {
+  for (const request of listRequests(account, 'pending')) {
+    await settleRequest(account, request.id, await sendRequest(account, request));
+  }
+});
+
+/** Sends each request as it is queued, and retries with backoff. Returns the function that stops it. */
+export function startRequestSender(account: Account): () => void {
+  let retryTimeout: ReturnType<typeof setTimeout> | undefined;
+  let failureCount = 0;
+  let isStopped = false;
+
+  function scheduleRetry(error: unknown): void {
+    if (isStopped || account.signal.aborted) return;
+    reportError(error);
+    clearTimeout(retryTimeout);
+    retryTimeout = setTimeout(sendPending, getRetryDelayMs(failureCount++));
+  }
+
+  function sendPending(): void {
+    clearTimeout(retryTimeout);
+    if (countUnsentRequests(account) === 0) failureCount = 0;
+    else sendQueuedRequests(account).catch(scheduleRetry);
+  }
+
+  const unsubscribe = account.requestQueue.subscribe(sendPending);
+  sendPending();
+  return () => {
+    isStopped = true;
+    clearTimeout(retryTimeout);
+    unsubscribe();
+  };
+}
+
+/** The translated reason for which the server refused `request`, or null when it has not failed. */
+export function getFailureMessage({ outcome }: QueuedRequest): string | null {
+  if (outcome.status !== 'failed') return null;
+  return getErrorMessage(new ApiError(outcome.httpStatus, outcome.code, outcome.detail));
+}
+
+async function sendRequest({ api }: Account, { id, kind, method, path, body }: QueuedRequest): Promise<RequestOutcome> {
+  try {
+    // Serialising parsed JSON.stringify output gives the same bytes, which the idempotency check compares.
+    const parsedBody: unknown = body === null ? undefined : JSON.parse(body);
+    const headers = { 'Idempotency-Key': id };
+    await api.request({ method, path, headers, body: parsedBody, schema: RESPONSE_SCHEMAS[kind] });
+    return { status: 'sent' };
+  } catch (error) {
+    if (!isRefusal(error)) throw error;
+    return { status: 'failed', httpStatus: error.status, code: error.code, detail: error.detail };
+  }
+}
+
+function isRefusal(error: unknown): error is ApiError {
+  return error instanceof ApiError && error.status < 500 && !RETRYABLE_CLIENT_STATUSES.includes(error.status);
+}

@@ -1,0 +1,57 @@
+import { v4 as createUuid } from 'uuid';
+import { useStore } from 'zustand';
+
+import type { SqlStatement } from '../platform/sqlite';
+import { buildDeleteStatement, buildPutStatement } from '../storage/table';
+import {
+  buildOutcomeStatement,
+  type QueuedRequest,
+  queuedRequestTable,
+  type RequestOutcome,
+  selectQueuedRequests,
+} from '../storage/tables/queued-requests';
+import type { Account } from './account';
+import { useAccount } from './context';
+
+export type NewRequest = Pick<QueuedRequest, 'kind' | 'subjectId' | 'method' | 'path'> & { body?: object };
+
+/** Resolves once the request is stored. `services/request-sender` sends it. */
+export function enqueueRequest(account: Account, { body, ...fields }: NewRequest): Promise<void> {
+  const request: QueuedRequest = {
+    ...fields,
+    id: createUuid(),
+    body: body === undefined ? null : JSON.stringify(body),
+    createdAt: account.platform.clock.now(),
+    outcome: { status: 'pending' },
+  };
+  return commitQueueChange(account, [buildPutStatement(queuedRequestTable, request)]);
+}
+
+export function settleRequest(account: Account, requestId: string, outcome: RequestOutcome): Promise<void> {
+  return commitQueueChange(account, [buildOutcomeStatement(requestId, outcome)]);
+}
+
+export async function removeRequests(account: Account, requests: readonly QueuedRequest[]): Promise<void> {
+  if (requests.length === 0) return;
+  const statements = requests.map(({ id }) => buildDeleteStatement(queuedRequestTable, { id }));
+  await commitQueueChange(account, statements);
+}
+
+/** In the order in which they were queued. */
+export function listRequests(account: Account, status?: RequestOutcome['status']): readonly QueuedRequest[] {
+  const { requests } = account.requestQueue.getState();
+  return status === undefined ? requests : requests.filter(({ outcome }) => outcome.status === status);
+}
+
+export function countUnsentRequests(account: Account): number {
+  return listRequests(account, 'pending').length;
+}
+
+export function useQueuedRequests(): readonly QueuedRequest[] {
+  return useStore(useAccount().requestQueue, (state) => state.requests);
+}
+
+async function commitQueueChange({ deviceDatabase, requestQueue }: Account, statements: SqlStatement[]): Promise<void> {
+  await deviceDatabase.executeBatch(statements);
+  requestQueue.setState({ requests: await selectQueuedRequests(deviceDatabase) });
+}
