@@ -17,7 +17,7 @@ export function createApiError(response: RawResponse): ApiError {
 }
 
 /** An empty body gives undefined. Any other text that is not JSON is returned as it is, for a schema to reject. */
-function decodeJson(text: string): unknown {
+export function decodeJson(text: string): unknown {
   if (text === '') return undefined;
   try {
     return JSON.parse(text);

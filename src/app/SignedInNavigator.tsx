@@ -7,6 +7,7 @@ import { useTheme } from '../shared/theme/ThemeProvider';
 import { useAccountState } from '../state/context';
 import { RootStack } from './RootStack';
 import { useDeepLinks } from './use-deep-links';
+import { useLiveUpdates } from './use-live-updates';
 
 const SETUP_STATE: InitialState = { routes: [{ name: 'Tabs' }, { name: 'ScheduleSetup' }] };
 
@@ -16,6 +17,7 @@ export function SignedInNavigator(): ReactElement {
   const navigationRef = useNavigationContainerRef<RootStackParamList>();
   const [isReady, setIsReady] = useState(false);
   useDeepLinks(navigationRef, isReady);
+  useLiveUpdates();
 
   return (
     <NavigationContainer

@@ -1,4 +1,5 @@
 import { refreshPublicHolidays } from '../state/public-holidays';
+import { sendQueuedRequests } from '../services/request-sender';
 import { renewToken } from '../services/token-renewal';
 import type { Account } from '../state/account';
 import type { AppRuntime } from '../state/runtime';
@@ -10,4 +11,4 @@ export type SyncTask = (account: Account, runtime: AppRuntime) => Promise<void>;
 export const DATA_CHANGE_TASKS: SyncTask[] = [];
 
 /** Run with every full synchronisation: at launch, on foreground, on reconnection and in background fetch. */
-export const REFRESH_TASKS: SyncTask[] = [renewToken, refreshPublicHolidays];
+export const REFRESH_TASKS: SyncTask[] = [renewToken, refreshPublicHolidays, sendQueuedRequests];

@@ -33,7 +33,8 @@ export async function synchronizeAll(runtime: AppRuntime): Promise<void> {
   if (account.store.getState() !== initialState) await runTasks(runtime, account, DATA_CHANGE_TASKS);
 }
 
-async function runTasks(runtime: AppRuntime, account: Account, tasks: SyncTask[]): Promise<void> {
+/** Never rejects. */
+export async function runTasks(runtime: AppRuntime, account: Account, tasks: SyncTask[]): Promise<void> {
   if (account.signal.aborted) return;
   await Promise.all(
     tasks.map((task) =>

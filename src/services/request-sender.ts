@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { ApiError } from '../api/errors';
-import { zHolidayPlan, zSwapOffer } from '../api/generated/zod.gen';
+import { zSwapOffer, zUpdateHolidaysResponse } from '../api/generated/zod.gen';
 import type { Account } from '../state/account';
 import { countUnsentRequests, listRequests, settleRequest } from '../state/request-queue';
 import type { QueuedRequest, RequestKind, RequestOutcome } from '../storage/tables/queued-requests';
@@ -18,7 +18,7 @@ const RESPONSE_SCHEMAS: Record<RequestKind, z.ZodType> = {
   'accept-swap': zSwapOffer,
   'decline-swap': z.void(),
   'cancel-swap': zSwapOffer,
-  'save-holidays': zHolidayPlan,
+  'save-holidays': zUpdateHolidaysResponse,
 };
 
 /** Sends the pending requests in order. Rejects at the first one that has to be retried, which stays pending. */

@@ -17,6 +17,7 @@ import { DEVICE_MIGRATIONS } from '../storage/migrations/device';
 import { PERSONAL_MIGRATIONS } from '../storage/migrations/personal';
 import { loadPersonalData, PERSONAL_DATA_KEYS, type PersonalData } from '../storage/personal-data';
 import { readSettings, type Settings } from '../storage/settings';
+import { type QueuedRequest, selectQueuedRequests } from '../storage/tables/queued-requests';
 
 export type AccountState = PersonalData & { user: UserResponse; settings: Settings };
 
@@ -32,6 +33,8 @@ export type Account = {
   personalDatabase: Database;
   deviceDatabase: Database;
   store: StoreApi<AccountState>;
+  /** Mirrors the request queue in the device database. */
+  requestQueue: StoreApi<{ requests: readonly QueuedRequest[] }>;
   /** Aborted when the account closes. Long work checks it between steps. */
   signal: AbortSignal;
   close(): Promise<void>;
@@ -53,6 +56,7 @@ export async function openAccount(
     createPersistedQueryClient(keyValueStore, getAccountKeyPrefix(user.id)),
   ]);
   const personalData = await loadPersonalData(personalDatabase, PERSONAL_DATA_KEYS);
+  const requests: readonly QueuedRequest[] = await selectQueuedRequests(deviceDatabase);
 
   const controller = new AbortController();
   const credentials = restrictCredentials(sessionCredentials, controller.signal);
@@ -66,6 +70,7 @@ export async function openAccount(
     personalDatabase,
     deviceDatabase,
     store: createStore<AccountState>(() => ({ ...personalData, user, settings })),
+    requestQueue: createStore(() => ({ requests })),
     signal: controller.signal,
     async close() {
       controller.abort();
