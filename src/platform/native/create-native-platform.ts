@@ -9,7 +9,7 @@ import { documents } from './documents';
 import { fileSystem } from './file-system';
 import { imagePicker } from './image-picker';
 import { keyValueStore } from './key-value-store';
-import { links } from './links';
+import { createLinks } from './links';
 import { createNetwork } from './network';
 import { createScheduler, type NativeScheduler } from './notifications/scheduler';
 import { sqlite } from './sqlite';
@@ -28,7 +28,7 @@ export function createNativePlatform(): Platform & { scheduler: NativeScheduler 
     fileSystem,
     imagePicker,
     keyValueStore,
-    links,
+    links: createLinks(),
     network: createNetwork(),
     scheduler: createScheduler(),
     sqlite,

@@ -34,6 +34,8 @@ async function getInitialPress(): Promise<NotificationEvent | null> {
 export function createNotificationEvents(): NotificationEvents {
   const listeners = new Set<(event: NotificationEvent) => void>();
   let unreportedPress: NotificationEvent | null = null;
+  // True until the mounted app has asked for the launch event. Its first subscribers cannot navigate yet.
+  let isLaunching = true;
   // Android repeats the initial notification for as long as the activity keeps its intent.
   let hasReadInitialNotification = false;
 
@@ -44,8 +46,8 @@ export function createNotificationEvents(): NotificationEvents {
 
     // Android reports a tap as a background event, just before the app comes to the foreground.
     const isPress = event.type === 'pressed';
-    if (listeners.size > 0 && (isInForeground || isPress)) listeners.forEach((listener) => listener(event));
-    else if (isPress) unreportedPress = event;
+    if (isPress && (isLaunching || listeners.size === 0)) unreportedPress = event;
+    else if (listeners.size > 0 && (isInForeground || isPress)) listeners.forEach((listener) => listener(event));
     else await handler(event);
   }
 
@@ -56,13 +58,18 @@ export function createNotificationEvents(): NotificationEvents {
     },
     subscribe(listener) {
       listeners.add(listener);
-      return () => void listeners.delete(listener);
+      return () => {
+        listeners.delete(listener);
+        // Android can destroy the activity and later mount the app again in the same process.
+        if (listeners.size === 0) isLaunching = true;
+      };
     },
     async getLaunchEvent() {
       const initialPress = hasReadInitialNotification ? null : await getInitialPress();
       hasReadInitialNotification = true;
       const press = unreportedPress ?? initialPress;
       unreportedPress = null;
+      isLaunching = false;
       return press;
     },
   };

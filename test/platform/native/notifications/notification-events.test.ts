@@ -74,6 +74,7 @@ test('a tap while the app is in the background reaches the subscriber', async ()
   const { events } = startListening();
   const listener = jest.fn();
   events.subscribe(listener);
+  await events.getLaunchEvent();
 
   await emitEvent(onBackgroundEvent, EventType.PRESS);
 
@@ -82,6 +83,15 @@ test('a tap while the app is in the background reaches the subscriber', async ()
 
 test('a tap before any subscriber becomes the launch event', async () => {
   const { events } = startListening();
+
+  await emitEvent(onForegroundEvent, EventType.PRESS);
+
+  expect(await events.getLaunchEvent()).toEqual({ type: 'pressed', notification: NOTIFICATION });
+});
+
+test('a tap during launch becomes the launch event even when there is a subscriber', async () => {
+  const { events } = startListening();
+  events.subscribe(jest.fn());
 
   await emitEvent(onForegroundEvent, EventType.PRESS);
 
