@@ -1,12 +1,14 @@
 import type { ServerContext } from './context';
 import { type AccountsResource, createAccountsResource } from './routes/accounts';
 import { createDepotsResource, type DepotsResource } from './routes/depots';
+import { createReferenceResource, type ReferenceResource } from './routes/reference';
 import { createSchedulesResource, type SchedulesResource } from './routes/schedules';
 
 /** Each resource has `routes`, and functions that arrange or inspect its state. */
 export type Resources = {
   accounts: AccountsResource;
   depots: DepotsResource;
+  reference: ReferenceResource;
   schedules: SchedulesResource;
 };
 
@@ -14,6 +16,7 @@ export function createResources(context: ServerContext): Resources {
   return {
     accounts: createAccountsResource(context),
     depots: createDepotsResource(context),
+    reference: createReferenceResource(context),
     schedules: createSchedulesResource(context),
   };
 }

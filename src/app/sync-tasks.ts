@@ -2,6 +2,7 @@ import { refreshPublicHolidays } from '../state/public-holidays';
 import { sendQueuedRequests } from '../services/request-sender';
 import { renewToken } from '../services/token-renewal';
 import type { Account } from '../state/account';
+import { refreshCodes } from '../state/reference-actions';
 import type { AppRuntime } from '../state/runtime';
 
 /** A task is idempotent, does nothing costly when nothing is due, and keeps its own runs from overlapping. */
@@ -11,4 +12,4 @@ export type SyncTask = (account: Account, runtime: AppRuntime) => Promise<void>;
 export const DATA_CHANGE_TASKS: SyncTask[] = [];
 
 /** Run with every full synchronisation: at launch, on foreground, on reconnection and in background fetch. */
-export const REFRESH_TASKS: SyncTask[] = [renewToken, refreshPublicHolidays, sendQueuedRequests];
+export const REFRESH_TASKS: SyncTask[] = [renewToken, refreshPublicHolidays, refreshCodes, sendQueuedRequests];
