@@ -1,1 +1,26 @@
-export const calendar = {};
+export const calendar = {
+  empty: { title: 'Choose a schedule to see your service.', action: 'Choose schedule' },
+  rotationWeek: 'Week {{week}} of {{weekCount}}',
+  firstRotationWeek: 'From week {{week}} of {{weekCount}}',
+  chooseMonth: '{{month}}, choose month',
+  goToToday: 'Go to today',
+  showAgenda: 'Show agenda',
+  showMonth: 'Show month',
+  picker: {
+    title: 'Go to month',
+    previousYear: 'Previous year',
+    nextYear: 'Next year',
+    yearView: 'See a whole year',
+    openYear: 'See all of {{year}}',
+  },
+  hints: {
+    publicHoliday: 'public holiday: {{name}}',
+    plannedHoliday: 'leave planned',
+    partialAbsence: 'absent for part of the day',
+    unconfirmed: 'unconfirmed',
+    limitViolation: 'over a working-time limit',
+  },
+  legend: { title: 'What the marks mean', publicHoliday: 'public holiday' },
+  todayCard: { now: 'On duty', next: 'Next: {{date}}, {{code}} at {{time}}' },
+  timeZoneNotice: 'Times are in depot time, where it is now {{time}}.',
+};

@@ -1,1 +1,50 @@
-export const limits = {};
+export const limits = {
+  conflict: {
+    short: 'Only {{duration}} rest',
+    proposedShort: 'Leaves {{duration}} rest',
+    overlap: 'Overlaps by {{duration}}',
+    before: 'before {{code}} on {{weekday}} at {{time}}.',
+    after: 'after {{code}}, which ends on {{weekday}} at {{time}}.',
+    overlapNext: 'with {{code}}, which starts on {{weekday}} at {{time}}.',
+    overlapPrevious: 'with {{code}}, which ends on {{weekday}} at {{time}}.',
+    minimum: 'Your minimum is {{duration}}.',
+    earliestStart: 'With {{duration}} rest, the earliest start is {{weekday}} at {{time}}.',
+    unnamedShift: 'the shift',
+    namedShift: '{{code}}',
+    notificationTitle: 'Not enough rest on {{date}}',
+  },
+  violation: {
+    'shift-length': 'A shift of {{figure}}.',
+    'seven-day-total': '{{figure}} of work in 7 days ({{range}}).',
+    'weekly-rest': 'Only {{figure}} of weekly rest ({{range}}).',
+    'consecutive-days': '{{figure}} working days in a row ({{range}}).',
+    'consecutive-nights': '{{figure}} nights in a row ({{range}}).',
+    maximum: 'Your limit is {{limit}}.',
+    minimum: 'Your minimum is {{limit}}.',
+  },
+  title: 'Rest and working time',
+  note: 'These checks are aids. They warn and never block, and your own working agreement applies.',
+  sections: { presets: 'Start from a preset', rest: 'Minimum rest between shifts', limits: 'Optional limits' },
+  presets: {
+    default: { name: 'Rest only', summary: '12 h between shifts' },
+    'eu-cross-border': {
+      name: 'EU cross-border rail',
+      summary: 'Directive 2005/47/EC: 12 h at headquarters, 8 h away, 36 h weekly rest',
+    },
+    'uk-rail': {
+      name: 'Common UK rail limits',
+      summary: '12 h shift, 12 h rest, 72 h in 7 days, 13 days in a row',
+    },
+  },
+  presetApplied: 'Preset applied',
+  fields: {
+    minHeadquartersRestMinutes: 'At headquarters',
+    minAwayRestMinutes: 'Away',
+    maxShiftMinutes: 'Longest shift',
+    maxMinutesInSevenDays: 'Hours in any 7 days',
+    maxConsecutiveWorkDays: 'Working days in a row',
+    maxConsecutiveNights: 'Nights in a row',
+    minWeeklyRestMinutes: 'Weekly rest',
+  },
+  turnOff: 'Turn this limit off',
+};

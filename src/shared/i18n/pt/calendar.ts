@@ -1,3 +1,28 @@
 import type { calendar as english } from '../en/calendar';
 
-export const calendar: typeof english = {};
+export const calendar: typeof english = {
+  empty: { title: 'Escolha uma escala para ver o seu serviço.', action: 'Escolher escala' },
+  rotationWeek: 'Semana {{week}} de {{weekCount}}',
+  firstRotationWeek: 'Desde a semana {{week}} de {{weekCount}}',
+  chooseMonth: '{{month}}, escolher mês',
+  goToToday: 'Ir para hoje',
+  showAgenda: 'Mostrar agenda',
+  showMonth: 'Mostrar mês',
+  picker: {
+    title: 'Ir para o mês',
+    previousYear: 'Ano anterior',
+    nextYear: 'Ano seguinte',
+    yearView: 'Ver um ano inteiro',
+    openYear: 'Ver todo o ano de {{year}}',
+  },
+  hints: {
+    publicHoliday: 'feriado: {{name}}',
+    plannedHoliday: 'férias planeadas',
+    partialAbsence: 'ausência em parte do dia',
+    unconfirmed: 'por confirmar',
+    limitViolation: 'limite de trabalho excedido',
+  },
+  legend: { title: 'Significado das marcas', publicHoliday: 'feriado' },
+  todayCard: { now: 'Em serviço', next: 'A seguir: {{date}}, {{code}} às {{time}}' },
+  timeZoneNotice: 'As horas são as do depósito, onde são agora {{time}}.',
+};

@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+
+import { CalendarScreen } from '../../features/calendar/CalendarScreen';
+import { TimeZoneBanner } from '../../features/calendar/TimeZoneBanner';
+import type { TabScreenProps } from '../../shared/navigation/routes';
+
+export function CalendarTabScreen({ route }: TabScreenProps<'Calendar'>): ReactElement {
+  return (
+    <CalendarScreen
+      params={route.params}
+      banners={
+        <>
+          <TimeZoneBanner />
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import { type ReactElement, useLayoutEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getYear } from '../../domain/dates';
+import { AdjacentDayButtons } from '../../features/day/AdjacentDayButtons';
+import { DayBanners } from '../../features/day/DayBanners';
+import { PublicHolidayRow, RotationWeekRow } from '../../features/day/DayCalendarRows';
+import { DayChangeButtons } from '../../features/day/DayChangeButtons';
+import { DayRestRows } from '../../features/day/DayRestRows';
+import { DayRotations } from '../../features/day/DayRotations';
+import { formatDate } from '../../shared/i18n/format-date';
+import type { RootScreenProps } from '../../shared/navigation/routes';
+import { ActionTileRow } from '../../shared/ui/ActionTile';
+import { RowGroup } from '../../shared/ui/RowGroup';
+import { Screen } from '../../shared/ui/Screen';
+import { SectionHeader } from '../../shared/ui/SectionHeader';
+import { useToday } from '../../state/clock-hooks';
+
+export function DayDetailScreen({ navigation, route }: RootScreenProps<'DayDetail'>): ReactElement {
+  const { t } = useTranslation('day');
+  const { date } = route.params;
+  const title = formatDate(date, getYear(date) === getYear(useToday()) ? 'long' : 'shortWithYear');
+
+  useLayoutEffect(() => {
+    navigation.setOptions({ title });
+  }, [navigation, title]);
+
+  return (
+    <Screen footer={<AdjacentDayButtons date={date} onSelect={(nextDate) => navigation.setParams({ date: nextDate })} />}>
+      <DayBanners date={date} />
+      <DayRotations date={date} />
+      <DayChangeButtons date={date} />
+      <ActionTileRow>{null}</ActionTileRow>
+      <SectionHeader title={t('thisDay')} />
+      <RowGroup>
+        <PublicHolidayRow date={date} />
+        <DayRestRows date={date} />
+        <RotationWeekRow date={date} />
+      </RowGroup>
+    </Screen>
+  );
+}
