@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import type { RootStackParamList } from '../shared/navigation/routes';
 import { useTheme } from '../shared/theme/ThemeProvider';
 import { createFormOptions, createStackOptions } from './screen-options';
+import { DayDetailScreen } from './screens/DayDetailScreen';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -13,6 +14,7 @@ export function RootStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={createStackOptions(theme)}>
       <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
+      <Stack.Screen name="DayDetail" component={DayDetailScreen} />
 
       <Stack.Group screenOptions={createFormOptions(theme)}>{null}</Stack.Group>
     </Stack.Navigator>

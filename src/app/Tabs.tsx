@@ -7,6 +7,7 @@ import type { Theme } from '../shared/theme/theme';
 import { useTheme } from '../shared/theme/ThemeProvider';
 import { fontWeights, spacing, typography } from '../shared/theme/tokens';
 import { Icon } from '../shared/ui/Icon';
+import { CalendarTabScreen } from './screens/CalendarTabScreen';
 import { MoreScreen } from './screens/MoreScreen';
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -24,6 +25,11 @@ export function Tabs(): ReactElement {
   const theme = useTheme();
   return (
     <Tab.Navigator screenOptions={({ route }) => createTabOptions(theme, route.name)}>
+      <Tab.Screen
+        name="Calendar"
+        component={CalendarTabScreen}
+        options={{ title: t('tabs.calendar'), headerShown: false }}
+      />
       <Tab.Screen name="More" component={MoreScreen} options={{ title: t('tabs.more') }} />
     </Tab.Navigator>
   );

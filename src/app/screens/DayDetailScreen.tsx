@@ -26,7 +26,9 @@ export function DayDetailScreen({ navigation, route }: RootScreenProps<'DayDetai
   }, [navigation, title]);
 
   return (
-    <Screen footer={<AdjacentDayButtons date={date} onSelect={(nextDate) => navigation.setParams({ date: nextDate })} />}>
+    <Screen
+      footer={<AdjacentDayButtons date={date} onSelect={(nextDate) => navigation.setParams({ date: nextDate })} />}
+    >
       <DayBanners date={date} />
       <DayRotations date={date} />
       <DayChangeButtons date={date} />

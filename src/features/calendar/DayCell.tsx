@@ -36,7 +36,10 @@ export const DayCell = memo(function DayCell({ day, width, textScale, isAdjacent
     <>
       <View style={styles.header}>
         <View style={[styles.circle, { minWidth: circleSize, height: circleSize, backgroundColor: background }]}>
-          <Text allowFontScaling={false} style={[styles.number, isEmphasized && styles.bold, { fontSize, color: text }]}>
+          <Text
+            allowFontScaling={false}
+            style={[styles.number, isEmphasized && styles.bold, { fontSize, color: text }]}
+          >
             {getDayOfMonth(day.date)}
           </Text>
         </View>
