@@ -8,11 +8,13 @@ import type { PayRules } from '../domain/pay-rules';
 import type { DayOverride } from '../domain/rotation';
 import type { ScheduleAssignment, ScheduleVersion } from '../domain/schedule';
 import type { SqliteConnection } from '../platform/sqlite';
+import { readProperty } from './properties';
 import { selectRows } from './table';
 import { alarmSettingTable } from './tables/alarms';
 import { dayTagTable, noteTable, photoTable, tagTable } from './tables/day-records';
 import { entryTable, payRulesTable } from './tables/pay';
 import { assignmentTable, overrideTable, scheduleVersionTable } from './tables/schedules';
+import { lastSwapSequenceProperty, swapConflictTable } from './tables/swaps';
 import { absenceTable, holidayTable } from './tables/time-off';
 
 /** The part of the personal database that stays in memory. Notes and photos are read when a screen needs them. */
@@ -20,6 +22,8 @@ export type PersonalData = {
   assignments: readonly ScheduleAssignment[];
   scheduleVersions: readonly ScheduleVersion[];
   overridesByDate: ReadonlyMap<IsoDate, DayOverride>;
+  swapConflictsByDate: ReadonlyMap<IsoDate, DayOverride>;
+  lastSwapSequence: number;
   absences: readonly Absence[];
   holidays: readonly Holiday[];
   alarmSettingsByDate: ReadonlyMap<IsoDate, AlarmSetting>;
@@ -37,6 +41,8 @@ const LOADERS: { [Key in PersonalDataKey]: (database: SqliteConnection) => Promi
   assignments: (database) => selectRows(database, assignmentTable, 'ORDER BY validFrom'),
   scheduleVersions: (database) => selectRows(database, scheduleVersionTable, 'ORDER BY scheduleId, version'),
   overridesByDate: async (database) => indexByDate(await selectRows(database, overrideTable)),
+  swapConflictsByDate: async (database) => indexByDate(await selectRows(database, swapConflictTable, 'ORDER BY date')),
+  lastSwapSequence: async (database) => (await readProperty(database, lastSwapSequenceProperty)) ?? 0,
   absences: (database) => selectRows(database, absenceTable, 'ORDER BY startDate'),
   holidays: (database) => selectRows(database, holidayTable, 'ORDER BY startDate'),
   alarmSettingsByDate: async (database) => indexByDate(await selectRows(database, alarmSettingTable)),

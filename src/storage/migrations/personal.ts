@@ -28,6 +28,13 @@ export const PERSONAL_MIGRATIONS: Migrations = [
       swapId TEXT,
       createdAt INTEGER NOT NULL
     )`,
+    `CREATE TABLE swap_conflicts (
+      date TEXT PRIMARY KEY,
+      rotation TEXT NOT NULL,
+      reason TEXT NOT NULL,
+      swapId TEXT,
+      createdAt INTEGER NOT NULL
+    )`,
     `CREATE TABLE absences (
       id TEXT PRIMARY KEY,
       startDate TEXT NOT NULL,
