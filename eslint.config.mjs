@@ -36,7 +36,10 @@ const PACKAGE_RESTRICTIONS = {
   domain: [{ regex: '^(?!\\.|date-fns|@date-fns/)', message: 'domain/ imports only itself and date libraries.' }],
   services: [
     { regex: '^react(-native)?$', message: 'services/ runs without React.' },
-    { regex: '/shared/(?!i18n/|theme/)', message: 'services/ imports only i18n/ and theme/ from shared/.' },
+    {
+      regex: '/shared/(?!i18n/|theme/|rotation/day-)',
+      message: 'services/ imports no components or hooks from shared/.',
+    },
   ],
 };
 

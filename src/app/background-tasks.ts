@@ -1,5 +1,7 @@
 import type { NotificationEvent } from '../platform/scheduler';
-import type { AppRuntime } from '../state/runtime';
+import { createSnooze } from '../services/alarm-notifications';
+import { scheduleSingleAlarm, synchronizeAlarms } from '../services/alarm-sync';
+import { type AppRuntime, waitForSession } from '../state/runtime';
 import { synchronizeAll } from './synchronize';
 
 export function runBackgroundFetch(runtime: AppRuntime): Promise<void> {
@@ -8,5 +10,17 @@ export function runBackgroundFetch(runtime: AppRuntime): Promise<void> {
 
 /** Handles an event in the foreground or the background. Navigation after a tap is in `useDeepLinks`. */
 export async function handleNotificationEvent(runtime: AppRuntime, event: NotificationEvent): Promise<void> {
-  if (event.type === 'delivered' && event.notification.kind === 'alarm') await synchronizeAll(runtime);
+  const { type, notification } = event;
+  if (type === 'snoozed') await snoozeAlarm(runtime, notification);
+  if (type === 'delivered' && (notification.kind === 'alarm' || notification.kind === 'snooze')) {
+    await synchronizeAll(runtime);
+  }
+}
+
+/** Waits for the session, which sets the language. The snooze rings even if the account could not be opened. */
+async function snoozeAlarm(runtime: AppRuntime, notification: NotificationEvent['notification']): Promise<void> {
+  const { platform } = runtime;
+  const { account } = await waitForSession(runtime);
+  await scheduleSingleAlarm(platform, createSnooze(notification, platform.clock.now()));
+  if (account !== null) await synchronizeAlarms(account);
 }

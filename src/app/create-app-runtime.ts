@@ -1,5 +1,7 @@
 import type { Platform } from '../platform/platform';
+import { cancelAllNotifications } from '../services/alarm-sync';
 import { reportError } from '../services/report-error';
+import { clearWidgets } from '../services/widget-sync';
 import { initializeI18n } from '../shared/i18n/i18n';
 import { type LanguageSetting, resolveLanguage } from '../shared/i18n/language';
 import type { Account } from '../state/account';
@@ -16,6 +18,13 @@ export function createAppRuntime(platform: Platform): AppRuntime {
     if (account === null || account === previousSession.account) return;
     subscribeToLanguage(account);
     subscribeToDataChanges(runtime, account);
+  });
+
+  // Covers a launch without an account too, which finishes an interrupted sign-out.
+  runtime.sessionStore.subscribe(({ status }, previousSession) => {
+    if (status !== 'signed-out' || previousSession.status === 'signed-out') return;
+    cancelAllNotifications(platform).catch(reportError);
+    clearWidgets(platform).catch(reportError);
   });
 
   restoreSession(runtime).catch(reportError);

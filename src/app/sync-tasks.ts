@@ -1,6 +1,9 @@
 import { refreshPublicHolidays } from '../state/public-holidays';
+import { synchronizeAlarms } from '../services/alarm-sync';
+import { updateCalendarExport } from '../services/calendar-export';
 import { sendQueuedRequests } from '../services/request-sender';
 import { renewToken } from '../services/token-renewal';
+import { synchronizeWidgets } from '../services/widget-sync';
 import type { Account } from '../state/account';
 import { refreshCodes } from '../state/reference-actions';
 import type { AppRuntime } from '../state/runtime';
@@ -9,7 +12,7 @@ import type { AppRuntime } from '../state/runtime';
 export type SyncTask = (account: Account, runtime: AppRuntime) => Promise<void>;
 
 /** Derive their output from the store. They run after every store change and with every full synchronisation. */
-export const DATA_CHANGE_TASKS: SyncTask[] = [];
+export const DATA_CHANGE_TASKS: SyncTask[] = [synchronizeAlarms, synchronizeWidgets, updateCalendarExport];
 
 /** Run with every full synchronisation: at launch, on foreground, on reconnection and in background fetch. */
 export const REFRESH_TASKS: SyncTask[] = [renewToken, refreshPublicHolidays, refreshCodes, sendQueuedRequests];

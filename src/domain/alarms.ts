@@ -23,7 +23,8 @@ export type PlannedAlarm = {
   isUnconfirmed: boolean;
 };
 
-export type NotificationIdKind = 'alarm' | 'snooze' | 'warning' | 'evening-reminder' | 'renewal-reminder';
+export type NotificationIdKind =
+  'alarm' | 'snooze' | 'missed-alarm' | 'warning' | 'evening-reminder' | 'renewal-reminder';
 
 export const ALARM_HORIZON_DAYS = 60;
 export const MAX_LEAD_MINUTES = 240;

@@ -18,6 +18,8 @@ import { PERSONAL_MIGRATIONS } from '../storage/migrations/personal';
 import { loadPersonalData, PERSONAL_DATA_KEYS, type PersonalData } from '../storage/personal-data';
 import { readSettings, type Settings } from '../storage/settings';
 import { type QueuedRequest, selectQueuedRequests } from '../storage/tables/queued-requests';
+import { type AlarmStatus, createAlarmStatusStore } from './alarm-status';
+import { type CalendarExportStatus, createCalendarExportStore } from './calendar-export-status';
 
 export type AccountState = PersonalData & { user: UserResponse; settings: Settings };
 
@@ -33,6 +35,8 @@ export type Account = {
   personalDatabase: Database;
   deviceDatabase: Database;
   store: StoreApi<AccountState>;
+  alarmStatusStore: StoreApi<AlarmStatus>;
+  calendarExportStore: StoreApi<CalendarExportStatus>;
   /** Mirrors the request queue in the device database. */
   requestQueue: StoreApi<{ requests: readonly QueuedRequest[] }>;
   /** Aborted when the account closes. Long work checks it between steps. */
@@ -71,6 +75,8 @@ export async function openAccount(
     deviceDatabase,
     store: createStore<AccountState>(() => ({ ...personalData, user, settings })),
     requestQueue: createStore(() => ({ requests })),
+    alarmStatusStore: createAlarmStatusStore(),
+    calendarExportStore: createCalendarExportStore(),
     signal: controller.signal,
     async close() {
       controller.abort();

@@ -1,3 +1,4 @@
+import type { AlarmPreferences } from '../domain/alarms';
 import type { IsoDate } from '../domain/dates';
 import type { CalendarInputs } from '../domain/resolved-day';
 import { getDateAt } from '../domain/time-zone';
@@ -10,6 +11,10 @@ export function selectTimeZone(state: AccountState): string {
 export function selectCalendarInputs(state: AccountState): CalendarInputs {
   const { assignments, scheduleVersions, overridesByDate, absences, holidays } = state;
   return { timeZone: selectTimeZone(state), assignments, scheduleVersions, overridesByDate, absences, holidays };
+}
+
+export function selectAlarmPreferences(state: AccountState): AlarmPreferences {
+  return { defaultLeadMinutes: state.settings.defaultLeadMinutes, settingsByDate: state.alarmSettingsByDate };
 }
 
 /** The current date in the depot's time zone. */

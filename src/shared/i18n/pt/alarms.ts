@@ -1,3 +1,137 @@
 import type { alarms as english } from '../en/alarms';
 
-export const alarms: typeof english = {};
+export const alarms: typeof english = {
+  notification: {
+    stop: 'Parar',
+    snooze: 'Adiar',
+    alarmChannel: 'Alarmes de serviço',
+    noticeChannel: 'Lembretes e avisos',
+    eveningTitle: 'Amanhã: {{shift}}',
+    renewalTitle: 'Abra o Turnout para manter os alarmes',
+    renewalBody: 'Há alarmes marcados até {{date}}. Ao abrir a aplicação, são marcados os seguintes.',
+    missedTitle: 'O próximo serviço não tem alarme',
+    testBody: 'É assim que tocam os alarmes de serviço.',
+  },
+  shift: {
+    unnamed: 'Serviço',
+    starts: '{{code}} começa às {{time}}',
+    startsAtPlace: '{{code}} começa às {{time}} em {{place}}',
+    start: 'Início {{time}}',
+  },
+  next: {
+    title: 'Próximo alarme · daqui a {{duration}}',
+    silentTitle: 'Próximo alarme · não vai tocar',
+    daysAndHours: '{{days}} e {{hours}}',
+    none: 'Nenhum alarme ligado',
+    noneMessage: 'Ligue um dos dias abaixo para ter alarme.',
+  },
+  weeks: { current: 'Esta semana', next: 'Próxima semana' },
+  state: {
+    unconfirmed: 'Por confirmar',
+    blocked: 'Não vai tocar',
+    failed: 'Não marcado',
+    passed: 'A hora já passou',
+    dayBefore: 'Toca na véspera',
+  },
+  day: {
+    at: 'Alarme às {{time}}',
+    off: 'Alarme desligado',
+    lead: '{{duration}} antes do início',
+    customLead: '{{duration}} antes',
+    atStart: 'À hora de início',
+    switchLabel: 'Alarme de {{date}}',
+    ringsAt: 'Toca às {{time}}',
+    ringsDayBefore: 'Toca às {{time}} da véspera',
+    wouldBePassed: 'Já passa das {{time}}',
+    useDefault: 'Usar a predefinição, {{duration}}',
+    open: 'Abrir este dia',
+    saved: 'Alarme alterado para as {{time}}',
+    enabled: 'Alarme ligado: {{date}}',
+    disabled: 'Alarme desligado: {{date}}',
+  },
+  lead: {
+    title: 'Antecedência',
+    settingsTitle: 'Antecedência do alarme',
+    description: 'antes do início de cada serviço',
+    saved: 'Antecedência alterada para {{duration}}',
+  },
+  evening: {
+    title: 'Lembrete na véspera',
+    description: 'Na véspera de um serviço, uma notificação mostra a hora de início e a do alarme.',
+    switch: 'Lembrar-me na véspera',
+    time: 'Hora',
+  },
+  test: {
+    action: 'Testar alarme',
+    scheduled: 'Toca daqui a {{seconds}} segundos. Bloqueie o telemóvel para experimentar.',
+    failed: 'Não foi possível marcar o alarme de teste. Tente de novo.',
+  },
+  snooze: { title: 'Adiado.', message: 'Volta a tocar às {{time}}.', cancel: 'Parar' },
+  missed: { title: 'Este serviço não tem alarme.', message: '{{shift}}. A hora do alarme, {{time}}, já passou.' },
+  failure: { title: 'Há alarmes por marcar.', message: 'O telemóvel recusou-os.' },
+  blocked: {
+    title: 'Os alarmes não vão tocar.',
+    notifications: 'As notificações estão desligadas.',
+    undetermined: 'O Turnout precisa da sua autorização.',
+    exactAlarms: 'Os alarmes exatos não estão autorizados.',
+    alarmSound: 'O som do alarme está desligado.',
+    allow: 'Permitir',
+  },
+  empty: {
+    noSchedule: 'Escolha uma escala para marcar os alarmes.',
+    noScheduleMessage: 'O Turnout marca então um alarme antes de cada serviço.',
+    chooseSchedule: 'Escolher escala',
+    noShifts: 'Sem serviços nos próximos {{count}} dias',
+    noShiftsMessage: 'Os descansos, as férias e as reservas sem horário não têm alarme.',
+  },
+  otherTimeZone: 'As horas são as do depósito ({{timeZone}}), não as deste telemóvel.',
+  readiness: {
+    title: 'Verificar alarmes',
+    summary: {
+      checking: 'A verificar os alarmes',
+      ready: 'Pronto a tocar',
+      atRisk: 'Os alarmes podem atrasar-se',
+      failed: 'Há alarmes por marcar',
+      blocked: 'Os alarmes não vão tocar',
+    },
+    setUntil: 'Alarmes marcados até {{date}}',
+    noneSet: 'Nenhum alarme marcado',
+    needsAttention: 'Precisa da sua atenção',
+    inOrder: 'Em ordem',
+    beforeBed: 'Confirme antes de dormir',
+    settingsFailed: 'Não foi possível abrir as definições. Abra-as a partir do ecrã principal.',
+    horizon:
+      'O Turnout marca os alarmes dos próximos {{count}} dias e acrescenta mais sempre que é executado. Avisa antes de se esgotarem.',
+    notifications: {
+      title: 'Notificações',
+      passed: 'Autorizadas',
+      problem: 'Um alarme é uma notificação, por isso nada toca enquanto estiverem desligadas.',
+    },
+    exactAlarms: {
+      title: 'Alarmes exatos',
+      passed: 'Os alarmes tocam à hora certa',
+      problem: 'Autorize «Alarmes e lembretes». Sem isso, o telemóvel não marca nenhum alarme.',
+    },
+    alarmSound: {
+      title: 'Som do alarme',
+      passed: 'Ligado',
+      problem: 'Os alarmes do Turnout estão bloqueados ou silenciados nas definições de notificações.',
+    },
+    battery: {
+      title: 'Otimização da bateria',
+      passed: 'Não restringe o Turnout',
+      problem:
+        'Alguns telemóveis travam alarmes para poupar energia. Escolha «Sem restrições» ou «Não otimizar» para o Turnout.',
+    },
+    silentSwitch: {
+      title: 'Modo silencioso',
+      problem:
+        'Um iPhone em modo silencioso cala estes alarmes, e o Turnout não vê o interruptor. Desligue o modo silencioso e use um modo de concentração que permita notificações urgentes.',
+    },
+    volume: {
+      title: 'Volume do alarme',
+      problem:
+        'Os alarmes tocam com o volume de alarme do telemóvel, mesmo em silêncio. O modo Não incomodar tem de permitir alarmes.',
+    },
+  },
+};

@@ -1,3 +1,64 @@
 import type { calendarExport as english } from '../en/calendar-export';
 
-export const calendarExport: typeof english = {};
+export const calendarExport: typeof english = {
+  title: 'Exportar calendário',
+  row: {
+    title: 'Exportar para o calendário',
+    keptUpdated: '{{calendar}} · sempre atualizado',
+    failed: 'Desatualizado',
+  },
+  event: { shift: 'Serviço {{code}}', origin: 'Adicionado pelo Turnout.' },
+  access: {
+    title: 'Os seus serviços no calendário do telemóvel',
+    message: 'O Turnout cria um evento por cada dia de trabalho. Só altera e remove os eventos que criou.',
+    allow: 'Permitir o acesso',
+    deniedTitle: 'Sem acesso ao calendário',
+    deniedMessage: 'Dê ao Turnout acesso total ao calendário nas definições do telemóvel e volte aqui.',
+    noCalendarsTitle: 'Nenhum calendário disponível',
+    noCalendarsMessage: 'Adicione um calendário na aplicação de calendário do telemóvel e volte aqui.',
+    loadFailed: 'Não foi possível ler os seus calendários.',
+  },
+  preview: {
+    eventCount_one: '{{count}} dia de trabalho',
+    eventCount_other: '{{count}} dias de trabalho',
+    description: 'Um evento por dia. Descansos, férias e ausências ficam de fora.',
+  },
+  calendar: 'Calendário',
+  moveNotice: 'Ao exportar para aqui, os eventos são removidos de {{calendar}}.',
+  period: {
+    title: 'Período',
+    days: 'Próximos {{count}} dias',
+    year: 'Próximos 12 meses',
+    fixed: 'Escolher datas',
+    startDate: 'De',
+    endDate: 'Até',
+    endBeforeStart: 'O último dia não pode ser anterior ao primeiro',
+    tooEarly: 'Comece, no máximo, há dois anos',
+    tooLate: 'Termine, no máximo, daqui a dois anos',
+  },
+  keepUpdated: { title: 'Manter atualizado', description: 'Alterações, trocas e férias atualizam os eventos.' },
+  export: 'Exportar',
+  progress: 'A atualizar o calendário',
+  progressCount: '{{completedCount}} de {{totalCount}}',
+  result: {
+    title_one: '{{count}} evento em {{calendar}}.',
+    title_other: '{{count}} eventos em {{calendar}}.',
+    changes: 'Novos: {{addedCount}}, atualizados: {{updatedCount}}, removidos: {{removedCount}}.',
+    noChanges: 'Já estava tudo atualizado.',
+  },
+  lastExport: 'Última atualização: {{time}}.',
+  failure: { title: 'A exportação não terminou.', message: 'Exporte de novo para a concluir. Nada fica duplicado.' },
+  updateFailure: {
+    title: '{{calendar}} está desatualizado.',
+    message: 'Confirme o calendário abaixo e exporte de novo.',
+  },
+  removal: {
+    action: 'Remover eventos exportados',
+    title: 'Remover os eventos de {{calendar}}?',
+    message: 'Todos os eventos que o Turnout lá criou são removidos e as atualizações param. Os seus eventos ficam.',
+    done_one: '{{count}} evento removido',
+    done_other: '{{count}} eventos removidos',
+    none: '{{calendar}} não tem eventos exportados',
+    failed: 'Não foi possível remover todos os eventos. Tente de novo.',
+  },
+};
