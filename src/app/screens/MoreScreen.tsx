@@ -1,12 +1,35 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { AccountRow } from '../../features/account/AccountRow';
+import { ScheduleRow } from '../../features/schedule/ScheduleRow';
+import { AboutRow } from '../../features/settings/AboutRow';
+import { LanguageRow } from '../../features/settings/LanguageRow';
+import { TextSizeRow } from '../../features/settings/TextSizeRow';
+import { ThemeRow } from '../../features/settings/ThemeRow';
 import { RowGroup } from '../../shared/ui/RowGroup';
 import { Screen } from '../../shared/ui/Screen';
+import { SectionHeader } from '../../shared/ui/SectionHeader';
 
 export function MoreScreen(): ReactElement {
+  const { t } = useTranslation('settings');
   return (
     <Screen>
-      <RowGroup>{null}</RowGroup>
+      <RowGroup>
+        <AccountRow />
+      </RowGroup>
+
+      <SectionHeader title={t('title')} />
+      <RowGroup>
+        <ThemeRow />
+        <TextSizeRow />
+        <LanguageRow />
+        <ScheduleRow />
+      </RowGroup>
+
+      <RowGroup>
+        <AboutRow />
+      </RowGroup>
     </Screen>
   );
 }

@@ -1,3 +1,55 @@
 import type { account as english } from '../en/account';
 
-export const account: typeof english = {};
+export const account: typeof english = {
+  title: 'Conta',
+  depot: 'Depósito',
+  depotHint: 'Definido pelo administrador',
+  fields: {
+    name: 'Nome',
+    email: 'E-mail',
+    emailInvalid: 'Introduza um endereço como nome@example.com',
+    password: 'Palavra-passe',
+    currentPassword: 'Palavra-passe atual',
+    newPassword: 'Nova palavra-passe',
+    passwordHint: 'Pelo menos {{limit}} caracteres',
+    passwordTooShort: 'Use pelo menos {{limit}} caracteres',
+  },
+  changePassword: {
+    title: 'Alterar palavra-passe',
+    otherPhones: 'A sessão termina nos seus outros telemóveis, que mantêm os dados e os alarmes.',
+    done: 'Palavra-passe alterada',
+  },
+  phones: {
+    title: 'Telemóveis com sessão iniciada',
+    current: 'Este telemóvel',
+    unnamed: 'Telemóvel',
+    lastUsed: 'Usado {{time}}',
+    revoke: 'Terminar',
+    revokeLabel: 'Terminar sessão em {{name}}',
+    revokeTitle: 'Terminar sessão em {{name}}?',
+    revokeMessage: 'Esse telemóvel vai precisar da sua palavra-passe para voltar a usar a conta.',
+    revoked: 'Sessão terminada em {{name}}',
+  },
+  signOut: {
+    title: 'Terminar sessão',
+    confirmTitle: 'Terminar sessão?',
+    message:
+      'Os alarmes param e os widgets ficam vazios. Os seus dados ficam neste telemóvel para quando voltar a iniciar sessão.',
+    unsentRequests_one: '{{count}} pedido de troca ou de férias ainda não foi enviado.',
+    unsentRequests_other: '{{count}} pedidos de troca ou de férias ainda não foram enviados.',
+    unsavedChanges: 'As suas últimas alterações ainda não têm cópia de segurança.',
+  },
+  delete: {
+    title: 'Eliminar conta',
+    warningTitle: 'Não é possível anular.',
+    warningMessage: 'Para voltar, vai precisar de um novo código de ativação.',
+    serverTitle: 'Eliminado do servidor',
+    serverMessage: 'A conta, as cópias de segurança, as férias, as propostas de troca e as rotações partilhadas.',
+    phoneTitle: 'Eliminado deste telemóvel',
+    phoneMessage: 'As alterações, notas, fotografias, lançamentos, alarmes e cópias de segurança.',
+    passwordHint: 'Para confirmar a sua identidade',
+    submit: 'Eliminar a minha conta',
+    confirmTitle: 'Eliminar a conta e todos os dados?',
+    done: 'A sua conta foi eliminada',
+  },
+};

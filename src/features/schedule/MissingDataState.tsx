@@ -1,0 +1,28 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { NetworkError } from '../../api/errors';
+import { getErrorMessage } from '../../services/error-message';
+import { EmptyState } from '../../shared/ui/EmptyState';
+import { ErrorState } from '../../shared/ui/ErrorState';
+import { SkeletonList } from '../../shared/ui/Skeleton';
+
+type MissingDataStateProps = { query: UseQueryResult; onRetry: () => Promise<unknown> };
+
+/** The loading, offline or error state of a query that has nothing to show. */
+export function MissingDataState({ query, onRetry }: MissingDataStateProps): ReactElement {
+  const { t } = useTranslation(['schedule', 'common']);
+  if (!query.isError || query.isFetching) return <SkeletonList />;
+  if (query.error instanceof NetworkError) {
+    return (
+      <EmptyState
+        icon="cloud_off"
+        title={t('setup.offlineTitle')}
+        message={t('setup.offlineMessage')}
+        action={{ label: t('common:actions.retry'), onPress: () => void onRetry() }}
+      />
+    );
+  }
+  return <ErrorState message={getErrorMessage(query.error)} onRetry={() => void onRetry()} />;
+}

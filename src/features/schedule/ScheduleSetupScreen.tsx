@@ -1,0 +1,85 @@
+import { type ReactElement, useCallback, useLayoutEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { v4 as createUuid } from 'uuid';
+
+import { formatDate } from '../../shared/i18n/format-date';
+import type { RootScreenProps } from '../../shared/navigation/routes';
+import { Banner } from '../../shared/ui/Banner';
+import { Screen } from '../../shared/ui/Screen';
+import { useCalendarInputs } from '../../state/calendar-hooks';
+import { useToday } from '../../state/clock-hooks';
+import { MissingDataState } from './MissingDataState';
+import {
+  buildAssignment,
+  createScheduleDraft,
+  findDraftVersion,
+  hasStartDateConflict,
+  type ScheduleDraft,
+} from './schedule-draft';
+import { ScheduleFields } from './ScheduleFields';
+import { ScheduleList } from './ScheduleList';
+import { SetupFooter } from './SetupFooter';
+import { useScheduleCatalog } from './use-schedule-catalog';
+import { WeekPicker } from './WeekPicker';
+
+export function ScheduleSetupScreen({ navigation, route }: RootScreenProps<'ScheduleSetup'>): ReactElement {
+  const { t } = useTranslation('schedule');
+  const inputs = useCalendarInputs();
+  const today = useToday();
+  const [newId] = useState(() => createUuid());
+  const [initialDraft] = useState(() => createScheduleDraft(inputs, route.params, today));
+  const [draft, setDraft] = useState(initialDraft);
+  const changeDraft = useCallback((changes: Partial<ScheduleDraft>) => setDraft((last) => ({ ...last, ...changes })), []);
+  const selectWeek = useCallback((weekIndex: number) => changeDraft({ weekIndex }), [changeDraft]);
+
+  const catalog = useScheduleCatalog(draft);
+  const version = findDraftVersion(draft, catalog.versions);
+  const hasConflict = hasStartDateConflict(draft, inputs.assignments);
+  const assignment = buildAssignment(draft, version, { assignments: inputs.assignments, today, newId });
+
+  const title = t(`setup.title.${draft.mode}`);
+  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
+  const header = (
+    <>
+      {draft.mode === 'anchor' && draft.validFrom !== null && (
+        <Banner variant="info" message={t('setup.anchorHint', { date: formatDate(draft.validFrom, 'short') })} />
+      )}
+      <ScheduleFields
+        draft={draft}
+        catalog={catalog}
+        version={version}
+        hasStartDateConflict={hasConflict}
+        onChange={changeDraft}
+      />
+    </>
+  );
+
+  if (version === null) {
+    return (
+      <Screen>
+        {header}
+        {draft.schedule === null ? (
+          <ScheduleList catalog={catalog} onSelect={(schedule) => changeDraft({ schedule })} />
+        ) : (
+          <MissingDataState query={catalog.versionsQuery} onRetry={catalog.refetch} />
+        )}
+      </Screen>
+    );
+  }
+
+  const footer = (
+    <SetupFooter
+      mode={draft.mode}
+      assignment={assignment}
+      versions={catalog.versions}
+      isDirty={draft !== initialDraft && assignment !== null}
+      isDisabled={hasConflict}
+    />
+  );
+  return (
+    <Screen variant="fixed" footer={footer}>
+      <WeekPicker version={version} selectedWeekIndex={draft.weekIndex} onSelect={selectWeek} header={header} />
+    </Screen>
+  );
+}
