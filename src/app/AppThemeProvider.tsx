@@ -1,5 +1,5 @@
-import { type ReactElement, type ReactNode, useCallback, useSyncExternalStore } from 'react';
-import { StatusBar, useColorScheme } from 'react-native';
+import { type ReactElement, type ReactNode, useCallback, useEffect, useSyncExternalStore } from 'react';
+import { Appearance, StatusBar, useColorScheme } from 'react-native';
 
 import { ThemeProvider } from '../shared/theme/ThemeProvider';
 import { useSession } from '../state/context';
@@ -9,6 +9,9 @@ export function AppThemeProvider({ children }: { children: ReactNode }): ReactEl
   const themeSetting = useThemeSetting();
   const systemColorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const colorScheme = themeSetting === 'system' ? systemColorScheme : themeSetting;
+
+  // Native date dialogs, keyboards and share sheets follow the app's appearance.
+  useEffect(() => Appearance.setColorScheme(themeSetting === 'system' ? 'unspecified' : themeSetting), [themeSetting]);
 
   return (
     <ThemeProvider colorScheme={colorScheme}>

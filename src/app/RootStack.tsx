@@ -1,6 +1,15 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { AccountScreen } from '../features/account/AccountScreen';
+import { ChangePasswordScreen } from '../features/account/ChangePasswordScreen';
+import { DeleteAccountScreen } from '../features/account/DeleteAccountScreen';
+import { AlarmPermissionScreen } from '../features/schedule/AlarmPermissionScreen';
+import { ScheduleChangesScreen } from '../features/schedule/ScheduleChangesScreen';
+import { ScheduleHistoryScreen } from '../features/schedule/ScheduleHistoryScreen';
+import { ScheduleSetupScreen } from '../features/schedule/ScheduleSetupScreen';
+import { AboutScreen } from '../features/settings/AboutScreen';
 import type { RootStackParamList } from '../shared/navigation/routes';
 import { useTheme } from '../shared/theme/ThemeProvider';
 import { createFormOptions, createStackOptions } from './screen-options';
@@ -10,13 +19,36 @@ import { Tabs } from './Tabs';
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootStack(): ReactElement {
+  const { t } = useTranslation();
   const theme = useTheme();
   return (
     <Stack.Navigator screenOptions={createStackOptions(theme)}>
       <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
       <Stack.Screen name="DayDetail" component={DayDetailScreen} />
 
-      <Stack.Group screenOptions={createFormOptions(theme)}>{null}</Stack.Group>
+      <Stack.Screen name="ScheduleSetup" component={ScheduleSetupScreen} />
+      <Stack.Screen
+        name="ScheduleHistory"
+        component={ScheduleHistoryScreen}
+        options={{ title: t('title', { ns: 'schedule' }) }}
+      />
+      <Stack.Screen
+        name="ScheduleChanges"
+        component={ScheduleChangesScreen}
+        options={{ title: t('update.screenTitle', { ns: 'schedule' }) }}
+      />
+      <Stack.Screen name="AlarmPermission" component={AlarmPermissionScreen} options={{ headerShown: false }} />
+      <Stack.Screen name="Account" component={AccountScreen} options={{ title: t('title', { ns: 'account' }) }} />
+      <Stack.Screen
+        name="DeleteAccount"
+        component={DeleteAccountScreen}
+        options={{ title: t('delete.title', { ns: 'account' }) }}
+      />
+      <Stack.Screen name="About" component={AboutScreen} options={{ title: t('about.title', { ns: 'settings' }) }} />
+
+      <Stack.Group screenOptions={createFormOptions(theme)}>
+        <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+      </Stack.Group>
     </Stack.Navigator>
   );
 }

@@ -1,3 +1,4 @@
+import { refreshSchedules } from '../services/schedule-refresh';
 import { refreshPublicHolidays } from '../state/public-holidays';
 import { synchronizeAlarms } from '../services/alarm-sync';
 import { updateCalendarExport } from '../services/calendar-export';
@@ -15,4 +16,10 @@ export type SyncTask = (account: Account, runtime: AppRuntime) => Promise<void>;
 export const DATA_CHANGE_TASKS: SyncTask[] = [synchronizeAlarms, synchronizeWidgets, updateCalendarExport];
 
 /** Run with every full synchronisation: at launch, on foreground, on reconnection and in background fetch. */
-export const REFRESH_TASKS: SyncTask[] = [renewToken, refreshPublicHolidays, refreshCodes, sendQueuedRequests];
+export const REFRESH_TASKS: SyncTask[] = [
+  renewToken,
+  refreshSchedules,
+  refreshPublicHolidays,
+  refreshCodes,
+  sendQueuedRequests,
+];

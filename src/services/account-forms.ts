@@ -26,7 +26,7 @@ export function createAccountFieldSchemas(): AccountFieldSchemas {
 }
 
 /** `fieldsByErrorCode` names the field that each server error code concerns. Any other error concerns the whole form. */
-export function describeFormFailure<Field extends string>(
+export function describeFormFailure<const Field extends string = never>(
   error: unknown,
   fieldsByErrorCode: Partial<Record<string, Field>> = {},
 ): FormFailure<Field> {

@@ -9,22 +9,15 @@ import { reportError } from './report-error';
 /** Needs no network: the token is deleted from the phone first, and revoked on the server if that is reachable. */
 export async function signOut(runtime: AppRuntime): Promise<void> {
   const token = await runtime.platform.tokenStore.getToken();
-  await closeSession(runtime);
+  await endSession(runtime);
   if (token !== null) logOut(runtime.anonymousApi, token).catch(reportError);
 }
 
 /** Deletes nothing on the phone unless the server has deleted the account. */
 export async function deleteAccount(runtime: AppRuntime, account: Account, password: string): Promise<void> {
   await requestAccountDeletion(account.api, { password });
-  try {
-    await closeSession(runtime);
-  } finally {
-    await deleteLocalData(runtime.platform, account.userId);
-  }
-}
-
-async function closeSession(runtime: AppRuntime): Promise<void> {
   await endSession(runtime);
+  await deleteLocalData(runtime.platform, account.userId);
 }
 
 async function deleteLocalData({ fileSystem, keyValueStore }: Platform, userId: string): Promise<void> {

@@ -9,6 +9,7 @@ import type { DayOverride } from '../domain/rotation';
 import type { ScheduleAssignment, ScheduleVersion } from '../domain/schedule';
 import type { SqliteConnection } from '../platform/sqlite';
 import { readProperty } from './properties';
+import { type UnreviewedVersions, unreviewedVersionsProperty } from './schedule-properties';
 import { selectRows } from './table';
 import { alarmSettingTable } from './tables/alarms';
 import { dayTagTable, noteTable, photoTable, tagTable } from './tables/day-records';
@@ -21,6 +22,7 @@ import { absenceTable, holidayTable } from './tables/time-off';
 export type PersonalData = {
   assignments: readonly ScheduleAssignment[];
   scheduleVersions: readonly ScheduleVersion[];
+  unreviewedVersions: UnreviewedVersions;
   overridesByDate: ReadonlyMap<IsoDate, DayOverride>;
   swapConflictsByDate: ReadonlyMap<IsoDate, DayOverride>;
   lastSwapSequence: number;
@@ -40,6 +42,7 @@ export type PersonalDataKey = keyof PersonalData;
 const LOADERS: { [Key in PersonalDataKey]: (database: SqliteConnection) => Promise<PersonalData[Key]> } = {
   assignments: (database) => selectRows(database, assignmentTable, 'ORDER BY validFrom'),
   scheduleVersions: (database) => selectRows(database, scheduleVersionTable, 'ORDER BY scheduleId, version'),
+  unreviewedVersions: async (database) => (await readProperty(database, unreviewedVersionsProperty)) ?? {},
   overridesByDate: async (database) => indexByDate(await selectRows(database, overrideTable)),
   swapConflictsByDate: async (database) => indexByDate(await selectRows(database, swapConflictTable, 'ORDER BY date')),
   lastSwapSequence: async (database) => (await readProperty(database, lastSwapSequenceProperty)) ?? 0,

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { CalendarScreen } from '../../features/calendar/CalendarScreen';
 import { TimeZoneBanner } from '../../features/calendar/TimeZoneBanner';
+import { ScheduleUpdateBanner } from '../../features/schedule/ScheduleUpdateBanner';
 import type { TabScreenProps } from '../../shared/navigation/routes';
 
 export function CalendarTabScreen({ route }: TabScreenProps<'Calendar'>): ReactElement {
@@ -10,6 +11,7 @@ export function CalendarTabScreen({ route }: TabScreenProps<'Calendar'>): ReactE
       params={route.params}
       banners={
         <>
+          <ScheduleUpdateBanner />
           <TimeZoneBanner />
         </>
       }

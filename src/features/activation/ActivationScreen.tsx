@@ -29,7 +29,12 @@ export function ActivationScreen({ navigation }: SignedOutScreenProps<'Activatio
   }
 
   return (
-    <Screen background="plain" hasTopInset footer={<FormFooter form={form} submitLabel={t(`${mode}.label`)} />} contentStyle={styles.content}>
+    <Screen
+      background="plain"
+      hasTopInset
+      footer={<FormFooter form={form} submitLabel={t(`${mode}.label`)} />}
+      contentStyle={styles.content}
+    >
       <Logo />
       <View style={styles.introduction}>
         <Text role="heading" variant="title" style={styles.title}>

@@ -15,7 +15,9 @@ export function ScheduleRow(): ReactElement {
       icon="route"
       title={t('title')}
       value={
-        planned ? t('weekOfCycle', { week: planned.weekIndex + 1, weekCount: planned.weekCount }) : t('common:controls.choose')
+        planned
+          ? t('weekOfCycle', { week: planned.weekIndex + 1, weekCount: planned.weekCount })
+          : t('common:controls.choose')
       }
       onPress={() => (planned ? navigation.navigate('ScheduleHistory') : navigation.navigate('ScheduleSetup'))}
     />

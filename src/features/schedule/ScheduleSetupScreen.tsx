@@ -29,7 +29,10 @@ export function ScheduleSetupScreen({ navigation, route }: RootScreenProps<'Sche
   const [newId] = useState(() => createUuid());
   const [initialDraft] = useState(() => createScheduleDraft(inputs, route.params, today));
   const [draft, setDraft] = useState(initialDraft);
-  const changeDraft = useCallback((changes: Partial<ScheduleDraft>) => setDraft((last) => ({ ...last, ...changes })), []);
+  const changeDraft = useCallback(
+    (changes: Partial<ScheduleDraft>) => setDraft((last) => ({ ...last, ...changes })),
+    [],
+  );
   const selectWeek = useCallback((weekIndex: number) => changeDraft({ weekIndex }), [changeDraft]);
 
   const catalog = useScheduleCatalog(draft);

@@ -54,7 +54,14 @@ export function SetupFooter({ mode, assignment, versions, isDirty, isDisabled }:
 
   return (
     <>
-      <Text variant="caption" weight="medium" color={assignment ? 'primary' : 'secondary'} align="center" role="status" aria-live="polite">
+      <Text
+        variant="caption"
+        weight="medium"
+        color={assignment ? 'primary' : 'secondary'}
+        align="center"
+        role="status"
+        aria-live="polite"
+      >
         {assignment === null
           ? t('setup.weekHint')
           : summarizeAssignment(assignment, versions, { date: getLaterDate(assignment.validFrom, today), today })}

@@ -46,7 +46,9 @@ export function WeekPicker({ version, selectedWeekIndex, onSelect, header }: Wee
         <View style={styles.header}>
           {header}
           <SectionHeader title={t('setup.weekQuestion')} />
-          {isSearchable && <SearchField label={t('setup.searchWeeks')} value={searchText} onChangeText={setSearchText} />}
+          {isSearchable && (
+            <SearchField label={t('setup.searchWeeks')} value={searchText} onChangeText={setSearchText} />
+          )}
         </View>
       }
       renderSectionHeader={() => <WeekdayHeader weekStartsOn={weekStartsOn} />}

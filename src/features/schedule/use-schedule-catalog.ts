@@ -50,6 +50,7 @@ export function useScheduleCatalog(draft: ScheduleDraft): ScheduleCatalog {
     versions,
     schedulesQuery,
     versionsQuery,
-    refetch: () => Promise.all([depotsQuery.refetch(), schedulesQuery.refetch(), hasSchedule && versionsQuery.refetch()]),
+    refetch: () =>
+      Promise.all([depotsQuery.refetch(), schedulesQuery.refetch(), hasSchedule && versionsQuery.refetch()]),
   };
 }

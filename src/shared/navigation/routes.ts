@@ -22,7 +22,11 @@ export type RootStackParamList = {
   WorkingTimeLimits: undefined;
 
   // Schedule
-  ScheduleSetup: undefined;
+  /** Without params it adds an assignment. "anchor" asks for the week in a version with another cycle. */
+  ScheduleSetup: { mode: 'correct'; assignmentId: string } | { mode: 'anchor' } | undefined;
+  ScheduleHistory: undefined;
+  ScheduleChanges: undefined;
+  AlarmPermission: undefined;
 
   // Alarms
   AlarmReadiness: undefined;
@@ -49,10 +53,15 @@ export type RootStackParamList = {
 
   // Account and settings
   Account: undefined;
+  ChangePassword: undefined;
+  DeleteAccount: undefined;
+  About: undefined;
 };
 
 export type SignedOutStackParamList = {
   Activation: undefined;
+  PasswordReset: { email: string };
+  NewPassword: { email: string; isCodeRequested: boolean };
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<RootStackParamList, Name>;

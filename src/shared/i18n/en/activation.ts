@@ -15,7 +15,8 @@ export const activation = {
     bannerMessage: 'Your data is still on this phone and your alarms still ring.',
     stopAlarms: 'Stop alarms',
     stopAlarmsTitle: 'Stop your alarms?',
-    stopAlarmsMessage: 'No alarm will ring and the widgets will be empty until you sign in. Your data stays on this phone.',
+    stopAlarmsMessage:
+      'No alarm will ring and the widgets will be empty until you sign in. Your data stays on this phone.',
   },
   reset: {
     title: 'Forgotten password',

@@ -1,5 +1,11 @@
 /** The keys are the server's error codes. */
 export const errors = {
+  account_deactivated: 'This account has been deactivated. Ask your depot’s administrator.',
+  code_already_used: 'Code already used. If you activated it, sign in instead.',
+  email_already_used: 'This address already has an account. Sign in instead.',
+  incorrect_password: 'Wrong password',
+  invalid_code: 'Invalid code',
+  invalid_credentials: 'Wrong e-mail or password',
   not_found: 'This no longer exists.',
   unauthorized: 'Sign in again to continue.',
   validation_error: 'The server did not accept this. Check what you entered.',

@@ -1,6 +1,12 @@
 import type { errors as english } from '../en/errors';
 
 export const errors: typeof english = {
+  account_deactivated: 'Esta conta foi desativada. Fale com o administrador do seu depósito.',
+  code_already_used: 'Código já utilizado. Se o ativou, inicie sessão.',
+  email_already_used: 'Este endereço já tem conta. Inicie sessão.',
+  incorrect_password: 'Palavra-passe incorreta',
+  invalid_code: 'Código inválido',
+  invalid_credentials: 'E-mail ou palavra-passe incorretos',
   not_found: 'Isto já não existe.',
   unauthorized: 'Inicie sessão novamente para continuar.',
   validation_error: 'O servidor não aceitou os dados. Verifique o que introduziu.',

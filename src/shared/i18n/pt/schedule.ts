@@ -7,7 +7,12 @@ export const schedule: typeof english = {
   weekCount_one: '{{count}} semana',
   weekCount_other: '{{count}} semanas',
   setup: {
-    title: { first: 'A sua escala', change: 'Mudar de escala', correct: 'Corrigir um engano', anchor: 'A sua nova semana' },
+    title: {
+      first: 'A sua escala',
+      change: 'Mudar de escala',
+      correct: 'Corrigir um engano',
+      anchor: 'A sua nova semana',
+    },
     depot: 'Depósito',
     validFrom: 'Começa em',
     validFromConflict: 'Já há uma escala a começar nesse dia. Corrija essa ou escolha outra data.',
