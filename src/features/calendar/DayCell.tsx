@@ -45,12 +45,7 @@ export const DayCell = memo(function DayCell({ day, width, textScale, isAdjacent
         </View>
         {day.publicHolidayName !== null && <Icon name="flag" size={HINT_SIZE} color="danger" />}
         {day.hints.map((hint) => (
-          <Icon
-            key={hint}
-            name={DAY_HINT_ICONS[hint]}
-            size={HINT_SIZE}
-            color={hint === 'limitViolation' || hint === 'unconfirmed' ? 'warning' : 'secondary'}
-          />
+          <Icon key={hint} {...DAY_HINT_ICONS[hint]} size={HINT_SIZE} />
         ))}
       </View>
       <RotationBlock

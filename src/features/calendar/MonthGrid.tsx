@@ -27,8 +27,6 @@ type MonthGridProps = {
   /** Points. */
   width: number;
   textScale: number;
-  /** False keeps keyboard focus out of a month that is off screen. */
-  isFocusable: boolean;
   onSelectDate: (date: IsoDate) => void;
 };
 
@@ -39,11 +37,11 @@ type DayMarking = NonNullable<CalendarProps['markedDates']>[string] & { day?: Ca
 
 /** Fills the height of its parent, and scrolls when its rows need more. */
 export const MonthGrid = memo(function MonthGrid(props: MonthGridProps): ReactElement {
-  const { month, source, width, textScale, isFocusable, onSelectDate } = props;
+  const { month, source, width, textScale, onSelectDate } = props;
   const { language } = useTranslation().i18n;
   const context = useMemo(
-    () => ({ month, width, textScale, isFocusable, onSelectDate, language }),
-    [month, width, textScale, isFocusable, onSelectDate, language],
+    () => ({ month, width, textScale, onSelectDate, language }),
+    [month, width, textScale, onSelectDate, language],
   );
   const markedDates = useMemo<Record<IsoDate, DayMarking>>(
     () => Object.fromEntries(listCalendarDays(source, getGridRange(month)).map((day) => [day.date, { day }])),
@@ -75,7 +73,6 @@ function GridDay({ marking }: { marking?: DayMarking }): ReactElement | null {
   return (
     <Touchable
       aria-label={describeCalendarDay(day)}
-      tabIndex={grid.isFocusable ? 0 : -1}
       onPress={() => grid.onSelectDate(day.date)}
       style={[styles.cell, { borderTopColor: colors.border }]}
     >

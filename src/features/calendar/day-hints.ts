@@ -1,5 +1,6 @@
 import type { LimitViolation } from '../../domain/limit-violations';
 import type { ResolvedDay } from '../../domain/resolved-day';
+import type { ForegroundColor } from '../../shared/theme/theme';
 import type { IconName } from '../../shared/ui/Icon';
 
 /** Facts that qualify a day without changing its rotation, in display order. */
@@ -7,11 +8,11 @@ export const DAY_HINTS = ['unconfirmed', 'limitViolation', 'plannedHoliday', 'pa
 
 export type DayHint = (typeof DAY_HINTS)[number];
 
-export const DAY_HINT_ICONS: Record<DayHint, IconName> = {
-  unconfirmed: 'help',
-  limitViolation: 'warning-fill',
-  plannedHoliday: 'beach_access',
-  partialAbsence: 'event_busy',
+export const DAY_HINT_ICONS: Record<DayHint, { name: IconName; color: ForegroundColor }> = {
+  unconfirmed: { name: 'help', color: 'warning' },
+  limitViolation: { name: 'warning-fill', color: 'warning' },
+  plannedHoliday: { name: 'beach_access', color: 'accent' },
+  partialAbsence: { name: 'event_busy', color: 'secondary' },
 };
 
 export function listDayHints(day: ResolvedDay, violations: readonly LimitViolation[]): DayHint[] {

@@ -3,6 +3,9 @@ export const calendar = {
   rotationWeek: 'Week {{week}} of {{weekCount}}',
   firstRotationWeek: 'From week {{week}} of {{weekCount}}',
   chooseMonth: '{{month}}, choose month',
+  previousMonth: 'Previous month',
+  nextMonth: 'Next month',
+  showEarlierDays: 'Show earlier days',
   goToToday: 'Go to today',
   showAgenda: 'Show agenda',
   showMonth: 'Show month',
@@ -20,7 +23,16 @@ export const calendar = {
     unconfirmed: 'unconfirmed',
     limitViolation: 'over a working-time limit',
   },
-  legend: { title: 'What the marks mean', publicHoliday: 'public holiday' },
+  legend: {
+    title: 'What the marks mean',
+    publicHoliday: 'public holiday',
+    bands: {
+      early: 'Early: starts 03:00–07:59',
+      day: 'Day: starts 08:00–11:59',
+      late: 'Late: starts 12:00–19:59',
+      night: 'Night: starts 20:00–02:59',
+    },
+  },
   todayCard: { now: 'On duty', next: 'Next: {{date}}, {{code}} at {{time}}' },
   timeZoneNotice: 'Times are in depot time, where it is now {{time}}.',
 };

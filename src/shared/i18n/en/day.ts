@@ -26,11 +26,11 @@ export const day = {
     overlap: 'Overlap',
   },
   form: {
-    kind: 'Kind of day',
+    title: 'Record change',
     work: 'Work',
     pickRotation: 'Pick another rotation',
     finishLater: 'Finish {{duration}} later',
-    code: 'Rotation code',
+    code: 'Code',
     start: 'Start',
     startPlace: 'Start place',
     end: 'End',

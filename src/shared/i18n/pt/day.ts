@@ -28,11 +28,11 @@ export const day: typeof english = {
     overlap: 'Sobreposição',
   },
   form: {
-    kind: 'Tipo de dia',
+    title: 'Alteração',
     work: 'Trabalho',
     pickRotation: 'Escolher outra rotação',
     finishLater: 'Terminar {{duration}} mais tarde',
-    code: 'Código da rotação',
+    code: 'Código',
     start: 'Entrada',
     startPlace: 'Local de entrada',
     end: 'Saída',

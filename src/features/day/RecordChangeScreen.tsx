@@ -1,0 +1,86 @@
+import { useFormik } from 'formik';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getActualRotation } from '../../domain/resolve-days';
+import { reportError } from '../../services/report-error';
+import { sendRestWarning } from '../../services/rest-warning';
+import { formatDate } from '../../shared/i18n/format-date';
+import type { RootScreenProps } from '../../shared/navigation/routes';
+import { useFormHeader } from '../../shared/navigation/use-form-header';
+import { Banner } from '../../shared/ui/Banner';
+import { bindTextField, createFormValidator } from '../../shared/ui/form';
+import { Screen } from '../../shared/ui/Screen';
+import { SegmentedControl } from '../../shared/ui/SegmentedControl';
+import { TextField } from '../../shared/ui/TextField';
+import { useToast } from '../../shared/ui/Toast';
+import { useDiscardGuard } from '../../shared/ui/use-discard-guard';
+import { useResolvedDay } from '../../state/calendar-hooks';
+import { useAccount } from '../../state/context';
+import { saveOverride } from '../../state/override-actions';
+import { type ChangeFormValues, createChangeFormSchema, getInitialValues, toRotation } from './change-form';
+import { ChangeShortcuts } from './ChangeShortcuts';
+import { ChangeWarnings } from './ChangeWarnings';
+import { ServiceFields } from './ServiceFields';
+import { ShiftTimeFields } from './ShiftTimeFields';
+
+export function RecordChangeScreen({ route }: RootScreenProps<'RecordChange'>): ReactElement {
+  const { t } = useTranslation(['day', 'common']);
+  const { date } = route.params;
+  const account = useAccount();
+  const day = useResolvedDay(date);
+  const showToast = useToast();
+  const [initialValues] = useState(() => getInitialValues(day));
+  const [validate] = useState(() => createFormValidator<ChangeFormValues>(createChangeFormSchema()));
+  const form = useFormik({ initialValues, validate, onSubmit: saveChange });
+  const leaveScreen = useDiscardGuard(form.dirty);
+
+  useFormHeader({ title: t('form.title'), isSaving: form.isSubmitting, onSave: () => void form.submitForm() });
+
+  async function saveChange(values: ChangeFormValues): Promise<void> {
+    // On a day of leave the untouched form is a change too: it records that the planned rotation is worked.
+    if (!form.dirty && getActualRotation(day) !== null) return leaveScreen();
+    try {
+      await saveOverride(account, {
+        date,
+        rotation: toRotation(values),
+        reason: values.reason.trim(),
+        swapId: day.override?.swapId ?? null,
+        createdAt: account.platform.clock.now(),
+      });
+    } catch (error) {
+      reportError(error);
+      return showToast(t('common:errors.saveFailed'));
+    }
+    leaveScreen();
+    showToast(t('changeSaved'));
+    sendRestWarning(account, date).catch(reportError);
+  }
+
+  const { isRestDay } = form.values;
+  return (
+    <Screen background="plain">
+      {day.actual.kind === 'absence' && <Banner variant="info" message={t('form.absenceNotice')} />}
+      <SegmentedControl
+        label={formatDate(date, 'full')}
+        isLabelVisible
+        options={[
+          { value: 'work', label: t('form.work') },
+          { value: 'rest', label: t('common:rotation.restDay') },
+        ]}
+        value={isRestDay ? 'rest' : 'work'}
+        onChange={(kind) => void form.setFieldValue('isRestDay', kind === 'rest')}
+      />
+      <ChangeShortcuts date={date} form={form} />
+      {!isRestDay && <ShiftTimeFields date={date} planned={day.planned?.rotation ?? null} form={form} />}
+      <ChangeWarnings date={date} values={form.values} />
+      {!isRestDay && <ServiceFields form={form} />}
+      <TextField
+        label={t('form.reason')}
+        placeholder={t('form.reasonPlaceholder')}
+        returnKeyType="done"
+        {...bindTextField(form, 'reason')}
+      />
+    </Screen>
+  );
+}
