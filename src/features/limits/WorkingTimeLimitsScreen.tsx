@@ -1,4 +1,4 @@
-import { type ReactElement, useLayoutEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -7,7 +7,6 @@ import {
   WORKING_TIME_PRESETS,
   type WorkingTimeLimits,
 } from '../../domain/working-time-limits';
-import type { RootScreenProps } from '../../shared/navigation/routes';
 import { Banner } from '../../shared/ui/Banner';
 import { Icon } from '../../shared/ui/Icon';
 import { ListRow } from '../../shared/ui/ListRow';
@@ -21,17 +20,13 @@ import { updateSettings } from '../../state/settings-actions';
 import { type LimitName, OPTIONAL_LIMIT_NAMES, REST_LIMIT_NAMES } from './limit-fields';
 import { LimitRow } from './LimitRow';
 
-export function WorkingTimeLimitsScreen({ navigation }: RootScreenProps<'WorkingTimeLimits'>): ReactElement {
+export function WorkingTimeLimitsScreen(): ReactElement {
   const { t } = useTranslation(['limits', 'common']);
   const account = useAccount();
   const limits = useAccountState((state) => state.settings.workingTimeLimits);
   const showToast = useToast();
   const runWrite = useRunWrite();
   const activePreset = findWorkingTimePreset(limits);
-
-  useLayoutEffect(() => {
-    navigation.setOptions({ title: t('title') });
-  }, [navigation, t]);
 
   function saveLimits(workingTimeLimits: WorkingTimeLimits, message: string): void {
     runWrite(async () => {
