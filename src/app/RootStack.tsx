@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { AccountScreen } from '../features/account/AccountScreen';
 import { ChangePasswordScreen } from '../features/account/ChangePasswordScreen';
 import { DeleteAccountScreen } from '../features/account/DeleteAccountScreen';
+import { AlarmReadinessScreen } from '../features/alarms/AlarmReadinessScreen';
+import { CalendarExportScreen } from '../features/calendar-export/CalendarExportScreen';
 import { AlarmPermissionScreen } from '../features/schedule/AlarmPermissionScreen';
 import { ScheduleChangesScreen } from '../features/schedule/ScheduleChangesScreen';
 import { ScheduleHistoryScreen } from '../features/schedule/ScheduleHistoryScreen';
@@ -25,6 +27,17 @@ export function RootStack(): ReactElement {
     <Stack.Navigator screenOptions={createStackOptions(theme)}>
       <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
       <Stack.Screen name="DayDetail" component={DayDetailScreen} />
+
+      <Stack.Screen
+        name="AlarmReadiness"
+        component={AlarmReadinessScreen}
+        options={{ title: t('readiness.title', { ns: 'alarms' }) }}
+      />
+      <Stack.Screen
+        name="CalendarExport"
+        component={CalendarExportScreen}
+        options={{ title: t('title', { ns: 'calendarExport' }) }}
+      />
 
       <Stack.Screen name="ScheduleSetup" component={ScheduleSetupScreen} />
       <Stack.Screen

@@ -7,6 +7,7 @@ import type { Theme } from '../shared/theme/theme';
 import { useTheme } from '../shared/theme/ThemeProvider';
 import { fontWeights, spacing, typography } from '../shared/theme/tokens';
 import { Icon } from '../shared/ui/Icon';
+import { AlarmsTabScreen } from './screens/AlarmsTabScreen';
 import { CalendarTabScreen } from './screens/CalendarTabScreen';
 import { MoreScreen } from './screens/MoreScreen';
 
@@ -30,6 +31,7 @@ export function Tabs(): ReactElement {
         component={CalendarTabScreen}
         options={{ title: t('tabs.calendar'), headerShown: false }}
       />
+      <Tab.Screen name="Alarms" component={AlarmsTabScreen} options={{ title: t('tabs.alarms') }} />
       <Tab.Screen name="More" component={MoreScreen} options={{ title: t('tabs.more') }} />
     </Tab.Navigator>
   );

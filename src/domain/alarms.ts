@@ -63,7 +63,7 @@ export function getDayAlarm(day: ResolvedDay, preferences: AlarmPreferences, now
 }
 
 /** The alarms that will ring, earliest first. */
-export function listUpcomingAlarms(alarms: readonly PlannedAlarm[]): PlannedAlarm[] {
+export function listUpcomingAlarms<Alarm extends PlannedAlarm>(alarms: readonly Alarm[]): Alarm[] {
   return alarms.filter(({ status }) => status === 'upcoming').sort((first, second) => first.fireAt - second.fireAt);
 }
 

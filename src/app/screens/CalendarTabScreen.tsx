@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { AlarmTimeLabel } from '../../features/alarms/AlarmTimeLabel';
 import { CalendarScreen } from '../../features/calendar/CalendarScreen';
 import { TimeZoneBanner } from '../../features/calendar/TimeZoneBanner';
 import { ScheduleUpdateBanner } from '../../features/schedule/ScheduleUpdateBanner';
@@ -9,6 +10,7 @@ export function CalendarTabScreen({ route }: TabScreenProps<'Calendar'>): ReactE
   return (
     <CalendarScreen
       params={route.params}
+      TodayAccessory={AlarmTimeLabel}
       banners={
         <>
           <ScheduleUpdateBanner />

@@ -2,6 +2,7 @@ import { type ReactElement, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getYear } from '../../domain/dates';
+import { DayAlarmRow } from '../../features/alarms/DayAlarmRow';
 import { AdjacentDayButtons } from '../../features/day/AdjacentDayButtons';
 import { DayBanners } from '../../features/day/DayBanners';
 import { PublicHolidayRow, RotationWeekRow } from '../../features/day/DayCalendarRows';
@@ -36,6 +37,7 @@ export function DayDetailScreen({ navigation, route }: RootScreenProps<'DayDetai
       <SectionHeader title={t('thisDay')} />
       <RowGroup>
         <PublicHolidayRow date={date} />
+        <DayAlarmRow date={date} />
         <DayRestRows date={date} />
         <RotationWeekRow date={date} />
       </RowGroup>

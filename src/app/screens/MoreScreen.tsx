@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AccountRow } from '../../features/account/AccountRow';
+import { LeadTimeRow } from '../../features/alarms/LeadTimeRow';
+import { CalendarExportRow } from '../../features/calendar-export/CalendarExportRow';
 import { ScheduleRow } from '../../features/schedule/ScheduleRow';
 import { AboutRow } from '../../features/settings/AboutRow';
 import { LanguageRow } from '../../features/settings/LanguageRow';
@@ -24,10 +26,12 @@ export function MoreScreen(): ReactElement {
         <ThemeRow />
         <TextSizeRow />
         <LanguageRow />
+        <LeadTimeRow />
         <ScheduleRow />
       </RowGroup>
 
       <RowGroup>
+        <CalendarExportRow />
         <AboutRow />
       </RowGroup>
     </Screen>

@@ -30,6 +30,7 @@ export type RootStackParamList = {
 
   // Alarms
   AlarmReadiness: undefined;
+  CalendarExport: undefined;
 
   // Day records
   Search: undefined;

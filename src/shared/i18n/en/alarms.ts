@@ -34,8 +34,8 @@ export const alarms = {
   day: {
     at: 'Alarm at {{time}}',
     off: 'Alarm off',
+    offShort: 'Off',
     lead: '{{duration}} before start',
-    customLead: '{{duration}} before',
     atStart: 'At the start',
     switchLabel: 'Alarm for {{date}}',
     ringsAt: 'Rings at {{time}}',
@@ -43,7 +43,6 @@ export const alarms = {
     wouldBePassed: '{{time}} has already passed',
     useDefault: 'Use the default, {{duration}}',
     open: 'Open this day',
-    saved: 'Alarm moved to {{time}}',
     enabled: 'Alarm on for {{date}}',
     disabled: 'Alarm off for {{date}}',
   },
@@ -56,8 +55,8 @@ export const alarms = {
   evening: {
     title: 'Evening reminder',
     description: 'The evening before a shift, a notification shows its start and alarm time.',
-    switch: 'Remind me the evening before',
-    time: 'Time',
+    enabled: 'Evening reminder set for {{time}}',
+    disabled: 'Evening reminder off',
   },
   test: {
     action: 'Test alarm',
@@ -82,7 +81,6 @@ export const alarms = {
     noShifts: 'No shifts in the next {{count}} days',
     noShiftsMessage: 'Rest days, leave and spare days without times have no alarm.',
   },
-  otherTimeZone: 'Times are in depot time ({{timeZone}}), not this phone’s time.',
   readiness: {
     title: 'Alarm check',
     summary: {
@@ -93,6 +91,8 @@ export const alarms = {
       blocked: 'Alarms will not ring',
     },
     setUntil: 'Alarms set until {{date}}',
+    blockedHint: 'A phone setting is stopping them',
+    nextNotSet: 'The next alarm may not ring',
     noneSet: 'No alarms are set',
     needsAttention: 'Needs your attention',
     inOrder: 'In order',

@@ -42,14 +42,14 @@ export const calendarExport = {
   },
   lastExport: 'Last updated {{time}}.',
   failure: { title: 'The export did not finish.', message: 'Export again to complete it. Nothing is duplicated.' },
-  updateFailure: { title: '{{calendar}} is not up to date.', message: 'Check the calendar below and export again.' },
+  updateFailure: { title: '{{calendar}} is not up to date.', message: 'Check the calendar and export again.' },
   removal: {
     action: 'Remove exported events',
     title: 'Remove events from {{calendar}}?',
     message: 'Every event that Turnout added there is removed, and updates stop. Your own events stay.',
-    done_one: '{{count}} event removed',
-    done_other: '{{count}} events removed',
-    none: '{{calendar}} has no exported events',
+    done_one: '{{count}} event removed from {{calendar}}.',
+    done_other: '{{count}} events removed from {{calendar}}.',
+    none: '{{calendar}} has no exported events.',
     failed: 'Not every event could be removed. Try again.',
   },
 };

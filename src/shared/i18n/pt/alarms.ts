@@ -36,8 +36,8 @@ export const alarms: typeof english = {
   day: {
     at: 'Alarme às {{time}}',
     off: 'Alarme desligado',
+    offShort: 'Desl.',
     lead: '{{duration}} antes do início',
-    customLead: '{{duration}} antes',
     atStart: 'À hora de início',
     switchLabel: 'Alarme de {{date}}',
     ringsAt: 'Toca às {{time}}',
@@ -45,7 +45,6 @@ export const alarms: typeof english = {
     wouldBePassed: 'Já passa das {{time}}',
     useDefault: 'Usar a predefinição, {{duration}}',
     open: 'Abrir este dia',
-    saved: 'Alarme alterado para as {{time}}',
     enabled: 'Alarme ligado: {{date}}',
     disabled: 'Alarme desligado: {{date}}',
   },
@@ -58,8 +57,8 @@ export const alarms: typeof english = {
   evening: {
     title: 'Lembrete na véspera',
     description: 'Na véspera de um serviço, uma notificação mostra a hora de início e a do alarme.',
-    switch: 'Lembrar-me na véspera',
-    time: 'Hora',
+    enabled: 'Lembrete marcado para as {{time}}',
+    disabled: 'Lembrete desligado',
   },
   test: {
     action: 'Testar alarme',
@@ -84,7 +83,6 @@ export const alarms: typeof english = {
     noShifts: 'Sem serviços nos próximos {{count}} dias',
     noShiftsMessage: 'Os descansos, as férias e as reservas sem horário não têm alarme.',
   },
-  otherTimeZone: 'As horas são as do depósito ({{timeZone}}), não as deste telemóvel.',
   readiness: {
     title: 'Verificar alarmes',
     summary: {
@@ -95,6 +93,8 @@ export const alarms: typeof english = {
       blocked: 'Os alarmes não vão tocar',
     },
     setUntil: 'Alarmes marcados até {{date}}',
+    blockedHint: 'Há uma definição do telemóvel a impedi-los',
+    nextNotSet: 'O próximo alarme pode não tocar',
     noneSet: 'Nenhum alarme marcado',
     needsAttention: 'Precisa da sua atenção',
     inOrder: 'Em ordem',

@@ -50,15 +50,15 @@ export const calendarExport: typeof english = {
   failure: { title: 'A exportação não terminou.', message: 'Exporte de novo para a concluir. Nada fica duplicado.' },
   updateFailure: {
     title: '{{calendar}} está desatualizado.',
-    message: 'Confirme o calendário abaixo e exporte de novo.',
+    message: 'Confirme o calendário e exporte de novo.',
   },
   removal: {
     action: 'Remover eventos exportados',
     title: 'Remover os eventos de {{calendar}}?',
     message: 'Todos os eventos que o Turnout lá criou são removidos e as atualizações param. Os seus eventos ficam.',
-    done_one: '{{count}} evento removido',
-    done_other: '{{count}} eventos removidos',
-    none: '{{calendar}} não tem eventos exportados',
+    done_one: '{{count}} evento removido de {{calendar}}.',
+    done_other: '{{count}} eventos removidos de {{calendar}}.',
+    none: '{{calendar}} não tem eventos exportados.',
     failed: 'Não foi possível remover todos os eventos. Tente de novo.',
   },
 };

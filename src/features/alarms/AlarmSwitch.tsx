@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { PlannedAlarm } from '../../domain/alarms';
+import { formatDate } from '../../shared/i18n/format-date';
+import { Switch } from '../../shared/ui/Switch';
+import { useToast } from '../../shared/ui/Toast';
+import { useRunWrite } from '../../shared/ui/use-run-write';
+import { updateAlarmSetting } from '../../state/alarm-actions';
+import { useAccount } from '../../state/context';
+
+/** Switching off confirms with Undo, because a slip of the thumb while scrolling would cost a shift. */
+export function AlarmSwitch({ alarm: { date, status } }: { alarm: PlannedAlarm }): ReactElement {
+  const { t } = useTranslation(['alarms', 'common']);
+  const account = useAccount();
+  const runWrite = useRunWrite();
+  const showToast = useToast();
+
+  function setEnabled(isEnabled: boolean): void {
+    runWrite(async () => {
+      await updateAlarmSetting(account, date, { isEnabled });
+      const undoAction = { label: t('common:actions.undo'), onPress: () => setEnabled(true) };
+      if (isEnabled) showToast(t('day.enabled', { date: formatDate(date) }));
+      else showToast(t('day.disabled', { date: formatDate(date) }), undoAction);
+    });
+  }
+
+  const label = t('day.switchLabel', { date: formatDate(date, 'full') });
+  return <Switch label={label} value={status !== 'disabled'} onChange={setEnabled} />;
+}

@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { formatTimestamp } from '../../shared/i18n/format-date';
+import { spacing } from '../../shared/theme/tokens';
+import { Banner } from '../../shared/ui/Banner';
+import { ProgressBar } from '../../shared/ui/ProgressBar';
+import { Text } from '../../shared/ui/Text';
+import { useNow } from '../../state/clock-hooks';
+import { useAccount, useAccountState } from '../../state/context';
+import { selectTimeZone } from '../../state/selectors';
+import type { ExportOperation } from './use-export-operation';
+
+/** The progress or outcome of `operation`, and before any operation the state of the latest export. */
+export function ExportStatus({ operation }: { operation: ExportOperation }): ReactElement {
+  const { t } = useTranslation('calendarExport');
+  switch (operation.status) {
+    case 'idle':
+      return <LatestExport />;
+    case 'running':
+      return <Progress {...operation} />;
+    case 'exported': {
+      const { eventCount, ...changeCounts } = operation.result;
+      const hasChanges = Object.values(changeCounts).some((count) => count > 0);
+      return (
+        <Banner
+          variant="info"
+          icon="check_circle"
+          title={t('result.title', { count: eventCount, calendar: operation.calendarTitle })}
+          message={hasChanges ? t('result.changes', changeCounts) : t('result.noChanges')}
+        />
+      );
+    }
+    case 'removed': {
+      const { removedCount: count, calendarTitle: calendar } = operation;
+      const message = count === 0 ? t('removal.none', { calendar }) : t('removal.done', { count, calendar });
+      return <Banner variant="info" icon="check_circle" message={message} />;
+    }
+    case 'failed':
+      if (operation.action === 'removal') return <Banner variant="danger" message={t('removal.failed')} />;
+      return <Banner variant="danger" title={t('failure.title')} message={t('failure.message')} />;
+  }
+}
+
+function Progress({ completedCount, totalCount }: { completedCount: number; totalCount: number }): ReactElement {
+  const { t } = useTranslation('calendarExport');
+  const countText = totalCount > 0 ? t('progressCount', { completedCount, totalCount }) : '';
+  return (
+    <View style={styles.progress}>
+      <Text variant="caption" color="secondary" align="center" isTabular>
+        {[t('progress'), countText].filter(Boolean).join(' · ')}
+      </Text>
+      <ProgressBar label={t('progress')} fraction={totalCount > 0 ? completedCount / totalCount : 0} />
+    </View>
+  );
+}
+
+function LatestExport(): ReactElement | null {
+  const { t } = useTranslation('calendarExport');
+  const { record, hasUpdateFailed } = useStore(useAccount().calendarExportStore);
+  const timeZone = useAccountState(selectTimeZone);
+  const now = useNow();
+  if (record === null) return null;
+
+  const calendar = record.calendarTitle;
+  if (hasUpdateFailed) {
+    return <Banner title={t('updateFailure.title', { calendar })} message={t('updateFailure.message')} />;
+  }
+  return (
+    <Text variant="caption" color="secondary" align="center">
+      {t('result.title', { count: record.eventCount, calendar })}{' '}
+      {t('lastExport', { time: formatTimestamp(record.exportedAt, now, timeZone) })}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { gap: spacing.sm, paddingBottom: spacing.xs },
+});
