@@ -9,7 +9,7 @@ import { API_URL, SERVER_ENVIRONMENT } from './environment';
 export const SEEDED_DEPOT_NAME = 'Central';
 export const DEFAULT_SCHEDULE_NAME = 'Drivers A';
 
-const DEFAULT_ROSTER_PATH = 'dev/seed/schedules/central-drivers-a.csv';
+export const DEFAULT_ROSTER_PATH = 'dev/seed/schedules/central-drivers-a.csv';
 const PASSWORD = 'correct horse';
 const CODE_BATCH_SIZE = 100;
 

@@ -34,7 +34,11 @@ export function listPlanChanges(inputs: CalendarInputs, version: ScheduleVersion
   const earlierVersions = inputs.scheduleVersions.filter(
     (other) => other.scheduleId !== version.scheduleId || other.version < version.version,
   );
-  const getPreviousPlan = createPlanLookup({ ...inputs, scheduleVersions: earlierVersions });
+  // An anchor that was chosen for a new cycle has no meaning in the earlier versions.
+  const earlierAssignments = inputs.assignments.filter((assignment) =>
+    partitionVersions(inputs.scheduleVersions, assignment).anchored.some((other) => earlierVersions.includes(other)),
+  );
+  const getPreviousPlan = createPlanLookup({ assignments: earlierAssignments, scheduleVersions: earlierVersions });
   const getNextPlan = createPlanLookup(inputs);
   const dayCount = Math.max(MIN_COMPARED_DAYS, version.weekCount * DAYS_PER_WEEK);
 
