@@ -62,7 +62,7 @@ export function getFailureMessage({ outcome }: QueuedRequest): string | null {
   return getErrorMessage(new ApiError(outcome.httpStatus, outcome.code, outcome.detail));
 }
 
-async function sendRequest({ api }: Account, { id, kind, method, path, body }: QueuedRequest): Promise<RequestOutcome> {
+async function sendRequest({ api, platform }: Account, { id, kind, method, path, body }: QueuedRequest): Promise<RequestOutcome> {
   try {
     // Serialising parsed JSON.stringify output gives the same bytes, which the idempotency check compares.
     const parsedBody: unknown = body === null ? undefined : JSON.parse(body);
@@ -71,7 +71,8 @@ async function sendRequest({ api }: Account, { id, kind, method, path, body }: Q
     return { status: 'sent' };
   } catch (error) {
     if (!isRefusal(error)) throw error;
-    return { status: 'failed', httpStatus: error.status, code: error.code, detail: error.detail };
+    const { status: httpStatus, code, detail } = error;
+    return { status: 'failed', failedAt: platform.clock.now(), httpStatus, code, detail };
   }
 }
 

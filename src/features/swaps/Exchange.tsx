@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { IsoDate } from '../../domain/dates';
+import { formatDate } from '../../shared/i18n/format-date';
+import { formatPlaces, getDayTitle } from '../../shared/rotation/day-texts';
+import type { DisplayDay } from '../../shared/rotation/display-day';
+import { RotationBadge } from '../../shared/rotation/RotationBadge';
+import { spacing } from '../../shared/theme/tokens';
+import { Card } from '../../shared/ui/Card';
+import { Icon } from '../../shared/ui/Icon';
+import { Text } from '../../shared/ui/Text';
+
+type ExchangeProps = {
+  date: IsoDate;
+  givenDay: DisplayDay;
+  /** Null while the colleague's rotation is unknown. */
+  receivedDay: DisplayDay | null;
+  /** Replace "You give" and "You get". */
+  labels?: { given: string; received: string };
+};
+
+export function Exchange({ date, givenDay, receivedDay, labels }: ExchangeProps): ReactElement {
+  const { t } = useTranslation('swaps');
+  return (
+    <View style={styles.exchange}>
+      <ExchangeSide label={labels?.given ?? t('exchange.give')} date={date} day={givenDay} />
+      <View style={styles.arrow}>
+        <Icon name="swap_horiz" size={20} color="secondary" />
+      </View>
+      <ExchangeSide label={labels?.received ?? t('exchange.get')} date={date} day={receivedDay} />
+    </View>
+  );
+}
+
+function ExchangeSide({ label, date, day }: { label: string; date: IsoDate; day: DisplayDay | null }): ReactElement {
+  const { t } = useTranslation('swaps');
+  const places = day !== null && 'rotation' in day ? formatPlaces(day.rotation) : '';
+  return (
+    <Card role="group" aria-label={label} style={styles.side}>
+      <Text variant="caption" color="secondary">
+        {label}
+      </Text>
+      <View style={styles.heading}>
+        {day !== null && <RotationBadge day={day} />}
+        <Text variant="caption" weight="semibold">
+          {formatDate(date)}
+        </Text>
+      </View>
+      <View>
+        <Text isTabular color={day === null ? 'secondary' : 'primary'}>
+          {day === null ? t('exchange.unknown') : getDayTitle(day)}
+        </Text>
+        {places !== '' && (
+          <Text variant="caption" color="secondary">
+            {places}
+          </Text>
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  exchange: { flexDirection: 'row', gap: 2 },
+  arrow: { justifyContent: 'center' },
+  side: { flex: 1, gap: spacing.xs, padding: spacing.sm },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', minHeight: 24, columnGap: 6, rowGap: 2 },
+});

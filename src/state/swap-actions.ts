@@ -1,0 +1,62 @@
+import type { SwapOffer, SwapOfferCreate, SwapSide } from '../api/generated/types.gen';
+import type { IsoDate } from '../domain/dates';
+import { resolveDay } from '../domain/resolve-days';
+import { type DayOverride, normalizeRotation } from '../domain/rotation';
+import { getSwappableRotation } from '../domain/swaps';
+import { buildDeleteStatement, buildPutStatement } from '../storage/table';
+import { overrideTable } from '../storage/tables/schedules';
+import { swapConflictTable } from '../storage/tables/swaps';
+import type { Account } from './account';
+import { commitPersonalChange } from './commit';
+import { enqueueRequest, listRequests, removeRequests } from './request-queue';
+import { selectCalendarInputs } from './selectors';
+
+export type NewOffer = Omit<SwapOfferCreate, keyof SwapSide>;
+
+export async function sendOffer(account: Account, offer: NewOffer): Promise<void> {
+  const body: SwapOfferCreate = { ...offer, ...getOwnSide(account, offer.date) };
+  await enqueueRequest(account, { kind: 'offer-swap', subjectId: offer.id, method: 'POST', path: '/swaps', body });
+}
+
+/** Changes no day: the override is written when the server reports the swap as accepted. */
+export function acceptOffer(account: Account, { id, date }: Pick<SwapOffer, 'id' | 'date'>): Promise<void> {
+  return enqueueOfferAction(account, id, 'accept', getOwnSide(account, date));
+}
+
+export function declineOffer(account: Account, offerId: string): Promise<void> {
+  return enqueueOfferAction(account, offerId, 'decline');
+}
+
+export function cancelOffer(account: Account, offerId: string): Promise<void> {
+  return enqueueOfferAction(account, offerId, 'cancel');
+}
+
+export function dismissFailedRequests(account: Account, offerId: string): Promise<void> {
+  const failedRequests = listRequests(account, 'failed').filter(({ subjectId }) => subjectId === offerId);
+  return removeRequests(account, failedRequests);
+}
+
+/** `conflict` is the override that the swap would have written. */
+export function resolveSwapConflict(account: Account, conflict: DayOverride, choice: 'swap' | 'edit'): Promise<void> {
+  const statements = [buildDeleteStatement(swapConflictTable, { date: conflict.date })];
+  if (choice === 'swap') statements.push(buildPutStatement(overrideTable, conflict));
+  return commitPersonalChange(account, statements, ['overridesByDate', 'swapConflictsByDate']);
+}
+
+async function enqueueOfferAction(
+  account: Account,
+  offerId: string,
+  action: 'accept' | 'decline' | 'cancel',
+  body?: SwapSide,
+): Promise<void> {
+  await dismissFailedRequests(account, offerId);
+  const path = `/swaps/${offerId}/${action}`;
+  await enqueueRequest(account, { kind: `${action}-swap`, subjectId: offerId, method: 'POST', path, body });
+}
+
+function getOwnSide(account: Account, date: IsoDate): SwapSide {
+  const state = account.store.getState();
+  const rotation = getSwappableRotation(resolveDay(selectCalendarInputs(state), date));
+  if (rotation === null) throw new Error(`The user has no swappable rotation on ${date}`);
+  return { rotation: normalizeRotation(rotation), lastSwapSequence: state.lastSwapSequence };
+}
