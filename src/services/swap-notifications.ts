@@ -12,6 +12,7 @@ import { selectCalendarInputs } from '../state/selectors';
 import { getNewRotation, isAwaitingAnswer, listOffers, type Offer, type SwapRequest } from '../state/swap-offers';
 import { type Property, readProperty, writeProperty } from '../storage/properties';
 import { getFailureMessage } from './request-sender';
+import { configureScheduler } from './scheduler-setup';
 import { describeOutcome, describeRotation, describeWarning, getOfferTitle } from './swap-texts';
 
 /** `key` identifies the event. Notifications with the same `id` replace each other. */
@@ -32,6 +33,7 @@ export async function showSwapNotifications(account: Account): Promise<void> {
 
   // What the first synchronisation of an installation finds is history.
   if (notifiedKeys !== null && (await scheduler.getPermissionStatus()).notifications === 'granted') {
+    await configureScheduler(scheduler);
     for (const { id, date, title, body } of newNotifications) {
       await scheduler.schedule(id, clock.now(), title, { kind: 'swap', date, body });
     }

@@ -8,7 +8,7 @@ import { formatDate } from '../../shared/i18n/format-date';
 import { spacing } from '../../shared/theme/tokens';
 import { Banner } from '../../shared/ui/Banner';
 import { Button } from '../../shared/ui/Button';
-import { useConfirm } from '../../shared/ui/ConfirmDialog';
+import { type ConfirmOptions, useConfirm } from '../../shared/ui/ConfirmDialog';
 import { useRunWrite } from '../../shared/ui/use-run-write';
 import { useResolvedDay } from '../../state/calendar-hooks';
 import { useAccount, useAccountState } from '../../state/context';
@@ -18,7 +18,7 @@ import { SwapCheck } from './SwapCheck';
 import { useReportDelivery } from './use-report-delivery';
 
 type OfferAction = {
-  question: Parameters<ReturnType<typeof useConfirm>>[0];
+  question: ConfirmOptions;
   enqueue: () => Promise<void>;
   sentMessage: string;
 };
