@@ -3,6 +3,7 @@ import { type AccountsResource, createAccountsResource } from './routes/accounts
 import { createDepotsResource, type DepotsResource } from './routes/depots';
 import { createReferenceResource, type ReferenceResource } from './routes/reference';
 import { createSchedulesResource, type SchedulesResource } from './routes/schedules';
+import { createSwapsResource, type SwapsResource } from './routes/swaps';
 
 /** Each resource has `routes`, and functions that arrange or inspect its state. */
 export type Resources = {
@@ -10,6 +11,7 @@ export type Resources = {
   depots: DepotsResource;
   reference: ReferenceResource;
   schedules: SchedulesResource;
+  swaps: SwapsResource;
 };
 
 export function createResources(context: ServerContext): Resources {
@@ -18,5 +20,6 @@ export function createResources(context: ServerContext): Resources {
     depots: createDepotsResource(context),
     reference: createReferenceResource(context),
     schedules: createSchedulesResource(context),
+    swaps: createSwapsResource(context),
   };
 }

@@ -12,6 +12,8 @@ import { ScheduleChangesScreen } from '../features/schedule/ScheduleChangesScree
 import { ScheduleHistoryScreen } from '../features/schedule/ScheduleHistoryScreen';
 import { ScheduleSetupScreen } from '../features/schedule/ScheduleSetupScreen';
 import { AboutScreen } from '../features/settings/AboutScreen';
+import { OfferSwapScreen } from '../features/swaps/OfferSwapScreen';
+import { SwapsScreen } from '../features/swaps/SwapsScreen';
 import type { RootStackParamList } from '../shared/navigation/routes';
 import { useTheme } from '../shared/theme/ThemeProvider';
 import { createFormOptions, createStackOptions } from './screen-options';
@@ -59,7 +61,10 @@ export function RootStack(): ReactElement {
       />
       <Stack.Screen name="About" component={AboutScreen} options={{ title: t('about.title', { ns: 'settings' }) }} />
 
+      <Stack.Screen name="Swaps" component={SwapsScreen} />
+
       <Stack.Group screenOptions={createFormOptions(theme)}>
+        <Stack.Screen name="OfferSwap" component={OfferSwapScreen} />
         <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
       </Stack.Group>
     </Stack.Navigator>

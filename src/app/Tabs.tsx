@@ -2,6 +2,7 @@ import { type BottomTabNavigationOptions, createBottomTabNavigator } from '@reac
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useSwapAttentionCount } from '../features/swaps/use-offers';
 import type { TabParamList } from '../shared/navigation/routes';
 import type { Theme } from '../shared/theme/theme';
 import { useTheme } from '../shared/theme/ThemeProvider';
@@ -24,6 +25,7 @@ const TAB_ICONS = {
 export function Tabs(): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
+  const swapCount = useSwapAttentionCount();
   return (
     <Tab.Navigator screenOptions={({ route }) => createTabOptions(theme, route.name)}>
       <Tab.Screen
@@ -32,7 +34,11 @@ export function Tabs(): ReactElement {
         options={{ title: t('tabs.calendar'), headerShown: false }}
       />
       <Tab.Screen name="Alarms" component={AlarmsTabScreen} options={{ title: t('tabs.alarms') }} />
-      <Tab.Screen name="More" component={MoreScreen} options={{ title: t('tabs.more') }} />
+      <Tab.Screen
+        name="More"
+        component={MoreScreen}
+        options={{ title: t('tabs.more'), tabBarBadge: swapCount > 0 ? swapCount : undefined }}
+      />
     </Tab.Navigator>
   );
 }
@@ -48,6 +54,7 @@ function createTabOptions({ colors }: Theme, name: keyof TabParamList): BottomTa
     headerRightContainerStyle: { paddingRight: spacing.sm },
     tabBarActiveTintColor: colors.accent.default,
     tabBarInactiveTintColor: colors.text.secondary,
+    tabBarBadgeStyle: { backgroundColor: colors.accent.default, color: colors.accent.foreground },
     tabBarLabelPosition: 'below-icon',
     tabBarLabelStyle: { fontSize: 11, fontWeight: fontWeights.medium },
     tabBarIcon: ({ focused, color }) => <Icon name={focused ? `${icon}-fill` : icon} fill={color} />,

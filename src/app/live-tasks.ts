@@ -1,4 +1,5 @@
 import type { SocketEventType } from '../services/event-socket';
+import { synchronizeSwaps } from '../services/swap-sync';
 import type { RequestKind } from '../storage/tables/queued-requests';
 import type { SyncTask } from './sync-tasks';
 
@@ -6,7 +7,7 @@ export type ChangeEventType = Exclude<SocketEventType, 'ready'>;
 
 /** The fetches that a socket event triggers. All of them run after a connection or reconnection. */
 export const EVENT_TASKS: Record<ChangeEventType, SyncTask[]> = {
-  swapChanged: [],
+  swapChanged: [synchronizeSwaps],
   holidaysChanged: [],
   depotHolidaysChanged: [],
 };

@@ -2,7 +2,10 @@ import { refreshSchedules } from '../services/schedule-refresh';
 import { refreshPublicHolidays } from '../state/public-holidays';
 import { synchronizeAlarms } from '../services/alarm-sync';
 import { updateCalendarExport } from '../services/calendar-export';
+import { applyDeferredSwaps } from '../services/accepted-swaps';
+import { cancelOffersOfChangedDays } from '../services/offer-cancellation';
 import { sendQueuedRequests } from '../services/request-sender';
+import { synchronizeSwaps } from '../services/swap-sync';
 import { renewToken } from '../services/token-renewal';
 import { synchronizeWidgets } from '../services/widget-sync';
 import type { Account } from '../state/account';
@@ -13,7 +16,13 @@ import type { AppRuntime } from '../state/runtime';
 export type SyncTask = (account: Account, runtime: AppRuntime) => Promise<void>;
 
 /** Derive their output from the store. They run after every store change and with every full synchronisation. */
-export const DATA_CHANGE_TASKS: SyncTask[] = [synchronizeAlarms, synchronizeWidgets, updateCalendarExport];
+export const DATA_CHANGE_TASKS: SyncTask[] = [
+  synchronizeAlarms,
+  synchronizeWidgets,
+  updateCalendarExport,
+  cancelOffersOfChangedDays,
+  applyDeferredSwaps,
+];
 
 /** Run with every full synchronisation: at launch, on foreground, on reconnection and in background fetch. */
 export const REFRESH_TASKS: SyncTask[] = [
@@ -22,4 +31,5 @@ export const REFRESH_TASKS: SyncTask[] = [
   refreshPublicHolidays,
   refreshCodes,
   sendQueuedRequests,
+  synchronizeSwaps,
 ];

@@ -62,7 +62,10 @@ export function getFailureMessage({ outcome }: QueuedRequest): string | null {
   return getErrorMessage(new ApiError(outcome.httpStatus, outcome.code, outcome.detail));
 }
 
-async function sendRequest({ api, platform }: Account, { id, kind, method, path, body }: QueuedRequest): Promise<RequestOutcome> {
+async function sendRequest(
+  { api, platform }: Account,
+  { id, kind, method, path, body }: QueuedRequest,
+): Promise<RequestOutcome> {
   try {
     // Serialising parsed JSON.stringify output gives the same bytes, which the idempotency check compares.
     const parsedBody: unknown = body === null ? undefined : JSON.parse(body);

@@ -8,7 +8,8 @@ import { formatDuration } from '../shared/i18n/format-number';
 
 /** "MR offers a swap", "Swap offered to MR" or "Replacement asked of the depot". */
 export function getOfferTitle({ scope, kind, sender, recipient, isDepotWide }: SwapOffer): string {
-  if (scope !== 'sent') return t(`swaps:title.received.${kind}`, { name: sender?.initials ?? t('swaps:colleague.former') });
+  if (scope !== 'sent')
+    return t(`swaps:title.received.${kind}`, { name: sender?.initials ?? t('swaps:colleague.former') });
   if (recipient === null && isDepotWide) return t(`swaps:title.depot.${kind}`);
   return t(`swaps:title.sent.${kind}`, { name: recipient?.initials ?? t('swaps:colleague.formerInSentence') });
 }

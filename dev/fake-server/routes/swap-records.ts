@@ -31,7 +31,13 @@ export function toAcceptedSwap(offer: FakeOffer, sequence: number, user: Api.Use
   const swap = { offerId, sequence, date, kind, offeredAt: createdAt, acceptedAt: closedAt };
   if (user.id === sender.id) {
     const newRotation = kind === 'swap' ? recipientRotation : null;
-    return { ...swap, role: 'sender', colleague: toColleague(recipient), previousRotation: senderRotation, newRotation };
+    return {
+      ...swap,
+      role: 'sender',
+      colleague: toColleague(recipient),
+      previousRotation: senderRotation,
+      newRotation,
+    };
   }
   if (user.id !== recipient.id) return null;
   const rotations = { previousRotation: recipientRotation, newRotation: senderRotation };

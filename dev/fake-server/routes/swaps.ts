@@ -84,7 +84,9 @@ export function createSwapsResource(context: ServerContext): SwapsResource {
   const readRoutes = [
     defineRoute<Api.ListColleaguesData, Api.ColleagueList>('GET', '/colleagues', ({ authenticate }) => {
       const { user } = authenticate();
-      const others = [...context.users.values()].filter(({ id, depot }) => id !== user.id && depot.id === user.depot.id);
+      const others = [...context.users.values()].filter(
+        ({ id, depot }) => id !== user.id && depot.id === user.depot.id,
+      );
       return { ownInitials: user.initials, colleagues: others.map(toColleague) };
     }),
     defineRoute<Api.ListSwapCandidatesData, Api.SwapCandidate[]>('GET', '/swap-candidates', ({ authenticate }) => {
@@ -99,14 +101,18 @@ export function createSwapsResource(context: ServerContext): SwapsResource {
       const items = matches.slice(Number(cursor), endIndex).map((offer) => serializeOffer(offer, user));
       return { items, nextCursor: endIndex < matches.length ? endIndex : null };
     }),
-    defineRoute<Api.ListAcceptedSwapsData, Api.AcceptedSwapPage>('GET', '/swaps/accepted', ({ authenticate, query }) => {
-      const { user } = authenticate();
-      const { afterSequence = 0, limit = 100 } = query;
-      const swaps = acceptedOffers
-        .flatMap((offer, index) => toAcceptedSwap(offer, index + 1, user) ?? [])
-        .filter(({ sequence }) => sequence > Number(afterSequence));
-      return { items: swaps.slice(0, Number(limit)), hasMore: swaps.length > Number(limit) };
-    }),
+    defineRoute<Api.ListAcceptedSwapsData, Api.AcceptedSwapPage>(
+      'GET',
+      '/swaps/accepted',
+      ({ authenticate, query }) => {
+        const { user } = authenticate();
+        const { afterSequence = 0, limit = 100 } = query;
+        const swaps = acceptedOffers
+          .flatMap((offer, index) => toAcceptedSwap(offer, index + 1, user) ?? [])
+          .filter(({ sequence }) => sequence > Number(afterSequence));
+        return { items: swaps.slice(0, Number(limit)), hasMore: swaps.length > Number(limit) };
+      },
+    ),
   ];
 
   const writeRoutes = [

@@ -9,6 +9,9 @@ import { PublicHolidayRow, RotationWeekRow } from '../../features/day/DayCalenda
 import { DayChangeButtons } from '../../features/day/DayChangeButtons';
 import { DayRestRows } from '../../features/day/DayRestRows';
 import { DayRotations } from '../../features/day/DayRotations';
+import { DayOfferRows } from '../../features/swaps/DayOfferRows';
+import { OfferDayButton } from '../../features/swaps/OfferDayButton';
+import { SwapConflictCard } from '../../features/swaps/SwapConflictCard';
 import { formatDate } from '../../shared/i18n/format-date';
 import type { RootScreenProps } from '../../shared/navigation/routes';
 import { ActionTileRow } from '../../shared/ui/ActionTile';
@@ -23,13 +26,14 @@ export function DayDetailScreen({ navigation, route }: RootScreenProps<'DayDetai
   const title = formatDate(date, getYear(date) === getYear(useToday()) ? 'long' : 'shortWithYear');
 
   useLayoutEffect(() => {
-    navigation.setOptions({ title });
-  }, [navigation, title]);
+    navigation.setOptions({ title, headerRight: () => <OfferDayButton date={date} /> });
+  }, [navigation, title, date]);
 
   return (
     <Screen
       footer={<AdjacentDayButtons date={date} onSelect={(nextDate) => navigation.setParams({ date: nextDate })} />}
     >
+      <SwapConflictCard date={date} />
       <DayBanners date={date} />
       <DayRotations date={date} />
       <DayChangeButtons date={date} />
@@ -39,6 +43,7 @@ export function DayDetailScreen({ navigation, route }: RootScreenProps<'DayDetai
         <PublicHolidayRow date={date} />
         <DayAlarmRow date={date} />
         <DayRestRows date={date} />
+        <DayOfferRows date={date} />
         <RotationWeekRow date={date} />
       </RowGroup>
     </Screen>

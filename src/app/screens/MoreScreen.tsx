@@ -9,6 +9,7 @@ import { AboutRow } from '../../features/settings/AboutRow';
 import { LanguageRow } from '../../features/settings/LanguageRow';
 import { TextSizeRow } from '../../features/settings/TextSizeRow';
 import { ThemeRow } from '../../features/settings/ThemeRow';
+import { SwapsRow } from '../../features/swaps/SwapsRow';
 import { RowGroup } from '../../shared/ui/RowGroup';
 import { Screen } from '../../shared/ui/Screen';
 import { SectionHeader } from '../../shared/ui/SectionHeader';
@@ -19,6 +20,10 @@ export function MoreScreen(): ReactElement {
     <Screen>
       <RowGroup>
         <AccountRow />
+      </RowGroup>
+
+      <RowGroup>
+        <SwapsRow />
       </RowGroup>
 
       <SectionHeader title={t('title')} />

@@ -42,7 +42,7 @@ export function OfferSwapScreen({ navigation, route }: RootScreenProps<'OfferSwa
   const showToast = useToast();
   const reportDelivery = useReportDelivery();
   const today = useToday();
-  const [offerId] = useState(createUuid);
+  const [offerId] = useState(() => createUuid());
 
   const form = useFormik<OfferValues>({
     initialValues: { date: route.params?.date ?? addDays(today, 1), kind: 'swap', recipient: null },
@@ -116,7 +116,9 @@ function useOfferRestriction(
   const day = useResolvedDay(date);
   const today = useToday();
   const hasConflict = useAccountState((state) => state.swapConflictsByDate.has(date));
-  const hasOpenOffer = useOffers().some((offer) => offer.id !== offerId && offer.date === date && isOwnOpenOffer(offer));
+  const hasOpenOffer = useOffers().some(
+    (offer) => offer.id !== offerId && offer.date === date && isOwnOpenOffer(offer),
+  );
   if (hasConflict) return 'conflict';
   return hasOpenOffer ? 'open-offer' : findOfferRestriction(day, kind, today);
 }

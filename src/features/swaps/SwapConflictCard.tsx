@@ -69,7 +69,12 @@ function ConflictChoice({ conflict }: { conflict: DayOverride }): ReactElement {
         <SwapCheck date={date} rotation={rotation} />
       )}
       <View style={styles.buttons}>
-        <Button variant="secondary" label={t('conflict.keepEdit')} onPress={() => runWrite(keepEdit)} style={styles.button} />
+        <Button
+          variant="secondary"
+          label={t('conflict.keepEdit')}
+          onPress={() => runWrite(keepEdit)}
+          style={styles.button}
+        />
         <Button label={t('conflict.useSwap')} onPress={() => runWrite(applySwap)} style={styles.button} />
       </View>
     </Card>

@@ -65,7 +65,9 @@ export function SwapsScreen({ navigation, route }: RootScreenProps<'Swaps'>): Re
         renderItem={({ item }) => <OfferListEntry item={item} />}
         initialNumToRender={8}
         contentContainerStyle={screenStyles.listContent}
-        refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refresh} tintColor={colors.text.secondary} />}
+        refreshControl={
+          <RefreshControl refreshing={isRefreshing} onRefresh={refresh} tintColor={colors.text.secondary} />
+        }
         ListHeaderComponent={
           <SwapsHeader offers={offers} scope={scope} onScopeChange={(scope) => navigation.setParams({ scope })} />
         }

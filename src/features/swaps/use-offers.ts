@@ -22,7 +22,8 @@ export function useOffers(): Offer[] {
   const requests = useQueuedRequests();
   const today = useToday();
   return useMemo(
-    () => mergeOffers({ serverOffers: serverOffers ?? [], requests, colleagues: colleagueList?.colleagues ?? [], today }),
+    () =>
+      mergeOffers({ serverOffers: serverOffers ?? [], requests, colleagues: colleagueList?.colleagues ?? [], today }),
     [serverOffers, requests, colleagueList, today],
   );
 }

@@ -43,8 +43,9 @@ export type RootStackParamList = {
   LeavePlanner: { year: number };
 
   // Swaps
-  Swaps: undefined;
-  OfferSwap: { date: IsoDate };
+  Swaps: { scope: 'received' | 'depot' | 'sent' } | undefined;
+  OfferSwap: { date: IsoDate } | undefined;
+  Sharing: undefined;
 
   // Reference
   Timetable: { trainNumber: string; date: IsoDate };

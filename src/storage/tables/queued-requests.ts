@@ -8,7 +8,13 @@ const requestKindSchema = z.enum(['offer-swap', 'accept-swap', 'decline-swap', '
 const outcomeSchema = z.discriminatedUnion('status', [
   z.object({ status: z.literal('pending') }),
   z.object({ status: z.literal('sent') }),
-  z.object({ status: z.literal('failed'), failedAt: z.number(), httpStatus: z.number(), code: z.string().nullable(), detail: z.string() }),
+  z.object({
+    status: z.literal('failed'),
+    failedAt: z.number(),
+    httpStatus: z.number(),
+    code: z.string().nullable(),
+    detail: z.string(),
+  }),
 ]);
 
 export type RequestKind = z.infer<typeof requestKindSchema>;
