@@ -2,15 +2,22 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AbsenceFormScreen } from '../features/absences/AbsenceFormScreen';
 import { AccountScreen } from '../features/account/AccountScreen';
 import { ChangePasswordScreen } from '../features/account/ChangePasswordScreen';
 import { DeleteAccountScreen } from '../features/account/DeleteAccountScreen';
 import { AlarmReadinessScreen } from '../features/alarms/AlarmReadinessScreen';
 import { CalendarExportScreen } from '../features/calendar-export/CalendarExportScreen';
+import { NoteFormScreen } from '../features/records/NoteFormScreen';
+import { PhotoCaptionScreen } from '../features/records/PhotoCaptionScreen';
+import { PhotoViewerScreen } from '../features/records/PhotoViewerScreen';
+import { TagFormScreen } from '../features/records/TagFormScreen';
+import { TagsScreen } from '../features/records/TagsScreen';
 import { AlarmPermissionScreen } from '../features/schedule/AlarmPermissionScreen';
 import { ScheduleChangesScreen } from '../features/schedule/ScheduleChangesScreen';
 import { ScheduleHistoryScreen } from '../features/schedule/ScheduleHistoryScreen';
 import { ScheduleSetupScreen } from '../features/schedule/ScheduleSetupScreen';
+import { SearchScreen } from '../features/search/SearchScreen';
 import { AboutScreen } from '../features/settings/AboutScreen';
 import { OfferSwapScreen } from '../features/swaps/OfferSwapScreen';
 import { SwapsScreen } from '../features/swaps/SwapsScreen';
@@ -61,9 +68,21 @@ export function RootStack(): ReactElement {
       />
       <Stack.Screen name="About" component={AboutScreen} options={{ title: t('about.title', { ns: 'settings' }) }} />
 
+      <Stack.Screen name="Search" component={SearchScreen} />
+      <Stack.Screen name="Tags" component={TagsScreen} />
+      <Stack.Screen
+        name="PhotoViewer"
+        component={PhotoViewerScreen}
+        options={{ headerShown: false, animation: 'fade' }}
+      />
+
       <Stack.Screen name="Swaps" component={SwapsScreen} />
 
       <Stack.Group screenOptions={createFormOptions(theme)}>
+        <Stack.Screen name="NoteForm" component={NoteFormScreen} />
+        <Stack.Screen name="PhotoCaption" component={PhotoCaptionScreen} />
+        <Stack.Screen name="TagForm" component={TagFormScreen} />
+        <Stack.Screen name="AbsenceForm" component={AbsenceFormScreen} />
         <Stack.Screen name="OfferSwap" component={OfferSwapScreen} />
         <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
       </Stack.Group>

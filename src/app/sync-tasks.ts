@@ -9,6 +9,7 @@ import { synchronizeSwaps } from '../services/swap-sync';
 import { renewToken } from '../services/token-renewal';
 import { synchronizeWidgets } from '../services/widget-sync';
 import type { Account } from '../state/account';
+import { removeOrphanedPhotoFiles } from '../state/photo-actions';
 import { refreshCodes } from '../state/reference-actions';
 import type { AppRuntime } from '../state/runtime';
 
@@ -32,4 +33,5 @@ export const REFRESH_TASKS: SyncTask[] = [
   refreshCodes,
   sendQueuedRequests,
   synchronizeSwaps,
+  removeOrphanedPhotoFiles,
 ];

@@ -2,6 +2,8 @@ import { type ReactElement, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getYear } from '../../domain/dates';
+import { AbsenceRows } from '../../features/absences/AbsenceRows';
+import { AbsenceTile } from '../../features/absences/AbsenceTile';
 import { DayAlarmRow } from '../../features/alarms/DayAlarmRow';
 import { AdjacentDayButtons } from '../../features/day/AdjacentDayButtons';
 import { DayBanners } from '../../features/day/DayBanners';
@@ -9,6 +11,12 @@ import { PublicHolidayRow, RotationWeekRow } from '../../features/day/DayCalenda
 import { DayChangeButtons } from '../../features/day/DayChangeButtons';
 import { DayRestRows } from '../../features/day/DayRestRows';
 import { DayRotations } from '../../features/day/DayRotations';
+import { DayTagsRow } from '../../features/records/DayTagsRow';
+import { NoteRows } from '../../features/records/NoteRows';
+import { NoteTile } from '../../features/records/NoteTile';
+import { PhotoSection } from '../../features/records/PhotoSection';
+import { PhotoTile } from '../../features/records/PhotoTile';
+import { TagsTile } from '../../features/records/TagsTile';
 import { DayOfferRows } from '../../features/swaps/DayOfferRows';
 import { OfferDayButton } from '../../features/swaps/OfferDayButton';
 import { SwapConflictCard } from '../../features/swaps/SwapConflictCard';
@@ -37,15 +45,24 @@ export function DayDetailScreen({ navigation, route }: RootScreenProps<'DayDetai
       <DayBanners date={date} />
       <DayRotations date={date} />
       <DayChangeButtons date={date} />
-      <ActionTileRow>{null}</ActionTileRow>
+      <ActionTileRow>
+        <NoteTile date={date} />
+        <PhotoTile date={date} />
+        <TagsTile date={date} />
+        <AbsenceTile date={date} />
+      </ActionTileRow>
       <SectionHeader title={t('thisDay')} />
       <RowGroup>
         <PublicHolidayRow date={date} />
         <DayAlarmRow date={date} />
         <DayRestRows date={date} />
+        <AbsenceRows date={date} />
         <DayOfferRows date={date} />
+        <DayTagsRow date={date} />
+        <NoteRows date={date} />
         <RotationWeekRow date={date} />
       </RowGroup>
+      <PhotoSection date={date} />
     </Screen>
   );
 }

@@ -2,7 +2,9 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { type CompositeScreenProps, type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { Absence } from '../../domain/absence';
 import type { IsoDate, IsoMonth } from '../../domain/dates';
+import type { DayNote, Photo, Tag } from '../../domain/day-records';
 
 export type TabParamList = {
   Calendar: { month: IsoMonth } | undefined;
@@ -34,6 +36,13 @@ export type RootStackParamList = {
 
   // Day records
   Search: undefined;
+  NoteForm: { date: IsoDate; note?: DayNote };
+  PhotoViewer: { date: IsoDate; initialIndex: number };
+  PhotoCaption: { photo: Photo };
+  Tags: undefined;
+  /** With `date`, saving also adds the tag to that day. */
+  TagForm: { tag?: Tag; date?: IsoDate };
+  AbsenceForm: { date: IsoDate; absence?: Absence };
 
   // Summary and pay
   PayRules: undefined;

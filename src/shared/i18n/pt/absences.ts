@@ -1,3 +1,46 @@
 import type { absences as english } from '../en/absences';
 
-export const absences: typeof english = {};
+export const absences: typeof english = {
+  title: 'Ausência',
+  add: 'Adicionar ausência',
+  edit: 'Editar ausência',
+  delete: 'Eliminar ausência',
+  saved: 'Ausência guardada',
+  deleted: 'Ausência eliminada',
+  rowSubtitle: 'Ausência · {{code}}',
+  extent: 'Duração',
+  extents: { day: 'Dia inteiro', hours: 'Horas', range: 'Vários dias' },
+  code: 'Código de ausência',
+  date: 'Data',
+  firstDay: 'Primeiro dia',
+  lastDay: 'Último dia',
+  duration: 'Tempo de ausência',
+  editOverlapping: 'Editar essa ausência',
+  effect: {
+    fullTitle_one: '{{count}} dia de trabalho.',
+    fullTitle_other: '{{count}} dias de trabalho.',
+    fullMessage_one: 'As horas, os abonos e o alarme desse dia são retirados.',
+    fullMessage_other: 'As horas, os abonos e os alarmes desses dias são retirados.',
+    partialTitle: 'Menos {{duration}} de trabalho.',
+    partialMessage: 'O alarme deste turno mantém-se.',
+    restTitle: 'Sem dias de trabalho.',
+    restMessage: 'Os dias de descanso não contam como ausência nos seus totais.',
+  },
+  codes: {
+    search: 'Pesquisar códigos',
+    noMatch: 'Nenhum código corresponde à pesquisa.',
+    notCached: 'Os códigos ainda não estão neste telemóvel',
+    emptyTitle: 'Ainda sem códigos de ausência',
+    emptyMessage: 'Peça a quem gere o Turnout no seu depósito que os carregue.',
+    checkAgain: 'Verificar de novo',
+  },
+  errors: {
+    codeRequired: 'Escolha um código',
+    endBeforeStart: 'O último dia não pode ser anterior ao primeiro',
+    rangeTooLong: 'Uma ausência pode abranger no máximo {{limit}} dias',
+    overlap: 'Sobrepõe-se a {{label}} ({{period}}).',
+    overlapAdvice: 'Altere estas datas ou edite essa ausência.',
+    notWorkingDay: 'Não tem turno neste dia',
+    exceedsShift: 'Este turno só tem {{duration}} por descontar',
+  },
+};

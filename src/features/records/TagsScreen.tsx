@@ -1,0 +1,67 @@
+import { type ReactElement, useLayoutEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+
+import type { Tag } from '../../domain/day-records';
+import type { RootScreenProps } from '../../shared/navigation/routes';
+import { EmptyState } from '../../shared/ui/EmptyState';
+import { IconButton } from '../../shared/ui/IconButton';
+import { ListRow } from '../../shared/ui/ListRow';
+import { RowGroupItem } from '../../shared/ui/RowGroup';
+import { Screen, screenStyles } from '../../shared/ui/Screen';
+import { TagIcon } from '../../shared/ui/TagIcon';
+import { useAccountState } from '../../state/context';
+import { useDayCountsByTagId } from './tag-hooks';
+
+export function TagsScreen({ navigation }: RootScreenProps<'Tags'>): ReactElement {
+  const { t } = useTranslation(['records', 'common']);
+  const tags = useAccountState((state) => state.tags);
+  const dayCountsByTagId = useDayCountsByTagId();
+
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      title: t('tags.title'),
+      headerRight: () => (
+        <IconButton
+          icon="add"
+          color="accent"
+          label={t('tags.new')}
+          onPress={() => navigation.navigate('TagForm', {})}
+        />
+      ),
+    });
+  }, [navigation, t]);
+
+  function renderTag(tag: Tag, index: number): ReactElement {
+    const count = dayCountsByTagId.get(tag.id);
+    return (
+      <RowGroupItem index={index} count={tags.length}>
+        <ListRow
+          leading={<TagIcon colorName={tag.color} />}
+          title={tag.name}
+          value={count === undefined ? t('tags.unused') : t('common:dates.dayCount', { count })}
+          onPress={() => navigation.navigate('TagForm', { tag })}
+        />
+      </RowGroupItem>
+    );
+  }
+
+  return (
+    <Screen variant="fixed">
+      <FlatList
+        data={tags}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item, index }) => renderTag(item, index)}
+        contentContainerStyle={screenStyles.listContent}
+        ListEmptyComponent={
+          <EmptyState
+            icon="sell"
+            title={t('tags.emptyTitle')}
+            message={t('tags.emptyMessage')}
+            action={{ label: t('tags.createFirst'), onPress: () => navigation.navigate('TagForm', {}) }}
+          />
+        }
+      />
+    </Screen>
+  );
+}

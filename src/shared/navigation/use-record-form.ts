@@ -1,0 +1,56 @@
+import { type FormikProps, type FormikValues, useFormik } from 'formik';
+import { useRef } from 'react';
+import type { ZodType } from 'zod';
+
+import { createFormValidator } from '../ui/form';
+import { useDiscardGuard } from '../ui/use-discard-guard';
+import { useRunWrite } from '../ui/use-run-write';
+import { useFormHeader } from './use-form-header';
+
+type RecordFormOptions<Values> = {
+  title: string;
+  initialValues: Values;
+  schema: ZodType;
+  saveRecord: (values: Values) => Promise<void>;
+};
+
+type RecordForm<Values> = {
+  form: FormikProps<Values>;
+  /** Closes the screen after `write` succeeds, without asking about unsaved changes. */
+  writeAndClose: (write: () => Promise<void>) => void;
+};
+
+/** A form screen for a record on the phone: header, validation and discard guard. A failed write keeps it open. */
+export function useRecordForm<Values extends FormikValues>({
+  title,
+  initialValues,
+  schema,
+  saveRecord,
+}: RecordFormOptions<Values>): RecordForm<Values> {
+  const runWrite = useRunWrite();
+  // Stays true after a successful write, so a second tap during the closing animation does nothing.
+  const hasWriteStartedRef = useRef(false);
+  const form = useFormik<Values>({
+    initialValues,
+    validate: createFormValidator(schema),
+    onSubmit: async (values) => writeAndClose(() => saveRecord(values)),
+  });
+  const leaveScreen = useDiscardGuard(form.dirty);
+  useFormHeader({ title, onSave: () => void form.submitForm(), isSaving: form.isSubmitting });
+
+  function writeAndClose(write: () => Promise<void>): void {
+    if (hasWriteStartedRef.current) return;
+    hasWriteStartedRef.current = true;
+    runWrite(async () => {
+      try {
+        await write();
+      } catch (error) {
+        hasWriteStartedRef.current = false;
+        throw error;
+      }
+      leaveScreen();
+    });
+  }
+
+  return { form, writeAndClose };
+}
