@@ -8,6 +8,8 @@ import { ChangePasswordScreen } from '../features/account/ChangePasswordScreen';
 import { DeleteAccountScreen } from '../features/account/DeleteAccountScreen';
 import { AlarmReadinessScreen } from '../features/alarms/AlarmReadinessScreen';
 import { CalendarExportScreen } from '../features/calendar-export/CalendarExportScreen';
+import { RecordChangeScreen } from '../features/day/RecordChangeScreen';
+import { WorkingTimeLimitsScreen } from '../features/limits/WorkingTimeLimitsScreen';
 import { NoteFormScreen } from '../features/records/NoteFormScreen';
 import { PhotoCaptionScreen } from '../features/records/PhotoCaptionScreen';
 import { PhotoViewerScreen } from '../features/records/PhotoViewerScreen';
@@ -36,6 +38,11 @@ export function RootStack(): ReactElement {
     <Stack.Navigator screenOptions={createStackOptions(theme)}>
       <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
       <Stack.Screen name="DayDetail" component={DayDetailScreen} />
+      <Stack.Screen
+        name="WorkingTimeLimits"
+        component={WorkingTimeLimitsScreen}
+        options={{ title: t('title', { ns: 'limits' }) }}
+      />
 
       <Stack.Screen
         name="AlarmReadiness"
@@ -79,6 +86,7 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="Swaps" component={SwapsScreen} />
 
       <Stack.Group screenOptions={createFormOptions(theme)}>
+        <Stack.Screen name="RecordChange" component={RecordChangeScreen} />
         <Stack.Screen name="NoteForm" component={NoteFormScreen} />
         <Stack.Screen name="PhotoCaption" component={PhotoCaptionScreen} />
         <Stack.Screen name="TagForm" component={TagFormScreen} />

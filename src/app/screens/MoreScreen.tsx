@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AccountRow } from '../../features/account/AccountRow';
 import { LeadTimeRow } from '../../features/alarms/LeadTimeRow';
 import { CalendarExportRow } from '../../features/calendar-export/CalendarExportRow';
+import { WorkingTimeLimitsRow } from '../../features/limits/WorkingTimeLimitsRow';
 import { TagsSettingsRow } from '../../features/records/TagsSettingsRow';
 import { ScheduleRow } from '../../features/schedule/ScheduleRow';
 import { AboutRow } from '../../features/settings/AboutRow';
@@ -34,6 +35,7 @@ export function MoreScreen(): ReactElement {
         <LanguageRow />
         <LeadTimeRow />
         <ScheduleRow />
+        <WorkingTimeLimitsRow />
         <TagsSettingsRow />
       </RowGroup>
 
