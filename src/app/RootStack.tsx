@@ -7,6 +7,9 @@ import { AccountScreen } from '../features/account/AccountScreen';
 import { ChangePasswordScreen } from '../features/account/ChangePasswordScreen';
 import { DeleteAccountScreen } from '../features/account/DeleteAccountScreen';
 import { AlarmReadinessScreen } from '../features/alarms/AlarmReadinessScreen';
+import { BackupDetailScreen } from '../features/backups/BackupDetailScreen';
+import { BackupsScreen } from '../features/backups/BackupsScreen';
+import { RestoreOfferScreen } from '../features/backups/RestoreOfferScreen';
 import { CalendarExportScreen } from '../features/calendar-export/CalendarExportScreen';
 import { RecordChangeScreen } from '../features/day/RecordChangeScreen';
 import { WorkingTimeLimitsScreen } from '../features/limits/WorkingTimeLimitsScreen';
@@ -84,6 +87,18 @@ export function RootStack(): ReactElement {
       />
 
       <Stack.Screen name="Swaps" component={SwapsScreen} />
+
+      <Stack.Screen name="Backups" component={BackupsScreen} options={{ title: t('title', { ns: 'backups' }) }} />
+      <Stack.Screen
+        name="BackupDetail"
+        component={BackupDetailScreen}
+        options={{ title: t('detail.title', { ns: 'backups' }) }}
+      />
+      <Stack.Screen
+        name="RestoreOffer"
+        component={RestoreOfferScreen}
+        options={{ headerShown: false, animation: 'fade' }}
+      />
 
       <Stack.Group screenOptions={createFormOptions(theme)}>
         <Stack.Screen name="RecordChange" component={RecordChangeScreen} />

@@ -1,6 +1,7 @@
 import { type InitialState, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
+import { useRestoreOffer } from '../features/backups/use-restore-offer';
 import type { RootStackParamList } from '../shared/navigation/routes';
 import { navigationThemes } from '../shared/theme/navigation-theme';
 import { useTheme } from '../shared/theme/ThemeProvider';
@@ -17,6 +18,7 @@ export function SignedInNavigator(): ReactElement {
   const navigationRef = useNavigationContainerRef<RootStackParamList>();
   const [isReady, setIsReady] = useState(false);
   useDeepLinks(navigationRef, isReady);
+  useRestoreOffer(navigationRef, isReady);
   useLiveUpdates();
 
   return (

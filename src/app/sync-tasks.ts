@@ -1,3 +1,5 @@
+import { markBackupDue } from '../services/backups/backup-due';
+import { backUpIfDue } from '../services/backups/run-backup';
 import { refreshSchedules } from '../services/schedule-refresh';
 import { refreshPublicHolidays } from '../state/public-holidays';
 import { synchronizeAlarms } from '../services/alarm-sync';
@@ -23,6 +25,7 @@ export const DATA_CHANGE_TASKS: SyncTask[] = [
   updateCalendarExport,
   cancelOffersOfChangedDays,
   applyDeferredSwaps,
+  markBackupDue,
 ];
 
 /** Run with every full synchronisation: at launch, on foreground, on reconnection and in background fetch. */
@@ -34,4 +37,5 @@ export const REFRESH_TASKS: SyncTask[] = [
   sendQueuedRequests,
   synchronizeSwaps,
   removeOrphanedPhotoFiles,
+  backUpIfDue,
 ];

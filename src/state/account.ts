@@ -12,6 +12,7 @@ import {
   getPhotoDirectory,
   readDataDirectory,
 } from '../storage/account-locations';
+import { readBackupRecords } from '../storage/backup-records';
 import { type Database, openDatabase } from '../storage/database';
 import { DEVICE_MIGRATIONS } from '../storage/migrations/device';
 import { PERSONAL_MIGRATIONS } from '../storage/migrations/personal';
@@ -19,6 +20,7 @@ import { loadPersonalData, PERSONAL_DATA_KEYS, type PersonalData } from '../stor
 import { readSettings, type Settings } from '../storage/settings';
 import { type QueuedRequest, selectQueuedRequests } from '../storage/tables/queued-requests';
 import { type AlarmStatus, createAlarmStatusStore } from './alarm-status';
+import type { BackupState } from './backup-state';
 import { type CalendarExportStatus, createCalendarExportStore } from './calendar-export-status';
 
 export type AccountState = PersonalData & { user: UserResponse; settings: Settings };
@@ -36,6 +38,7 @@ export type Account = {
   deviceDatabase: Database;
   store: StoreApi<AccountState>;
   alarmStatusStore: StoreApi<AlarmStatus>;
+  backupStore: StoreApi<BackupState>;
   calendarExportStore: StoreApi<CalendarExportStatus>;
   /** Mirrors the request queue in the device database. */
   requestQueue: StoreApi<{ requests: readonly QueuedRequest[] }>;
@@ -61,6 +64,7 @@ export async function openAccount(
   ]);
   const personalData = await loadPersonalData(personalDatabase, PERSONAL_DATA_KEYS);
   const requests: readonly QueuedRequest[] = await selectQueuedRequests(deviceDatabase);
+  const backupRecords = await readBackupRecords(deviceDatabase);
 
   const controller = new AbortController();
   const credentials = restrictCredentials(sessionCredentials, controller.signal);
@@ -76,6 +80,7 @@ export async function openAccount(
     store: createStore<AccountState>(() => ({ ...personalData, user, settings })),
     requestQueue: createStore(() => ({ requests })),
     alarmStatusStore: createAlarmStatusStore(),
+    backupStore: createStore<BackupState>(() => ({ ...backupRecords, progress: null })),
     calendarExportStore: createCalendarExportStore(),
     signal: controller.signal,
     async close() {

@@ -4,6 +4,7 @@ import type { KeyValueStore } from '../platform/key-value-store';
  * An account's files:
  *
  *     accounts/<userId>/device.db
+ *     accounts/<userId>/backups/
  *     accounts/<userId>/<data directory>/personal.db
  *     accounts/<userId>/<data directory>/photos/
  *

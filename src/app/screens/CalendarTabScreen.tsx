@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { AlarmTimeLabel } from '../../features/alarms/AlarmTimeLabel';
+import { BackupOverdueBanner } from '../../features/backups/BackupOverdueBanner';
 import { CalendarScreen } from '../../features/calendar/CalendarScreen';
 import { TimeZoneBanner } from '../../features/calendar/TimeZoneBanner';
 import { ScheduleUpdateBanner } from '../../features/schedule/ScheduleUpdateBanner';
@@ -14,6 +15,7 @@ export function CalendarTabScreen({ route }: TabScreenProps<'Calendar'>): ReactE
       banners={
         <>
           <ScheduleUpdateBanner />
+          <BackupOverdueBanner />
           <TimeZoneBanner />
         </>
       }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AccountRow } from '../../features/account/AccountRow';
 import { LeadTimeRow } from '../../features/alarms/LeadTimeRow';
+import { BackupsRow } from '../../features/backups/BackupsRow';
 import { CalendarExportRow } from '../../features/calendar-export/CalendarExportRow';
 import { WorkingTimeLimitsRow } from '../../features/limits/WorkingTimeLimitsRow';
 import { TagsSettingsRow } from '../../features/records/TagsSettingsRow';
@@ -40,6 +41,7 @@ export function MoreScreen(): ReactElement {
       </RowGroup>
 
       <RowGroup>
+        <BackupsRow />
         <CalendarExportRow />
         <AboutRow />
       </RowGroup>

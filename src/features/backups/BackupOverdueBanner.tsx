@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { StyleProp, ViewStyle } from 'react-native';
 
 import { getDaysBetween } from '../../domain/dates';
 import { getDateAt } from '../../domain/time-zone';
@@ -13,7 +12,7 @@ import { selectTimeZone } from '../../state/selectors';
 
 const OVERDUE_DAY_COUNT = 3;
 
-export function BackupOverdueBanner({ style }: { style?: StyleProp<ViewStyle> }): ReactElement | null {
+export function BackupOverdueBanner(): ReactElement | null {
   const { t } = useTranslation('backups');
   const navigation = useRootNavigation();
   const today = useToday();
@@ -29,7 +28,6 @@ export function BackupOverdueBanner({ style }: { style?: StyleProp<ViewStyle> })
       title={t('overdue.title', { count: dayCount })}
       message={t('overdue.message')}
       action={{ label: t('overdue.action'), onPress: () => navigation.navigate('Backups') }}
-      style={style}
     />
   );
 }

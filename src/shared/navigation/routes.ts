@@ -61,6 +61,8 @@ export type RootStackParamList = {
 
   // Backups
   Backups: undefined;
+  BackupDetail: { backupId: string };
+  RestoreOffer: undefined;
 
   // Account and settings
   Account: undefined;
