@@ -24,6 +24,13 @@ import { ScheduleHistoryScreen } from '../features/schedule/ScheduleHistoryScree
 import { ScheduleSetupScreen } from '../features/schedule/ScheduleSetupScreen';
 import { SearchScreen } from '../features/search/SearchScreen';
 import { AboutScreen } from '../features/settings/AboutScreen';
+import { AllowanceDaysScreen } from '../features/summary/accounting/AllowanceDaysScreen';
+import { EntryScreen } from '../features/summary/accounting/EntryScreen';
+import { NetEstimateScreen } from '../features/summary/accounting/NetEstimateScreen';
+import { PayRulesFormScreen } from '../features/summary/pay-rules/PayRulesFormScreen';
+import { PayRulesScreen } from '../features/summary/pay-rules/PayRulesScreen';
+import { PayslipCheckScreen } from '../features/summary/payslip/PayslipCheckScreen';
+import { FigureDaysScreen } from '../features/summary/totals/FigureDaysScreen';
 import { OfferSwapScreen } from '../features/swaps/OfferSwapScreen';
 import { SwapsScreen } from '../features/swaps/SwapsScreen';
 import type { RootStackParamList } from '../shared/navigation/routes';
@@ -100,6 +107,23 @@ export function RootStack(): ReactElement {
         options={{ headerShown: false, animation: 'fade' }}
       />
 
+      <Stack.Screen
+        name="FigureDays"
+        component={FigureDaysScreen}
+        options={({ route }) => ({ title: t(`figures.${route.params.figure}.title`, { ns: 'summary' }) })}
+      />
+      <Stack.Screen
+        name="AllowanceDays"
+        component={AllowanceDaysScreen}
+        options={{ title: t('allowanceDays.title', { ns: 'pay' }) }}
+      />
+      <Stack.Screen
+        name="NetEstimate"
+        component={NetEstimateScreen}
+        options={{ title: t('estimate.title', { ns: 'pay' }) }}
+      />
+      <Stack.Screen name="PayRules" component={PayRulesScreen} options={{ title: t('rules.title', { ns: 'pay' }) }} />
+
       <Stack.Group screenOptions={createFormOptions(theme)}>
         <Stack.Screen name="RecordChange" component={RecordChangeScreen} />
         <Stack.Screen name="NoteForm" component={NoteFormScreen} />
@@ -108,6 +132,9 @@ export function RootStack(): ReactElement {
         <Stack.Screen name="AbsenceForm" component={AbsenceFormScreen} />
         <Stack.Screen name="OfferSwap" component={OfferSwapScreen} />
         <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+        <Stack.Screen name="Entry" component={EntryScreen} />
+        <Stack.Screen name="PayRulesForm" component={PayRulesFormScreen} />
+        <Stack.Screen name="PayslipCheck" component={PayslipCheckScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

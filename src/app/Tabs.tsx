@@ -2,6 +2,7 @@ import { type BottomTabNavigationOptions, createBottomTabNavigator } from '@reac
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SummaryScreen } from '../features/summary/SummaryScreen';
 import { useSwapAttentionCount } from '../features/swaps/use-offers';
 import type { TabParamList } from '../shared/navigation/routes';
 import type { Theme } from '../shared/theme/theme';
@@ -34,6 +35,7 @@ export function Tabs(): ReactElement {
         options={{ title: t('tabs.calendar'), headerShown: false }}
       />
       <Tab.Screen name="Alarms" component={AlarmsTabScreen} options={{ title: t('tabs.alarms') }} />
+      <Tab.Screen name="Summary" component={SummaryScreen} options={{ title: t('tabs.summary') }} />
       <Tab.Screen
         name="More"
         component={MoreScreen}

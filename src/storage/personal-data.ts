@@ -5,6 +5,7 @@ import type { IsoDate } from '../domain/dates';
 import type { DayTag, Tag } from '../domain/day-records';
 import type { Holiday } from '../domain/holiday';
 import type { PayRules } from '../domain/pay-rules';
+import type { PayslipCheck } from '../domain/payslip';
 import type { DayOverride } from '../domain/rotation';
 import type { ScheduleAssignment, ScheduleVersion } from '../domain/schedule';
 import type { SqliteConnection } from '../platform/sqlite';
@@ -13,7 +14,7 @@ import { type UnreviewedVersions, unreviewedVersionsProperty } from './schedule-
 import { selectRows } from './table';
 import { alarmSettingTable } from './tables/alarms';
 import { dayTagTable, noteTable, photoTable, tagTable } from './tables/day-records';
-import { entryTable, payRulesTable } from './tables/pay';
+import { entryTable, payRulesTable, payslipCheckTable } from './tables/pay';
 import { assignmentTable, overrideTable, scheduleVersionTable } from './tables/schedules';
 import { lastSwapSequenceProperty, swapConflictTable } from './tables/swaps';
 import { absenceTable, holidayTable } from './tables/time-off';
@@ -35,6 +36,7 @@ export type PersonalData = {
   dayTags: readonly DayTag[];
   entries: readonly AccountingEntry[];
   payRules: readonly PayRules[];
+  payslipChecks: readonly PayslipCheck[];
 };
 
 export type PersonalDataKey = keyof PersonalData;
@@ -55,6 +57,7 @@ const LOADERS: { [Key in PersonalDataKey]: (database: SqliteConnection) => Promi
   dayTags: (database) => selectRows(database, dayTagTable),
   entries: (database) => selectRows(database, entryTable, 'ORDER BY date'),
   payRules: (database) => selectRows(database, payRulesTable, 'ORDER BY validFrom'),
+  payslipChecks: (database) => selectRows(database, payslipCheckTable),
 };
 
 export const PERSONAL_DATA_KEYS = Object.keys(LOADERS) as PersonalDataKey[];

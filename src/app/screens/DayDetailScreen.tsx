@@ -17,6 +17,9 @@ import { NoteTile } from '../../features/records/NoteTile';
 import { PhotoSection } from '../../features/records/PhotoSection';
 import { PhotoTile } from '../../features/records/PhotoTile';
 import { TagsTile } from '../../features/records/TagsTile';
+import { DayEntryRows } from '../../features/summary/day/DayEntryRows';
+import { DayPayRows } from '../../features/summary/day/DayPayRows';
+import { EntryTile } from '../../features/summary/day/EntryTile';
 import { DayOfferRows } from '../../features/swaps/DayOfferRows';
 import { OfferDayButton } from '../../features/swaps/OfferDayButton';
 import { SwapConflictCard } from '../../features/swaps/SwapConflictCard';
@@ -50,14 +53,17 @@ export function DayDetailScreen({ navigation, route }: RootScreenProps<'DayDetai
         <PhotoTile date={date} />
         <TagsTile date={date} />
         <AbsenceTile date={date} />
+        <EntryTile date={date} />
       </ActionTileRow>
       <SectionHeader title={t('thisDay')} />
       <RowGroup>
         <PublicHolidayRow date={date} />
         <DayAlarmRow date={date} />
         <DayRestRows date={date} />
+        <DayPayRows date={date} />
         <AbsenceRows date={date} />
         <DayOfferRows date={date} />
+        <DayEntryRows date={date} />
         <DayTagsRow date={date} />
         <NoteRows date={date} />
         <RotationWeekRow date={date} />

@@ -12,6 +12,7 @@ import { AboutRow } from '../../features/settings/AboutRow';
 import { LanguageRow } from '../../features/settings/LanguageRow';
 import { TextSizeRow } from '../../features/settings/TextSizeRow';
 import { ThemeRow } from '../../features/settings/ThemeRow';
+import { PayRulesRow } from '../../features/summary/pay-rules/PayRulesRow';
 import { SwapsRow } from '../../features/swaps/SwapsRow';
 import { RowGroup } from '../../shared/ui/RowGroup';
 import { Screen } from '../../shared/ui/Screen';
@@ -36,6 +37,7 @@ export function MoreScreen(): ReactElement {
         <LanguageRow />
         <LeadTimeRow />
         <ScheduleRow />
+        <PayRulesRow />
         <WorkingTimeLimitsRow />
         <TagsSettingsRow />
       </RowGroup>

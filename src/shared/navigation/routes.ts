@@ -5,6 +5,7 @@ import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-n
 import type { Absence } from '../../domain/absence';
 import type { IsoDate, IsoMonth } from '../../domain/dates';
 import type { DayNote, Photo, Tag } from '../../domain/day-records';
+import type { Period, SummaryFigureName } from '../../domain/period';
 
 export type TabParamList = {
   Calendar: { month: IsoMonth } | undefined;
@@ -45,7 +46,15 @@ export type RootStackParamList = {
   AbsenceForm: { date: IsoDate; absence?: Absence };
 
   // Summary and pay
+  /** `absenceCode` narrows the figure `absences` to one code. */
+  FigureDays: { period: Period; figure: SummaryFigureName; absenceCode?: string };
+  AllowanceDays: { month: IsoMonth; lineId: string };
+  NetEstimate: { month: IsoMonth };
+  Entry: { date: IsoDate; entryId?: string };
+  PayslipCheck: { month: IsoMonth };
   PayRules: undefined;
+  /** `validFrom` identifies the rules to edit. */
+  PayRulesForm: { validFrom: IsoDate } | undefined;
 
   // Holidays
   Holidays: undefined;

@@ -6,6 +6,9 @@ type Form<Values> = Pick<FormikProps<Values>, 'values' | 'getFieldMeta' | 'setFi
 type TextFieldName<Values> = { [Name in keyof Values]: Values[Name] extends string ? Name : never }[keyof Values] &
   string;
 
+/** A field of an array's item, e.g. "allowances.0.name". */
+type ItemFieldName<Values> = `${keyof Values & string}.${number}.${string}`;
+
 type TextFieldBinding = {
   value: string;
   error: string | null;
@@ -27,13 +30,19 @@ export function createFormValidator<Values>(schema: ZodType): (values: Values) =
 }
 
 /** Null until the field has lost focus or the form has been submitted. */
-export function getFieldError<Values>(form: Form<Values>, name: keyof Values & string): string | null {
+export function getFieldError<Values>(
+  form: Form<Values>,
+  name: (keyof Values & string) | ItemFieldName<Values>,
+): string | null {
   const { touched, error } = form.getFieldMeta(name);
   return touched && error ? error : null;
 }
 
 /** Props to spread on a TextField. */
-export function bindTextField<Values>(form: Form<Values>, name: TextFieldName<Values>): TextFieldBinding {
+export function bindTextField<Values>(
+  form: Form<Values>,
+  name: TextFieldName<Values> | ItemFieldName<Values>,
+): TextFieldBinding {
   return {
     value: form.getFieldMeta<string>(name).value,
     error: getFieldError(form, name),

@@ -86,6 +86,7 @@ export const PERSONAL_MIGRATIONS: Migrations = [
       allowances TEXT NOT NULL,
       withholdingBasisPoints INTEGER NOT NULL
     )`,
+    'CREATE TABLE payslip_checks (month TEXT PRIMARY KEY, paidAmounts TEXT NOT NULL, checkedAt INTEGER NOT NULL)',
     'CREATE TABLE alarm_settings (date TEXT PRIMARY KEY, isEnabled INTEGER NOT NULL, leadMinutes INTEGER)',
     'CREATE TABLE properties (name TEXT PRIMARY KEY, value TEXT NOT NULL)',
   ],

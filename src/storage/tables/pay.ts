@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { AccountingEntry } from '../../domain/accounting';
 import type { PayRules } from '../../domain/pay-rules';
+import type { PayslipCheck } from '../../domain/payslip';
 import { booleanColumn, createJsonColumn, type Table } from '../table';
 
 export const entryTable: Table<AccountingEntry> = {
@@ -34,5 +35,14 @@ export const payRulesTable: Table<PayRules> = {
     dailyMinutes: z.number(),
     allowances: createJsonColumn(z.array(allowanceSchema)),
     withholdingBasisPoints: z.number(),
+  }),
+};
+
+export const payslipCheckTable: Table<PayslipCheck> = {
+  name: 'payslip_checks',
+  schema: z.object({
+    month: z.string(),
+    paidAmounts: createJsonColumn(z.record(z.string(), z.number())),
+    checkedAt: z.number(),
   }),
 };

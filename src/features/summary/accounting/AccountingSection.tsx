@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getMonth, getMonthRange, type IsoMonth } from '../../../domain/dates';
+import { formatMonth } from '../../../shared/i18n/format-date';
+import { useRootNavigation } from '../../../shared/navigation/routes';
+import { Banner } from '../../../shared/ui/Banner';
+import { ListRow } from '../../../shared/ui/ListRow';
+import { RowGroup } from '../../../shared/ui/RowGroup';
+import { SectionHeader } from '../../../shared/ui/SectionHeader';
+import { useToday } from '../../../state/clock-hooks';
+import { useMonthAccounting } from '../../../state/pay-hooks';
+import { Footnote } from '../Footnote';
+import { PayRulesRow } from '../pay-rules/PayRulesRow';
+import { PayslipRow } from '../payslip/PayslipRow';
+import { AllowanceRow, EntryRow, EstimateRows } from './accounting-rows';
+
+export function AccountingSection({ month }: { month: IsoMonth }): ReactElement {
+  const { t } = useTranslation('pay');
+  const navigation = useRootNavigation();
+  const today = useToday();
+  const accounting = useMonthAccounting(month);
+  const { allowanceLines, entries, hasRates } = accounting;
+  const hasLines = allowanceLines.length + entries.length > 0;
+  const hasFutureDays = allowanceLines.some(({ dates }) => dates.some((date) => date >= today));
+  const newEntryDate = getMonth(today) === month ? today : getMonthRange(month).startDate;
+
+  return (
+    <>
+      <SectionHeader
+        title={t('accounting.title', { month: formatMonth(month, 'withYear') })}
+        action={{
+          label: t('accounting.addEntry'),
+          onPress: () => navigation.navigate('Entry', { date: newEntryDate }),
+        }}
+      />
+      {!hasRates && (
+        <Banner
+          variant="info"
+          icon="payments"
+          title={t('accounting.noRatesTitle')}
+          message={t('accounting.noRatesMessage')}
+          action={{ label: t('accounting.setRates'), onPress: () => navigation.navigate('PayRules') }}
+        />
+      )}
+      <RowGroup>
+        {allowanceLines.map((line) => (
+          <AllowanceRow key={line.id} line={line} month={month} />
+        ))}
+        {entries.map((entry) => (
+          <EntryRow key={entry.id} entry={entry} />
+        ))}
+        {hasLines ? (
+          <EstimateRows accounting={accounting} onPress={() => navigation.navigate('NetEstimate', { month })} />
+        ) : (
+          <ListRow title={t('accounting.empty')} />
+        )}
+      </RowGroup>
+      {hasFutureDays && <Footnote>{t('accounting.includesFutureDays')}</Footnote>}
+      <RowGroup>
+        {hasLines && <PayslipRow accounting={accounting} />}
+        {hasRates && <PayRulesRow />}
+      </RowGroup>
+    </>
+  );
+}

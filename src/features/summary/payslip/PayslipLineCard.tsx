@@ -1,0 +1,81 @@
+import type { FormikProps } from 'formik';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { MonthAccounting } from '../../../domain/accounting';
+import type { PayslipLine } from '../../../domain/payslip';
+import { useRootNavigation } from '../../../shared/navigation/routes';
+import { spacing } from '../../../shared/theme/tokens';
+import { Chip } from '../../../shared/ui/Chip';
+import { bindTextField } from '../../../shared/ui/form';
+import { RowContainer } from '../../../shared/ui/RowContainer';
+import { RowGroup } from '../../../shared/ui/RowGroup';
+import { useCurrency } from '../../../state/pay-hooks';
+import { AllowanceRow, EntryRow, WithholdingRow } from '../accounting/accounting-rows';
+import { formatAmountField, getEntryTitle } from '../accounting/pay-texts';
+import { AmountField } from '../number-fields';
+import { DifferenceBadge } from './DifferenceBadge';
+import type { PayslipFormValues } from './payslip-form';
+
+type ExpectedRowProps = { line: PayslipLine; accounting: MonthAccounting };
+
+type PayslipLineCardProps = ExpectedRowProps & { form: FormikProps<PayslipFormValues> };
+
+export function PayslipLineCard({ line, accounting, form }: PayslipLineCardProps): ReactElement {
+  const { t } = useTranslation('pay');
+  const currency = useCurrency();
+  const field = bindTextField(form, line.id);
+
+  function getTitle(): string {
+    if (line.kind === 'withholding') return t('accounting.withholding');
+    return line.kind === 'entry' ? getEntryTitle(line.entry) : line.allowanceLine.allowance.name;
+  }
+
+  return (
+    <RowGroup>
+      <ExpectedRow line={line} accounting={accounting} />
+      <RowContainer style={styles.paidRow}>
+        <AmountField
+          {...field}
+          value={form.values[line.id] ?? ''}
+          label={t('payslip.paid')}
+          aria-label={t('payslip.paidFor', { line: getTitle() })}
+          style={styles.field}
+        />
+        <View style={styles.result}>
+          {line.difference === null ? (
+            <Chip
+              icon="check"
+              label={t('payslip.same')}
+              aria-label={t('payslip.sameFor', { line: getTitle() })}
+              onPress={() => field.onChangeText(formatAmountField(line.expectedAmount, currency))}
+            />
+          ) : (
+            <DifferenceBadge difference={line.difference} />
+          )}
+        </View>
+      </RowContainer>
+    </RowGroup>
+  );
+}
+
+/** Turnout's own figure, which opens what it is made of. */
+function ExpectedRow({ line, accounting }: ExpectedRowProps): ReactElement {
+  const navigation = useRootNavigation();
+  const { month } = accounting;
+  switch (line.kind) {
+    case 'allowance':
+      return <AllowanceRow line={line.allowanceLine} month={month} />;
+    case 'entry':
+      return <EntryRow entry={line.entry} />;
+    case 'withholding':
+      return <WithholdingRow accounting={accounting} onPress={() => navigation.navigate('NetEstimate', { month })} />;
+  }
+}
+
+const styles = StyleSheet.create({
+  paidRow: { paddingVertical: spacing.md },
+  field: { flex: 1 },
+  result: { flex: 1, alignItems: 'flex-end' },
+});
