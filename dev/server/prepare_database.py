@@ -46,6 +46,9 @@ def describe_logins(session: Session, seed: Seed) -> str:
     for depot_seed in seed.depots:
         emails = [email for email in depot_seed.workers if email in existing_emails]
         lines.append(f"  {depot_seed.fields.name}: {', '.join(emails)}")
+    lines.append(
+        f"Back office at /admin on the API: {seed.administrator_email} (password: {seed.administrator_password})"
+    )
     depot = list_depots(session)[0]
     [code] = issue_activation_codes(session, depot.id)
     lines.append(f"Unused activation code ({depot.name}): {code}")

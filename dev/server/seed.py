@@ -5,6 +5,7 @@ from pathlib import Path
 from sqlalchemy.orm import Session
 
 from turnout.accounts.activation import activate_account, issue_activation_codes
+from turnout.admin.administrators import AdministratorInput, create_administrator
 from turnout.depots.schemas import DepotInput
 from turnout.depots.service import create_depot
 from turnout.importers.reference_tables import parse_reference_table
@@ -27,6 +28,8 @@ class DepotSeed(Schema):
 
 class Seed(Schema):
     password: str
+    administrator_email: str
+    administrator_password: str
     depots: list[DepotSeed]
 
 
@@ -55,3 +58,6 @@ def load_seed(session: Session, seed: Seed) -> None:
     for depot_seed in seed.depots:
         load_depot(session, depot_seed, seed.password)
     load_reference_data(session)
+    create_administrator(
+        session, AdministratorInput(email=seed.administrator_email, password=seed.administrator_password)
+    )

@@ -7,11 +7,13 @@ from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
 
 from turnout.accounts.cli import codes_app, workers_app
+from turnout.admin.cli import administrators_app
 from turnout.depots.cli import depots_app, public_holidays_app
 from turnout.errors import ApiError, format_field_errors
 from turnout.importers.cli import reference_app, schedules_app, timetables_app
 
 app = typer.Typer(help="Administer a Turnout server.", no_args_is_help=True, pretty_exceptions_enable=False)
+app.add_typer(administrators_app, name="administrators")
 app.add_typer(depots_app, name="depots")
 app.add_typer(public_holidays_app, name="public-holidays")
 app.add_typer(codes_app, name="codes")

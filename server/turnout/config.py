@@ -50,6 +50,10 @@ class Settings(BaseSettings):
         return secret_key
 
     @property
+    def is_mail_configured(self) -> bool:
+        return self.mail_server is not None and self.mail_from is not None
+
+    @property
     def sqlalchemy_url(self) -> URL:
         return to_sqlalchemy_url(self.database_url)
 

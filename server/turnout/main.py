@@ -11,6 +11,7 @@ from fastapi.routing import APIRoute
 from turnout import health
 from turnout.accounts.router import public_router as public_accounts_router
 from turnout.accounts.router import router as accounts_router
+from turnout.admin.application import mount_back_office
 from turnout.backups.router import router as backups_router
 from turnout.colleagues.router import router as colleagues_router
 from turnout.config import GIGABYTE, MEGABYTE, get_settings
@@ -86,6 +87,7 @@ def create_app() -> FastAPI:
     """Build the complete application. Raises ValidationError when a setting is missing or invalid."""
     configure_logging()
     app = create_api(get_settings().backup_max_bytes)
+    mount_back_office(app)
     app.add_middleware(BodyLimitMiddleware, max_body_size=MAX_JSON_BODY_BYTES)
     app.add_middleware(GZipMiddleware, compresslevel=6)
     app.add_middleware(RequestLogMiddleware)

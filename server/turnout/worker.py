@@ -13,6 +13,7 @@ from sqlalchemy import inspect, text
 from sqlalchemy.orm import Session
 
 from turnout.accounts.service import purge_expired_credentials
+from turnout.admin.administrators import purge_expired_back_office_rows
 from turnout.backups.storage import purge_staged_files
 from turnout.config import get_settings
 from turnout.database import open_session
@@ -36,6 +37,7 @@ def purge_interrupted_uploads(_session: Session) -> None:
 PERIODIC_TASKS: dict[Callable[[Session], object], timedelta] = {
     send_pending_emails: timedelta(seconds=5),
     purge_expired_credentials: timedelta(hours=1),
+    purge_expired_back_office_rows: timedelta(hours=1),
     purge_interrupted_uploads: timedelta(hours=1),
     expire_offers: timedelta(minutes=1),
     purge_offers: timedelta(hours=1),

@@ -17,8 +17,8 @@ def upgrade() -> None:
         sa.Column("subdivision", sa.Text(), nullable=True),
         sa.Column("currency", sa.String(length=3), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_depots")),
-        sa.UniqueConstraint("name", name=op.f("uq_depots_name")),
     )
+    op.create_index("uq_depots_name", "depots", [sa.literal_column("lower(name)")], unique=True)
     op.create_table(
         "rate_limit_events",
         sa.Column("id", sa.Uuid(), nullable=False),

@@ -2,7 +2,7 @@ import datetime
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ForeignKey, String, UniqueConstraint
+from sqlalchemy import ForeignKey, Index, String, UniqueConstraint, func
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from turnout.clock import get_current_time
@@ -13,7 +13,7 @@ class Depot(Base):
     __tablename__ = "depots"
 
     id: Mapped[UuidPrimaryKey]
-    name: Mapped[str] = mapped_column(unique=True)
+    name: Mapped[str]
     time_zone: Mapped[str]  # IANA name, e.g. Europe/Lisbon
     country: Mapped[str] = mapped_column(String(2))  # ISO 3166-1 alpha-2
     subdivision: Mapped[str | None]  # ISO 3166-2 code without the country prefix, e.g. SCT
@@ -25,6 +25,9 @@ class Depot(Base):
 
     def __str__(self) -> str:
         return self.name
+
+
+Index("uq_depots_name", func.lower(Depot.name), unique=True)
 
 
 class DepotPublicHoliday(Base):
