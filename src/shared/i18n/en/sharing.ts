@@ -1,1 +1,41 @@
-export const sharing = {};
+export const sharing = {
+  title: 'Sharing',
+  offlineTitle: 'You are offline',
+  offlineMessage: 'Connect to see and change what you share.',
+  neverShared: 'Notes, photos, descriptions, reasons for absence and pay are never shared.',
+  upload: {
+    sent: 'Your days were last sent {{time}}.',
+    pending: 'Your days have not been sent yet.',
+    noSchedule: 'This phone has no schedule, so it sends no days.',
+  },
+  finder: {
+    title: 'Swap finder',
+    toggle: 'Let colleagues find me',
+    consent:
+      'Colleagues in your depot see your initials and your rotations for the next 60 days and the previous 7: code, times, places, and whether you rest at headquarters or away. An absence or confirmed holiday shows only as unavailable.',
+    enabled: 'Colleagues can now find you',
+    disabled: 'Colleagues no longer see your rotations',
+  },
+  feed: {
+    title: 'Calendar for family',
+    consent:
+      'Anyone who has the secret address sees your working days in their calendar app, from a month ago to eleven months ahead: code, times and places. You can turn it off at any time.',
+    create: 'Create address',
+    created: 'Address created',
+    address: 'Secret address',
+    createdAt: 'Created {{time}}',
+    instructions: 'In their calendar app, they add a calendar “from URL” or “by subscription” and paste this address.',
+    share: 'Share address',
+    shareFailed: 'The address could not be shared. Try again.',
+    otherPhone: 'The address is only on the phone that created it. Share it from there, or replace it here.',
+    replace: 'Replace address',
+    replaceTitle: 'Replace the address?',
+    replaceMessage: 'The current address stops working. Send the new one to everyone who should still see your days.',
+    replaceConfirm: 'Replace',
+    replaced: 'Address replaced',
+    revoke: 'Turn off',
+    revokeTitle: 'Turn off the calendar?',
+    revokeMessage: 'The address stops working for good. Calendar apps may keep the days that they already loaded.',
+    revoked: 'The address no longer works',
+  },
+};

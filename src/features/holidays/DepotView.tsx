@@ -1,0 +1,113 @@
+import { useMutation, type UseQueryResult } from '@tanstack/react-query';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import type { BusiestPeriod } from '../../domain/date-runs';
+import { getYear, intersectRanges } from '../../domain/dates';
+import { getErrorMessage } from '../../services/error-message';
+import { formatDateRange } from '../../shared/i18n/format-date';
+import { spacing } from '../../shared/theme/tokens';
+import { Card } from '../../shared/ui/Card';
+import { ErrorState } from '../../shared/ui/ErrorState';
+import { Icon } from '../../shared/ui/Icon';
+import { ListRow } from '../../shared/ui/ListRow';
+import { OfflineBanner } from '../../shared/ui/OfflineBanner';
+import { RowGroup } from '../../shared/ui/RowGroup';
+import { SkeletonList } from '../../shared/ui/Skeleton';
+import { Text } from '../../shared/ui/Text';
+import { useAccountState } from '../../state/context';
+import { useIsOnline } from '../../state/network-hooks';
+import { selectTimeZone } from '../../state/selectors';
+import { BalanceRow } from './BalanceRow';
+import { type MonthProps, MonthSwitcher } from './MonthSwitcher';
+import { TIMELINE_ROW_HEIGHT, TimelineAxis, TimelineRow } from './TimelineRow';
+import { useDepotTimeline } from './use-depot-timeline';
+
+export function DepotView({ month, onChangeMonth }: MonthProps): ReactElement {
+  const isOnline = useIsOnline();
+  const timeZone = useAccountState(selectTimeZone);
+  const { query, people, busiestPeriod } = useDepotTimeline(month);
+  const refresh = useMutation({ mutationFn: () => query.refetch() });
+  // The filter belongs to one month's busiest period, so another month starts without it.
+  const [filteredMonth, setFilteredMonth] = useState<string | null>(null);
+  const isFiltered = filteredMonth === month && busiestPeriod !== null;
+  const visiblePeople = isFiltered
+    ? people.filter(({ holidays }) => holidays.some((holiday) => intersectRanges(holiday, busiestPeriod)))
+    : people;
+
+  return (
+    <View style={styles.container}>
+      {query.data !== undefined && (!isOnline || query.isError) && (
+        <OfflineBanner updatedAt={query.dataUpdatedAt} timeZone={timeZone} />
+      )}
+      <Card style={styles.card}>
+        <MonthSwitcher month={month} onChangeMonth={onChangeMonth} />
+        <TimelineAxis month={month} />
+        <FlatList
+          data={visiblePeople}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <TimelineRow person={item} month={month} />}
+          getItemLayout={(_, index) => ({ index, length: TIMELINE_ROW_HEIGHT, offset: TIMELINE_ROW_HEIGHT * index })}
+          initialNumToRender={14}
+          windowSize={5}
+          refreshing={refresh.isPending}
+          onRefresh={() => refresh.mutate()}
+          ListFooterComponent={<TimelineFooter query={query} year={getYear(month)} hasColleagues={people.length > 1} />}
+        />
+      </Card>
+      <RowGroup>
+        <BalanceRow year={getYear(month)} />
+        {busiestPeriod && (
+          <BusiestPeriodRow
+            period={busiestPeriod}
+            isFiltered={isFiltered}
+            onPress={() => setFilteredMonth(isFiltered ? null : month)}
+          />
+        )}
+      </RowGroup>
+    </View>
+  );
+}
+
+type TimelineFooterProps = { query: UseQueryResult; year: number; hasColleagues: boolean };
+
+function TimelineFooter({ query, year, hasColleagues }: TimelineFooterProps): ReactElement {
+  const { t } = useTranslation('holidays');
+  const isOnline = useIsOnline();
+  if (query.isPending) return <SkeletonList />;
+  if (query.data === undefined) {
+    const texts = isOnline
+      ? { message: getErrorMessage(query.error) }
+      : ({ icon: 'cloud_off', title: t('depot.offlineTitle'), message: t('depot.offlineMessage', { year }) } as const);
+    return <ErrorState {...texts} onRetry={() => void query.refetch()} />;
+  }
+  return (
+    <Text variant="caption" color="secondary" style={styles.caption}>
+      {t(hasColleagues ? 'legend' : 'depot.empty')}
+    </Text>
+  );
+}
+
+type BusiestPeriodRowProps = { period: BusiestPeriod; isFiltered: boolean; onPress: () => void };
+
+function BusiestPeriodRow({ period, isFiltered, onPress }: BusiestPeriodRowProps): ReactElement {
+  const { t } = useTranslation('holidays');
+  const people = t('depot.peopleAway', { count: period.peopleCount });
+  return (
+    <ListRow
+      icon="group"
+      title={t('depot.busiest', { range: formatDateRange(period) })}
+      subtitle={t(isFiltered ? 'depot.showEveryone' : 'depot.showOnlyAway', { people })}
+      hasChevron={false}
+      trailing={<Icon name={isFiltered ? 'close' : 'filter_list'} size={20} color="secondary" />}
+      onPress={onPress}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  card: { flexShrink: 1, paddingHorizontal: spacing.xs, paddingVertical: spacing.xs },
+  caption: { marginHorizontal: spacing.md, marginVertical: spacing.sm },
+});

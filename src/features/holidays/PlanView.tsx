@@ -1,0 +1,93 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
+
+import { createHolidaysQuery } from '../../api/holidays';
+import { getYear, getYearRange, intersectRanges, type IsoDate } from '../../domain/dates';
+import { resolveDay } from '../../domain/resolve-days';
+import { synchronizeHolidays } from '../../services/holiday-sync';
+import { useRootNavigation } from '../../shared/navigation/routes';
+import { spacing } from '../../shared/theme/tokens';
+import { Card } from '../../shared/ui/Card';
+import { EmptyState } from '../../shared/ui/EmptyState';
+import { OfflineBanner } from '../../shared/ui/OfflineBanner';
+import { RowGroup } from '../../shared/ui/RowGroup';
+import { screenStyles } from '../../shared/ui/Screen';
+import { SectionHeader } from '../../shared/ui/SectionHeader';
+import { Text } from '../../shared/ui/Text';
+import { useCalendarInputs } from '../../state/calendar-hooks';
+import { useAccount } from '../../state/context';
+import { useIsOnline } from '../../state/network-hooks';
+import { BalanceRow } from './BalanceRow';
+import { HolidayRow } from './HolidayRow';
+import { LeavePlannerRow } from './LeavePlannerRow';
+import type { MonthProps } from './MonthSwitcher';
+import { RangeCalendar } from './RangeCalendar';
+import { RefusedChangeCard } from './RefusedChangeCard';
+import { useHolidayRequests } from './use-holiday-requests';
+
+export function PlanView({ month, onChangeMonth }: MonthProps): ReactElement {
+  const { t } = useTranslation('holidays');
+  const account = useAccount();
+  const navigation = useRootNavigation();
+  const inputs = useCalendarInputs();
+  const isOnline = useIsOnline();
+  // Only synchronizeHolidays fetches, because each response has to be merged with the unsent edits.
+  const { dataUpdatedAt, isError } = useQuery({ ...createHolidaysQuery(account.api), enabled: false });
+  const refresh = useMutation({ mutationFn: () => synchronizeHolidays(account) });
+  const refusedRequests = [...useHolidayRequests().values()].filter(({ outcome }) => outcome.status === 'failed');
+  const year = getYear(month);
+
+  function openForm(date: IsoDate): void {
+    const { holiday } = resolveDay(inputs, date);
+    navigation.navigate('HolidayForm', holiday === null ? { month, startDate: date } : { holidayId: holiday.id });
+  }
+
+  return (
+    <ScrollView
+      refreshControl={<RefreshControl refreshing={refresh.isPending} onRefresh={() => refresh.mutate()} />}
+      contentContainerStyle={[screenStyles.listContent, styles.content]}
+    >
+      {(!isOnline || isError) && <OfflineBanner updatedAt={dataUpdatedAt} timeZone={inputs.timeZone} />}
+      {refusedRequests.map((request) => (
+        <RefusedChangeCard key={request.id} request={request} />
+      ))}
+      <RowGroup>
+        <BalanceRow year={year} />
+        <LeavePlannerRow year={year} />
+      </RowGroup>
+      <Card style={styles.calendar}>
+        <RangeCalendar month={month} onChangeMonth={onChangeMonth} inputs={inputs} onSelectDate={openForm} />
+        <Text variant="footnote" color="secondary" style={styles.legend}>
+          {t('legend')}. {t('workingDayLegend')}
+        </Text>
+      </Card>
+      <HolidayList year={year} />
+    </ScrollView>
+  );
+}
+
+function HolidayList({ year }: { year: number }): ReactElement {
+  const { t } = useTranslation('holidays');
+  const holidays = useCalendarInputs().holidays.filter((holiday) => intersectRanges(holiday, getYearRange(year)));
+  if (holidays.length === 0) {
+    return <EmptyState icon="beach_access" title={t('plan.emptyTitle', { year })} message={t('plan.emptyMessage')} />;
+  }
+  return (
+    <>
+      <SectionHeader title={t('plan.listTitle', { year })} />
+      <RowGroup>
+        {holidays.map((holiday) => (
+          <HolidayRow key={holiday.id} holiday={holiday} />
+        ))}
+      </RowGroup>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, paddingTop: 0 },
+  calendar: { paddingHorizontal: spacing.xs, paddingTop: spacing.xs, paddingBottom: spacing.md },
+  legend: { marginHorizontal: spacing.md, marginTop: spacing.xs },
+});

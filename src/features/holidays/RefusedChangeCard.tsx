@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Holiday } from '../../domain/holiday';
+import { getFailureMessage } from '../../services/request-sender';
+import { spacing } from '../../shared/theme/tokens';
+import { Banner } from '../../shared/ui/Banner';
+import { Button } from '../../shared/ui/Button';
+import { Card } from '../../shared/ui/Card';
+import { Text } from '../../shared/ui/Text';
+import { useRunWrite } from '../../shared/ui/use-run-write';
+import { useAccount, useAccountState } from '../../state/context';
+import { discardRefusedChanges, repeatRefusedChange } from '../../state/holiday-actions';
+import { getRequestedHoliday } from '../../state/holiday-requests';
+import type { QueuedRequest } from '../../storage/tables/queued-requests';
+import { describeHoliday, formatVisibility } from './holiday-texts';
+
+/** Shows a refused edit beside the holiday as the server has it, and lets the user keep either. */
+export function RefusedChangeCard({ request }: { request: QueuedRequest }): ReactElement {
+  const { t } = useTranslation('holidays');
+  const account = useAccount();
+  const runWrite = useRunWrite();
+  const requestedHoliday = getRequestedHoliday(request);
+  const currentHoliday = useAccountState((state) => state.holidays.find(({ id }) => id === request.subjectId));
+
+  return (
+    <Card style={styles.card}>
+      <Banner variant="danger" icon="sync_problem" message={getFailureMessage(request) ?? undefined} />
+      <View>
+        <Text weight="semibold">
+          {requestedHoliday
+            ? t('sync.refusedSave', { holiday: describeVersion(requestedHoliday) })
+            : t('sync.refusedDeletion')}
+        </Text>
+        <Text color="secondary">
+          {currentHoliday ? t('sync.current', { holiday: describeVersion(currentHoliday) }) : t('sync.currentMissing')}
+        </Text>
+      </View>
+      <View style={styles.buttons}>
+        <Button
+          variant="secondary"
+          size="small"
+          label={t('sync.discard')}
+          onPress={() => runWrite(() => discardRefusedChanges(account, request.subjectId))}
+          style={styles.button}
+        />
+        <Button
+          size="small"
+          label={t('sync.repeat')}
+          onPress={() => runWrite(() => repeatRefusedChange(account, request))}
+          style={styles.button}
+        />
+      </View>
+    </Card>
+  );
+}
+
+function describeVersion(holiday: Holiday): string {
+  return `${describeHoliday(holiday)}, ${formatVisibility(holiday)}`;
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  button: { flex: 1 },
+});

@@ -1,0 +1,69 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { type ReactElement, useLayoutEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { SharingStatus } from '../../api/generated/types.gen';
+import { createSharingQuery } from '../../api/sharing';
+import { getErrorMessage } from '../../services/error-message';
+import { synchronizeSharing } from '../../services/shared-days';
+import { formatTimestamp } from '../../shared/i18n/format-date';
+import type { RootScreenProps } from '../../shared/navigation/routes';
+import { Banner } from '../../shared/ui/Banner';
+import { ErrorState } from '../../shared/ui/ErrorState';
+import { OfflineBanner } from '../../shared/ui/OfflineBanner';
+import { Screen } from '../../shared/ui/Screen';
+import { SkeletonList } from '../../shared/ui/Skeleton';
+import { Text } from '../../shared/ui/Text';
+import { useNow } from '../../state/clock-hooks';
+import { useAccount, useAccountState } from '../../state/context';
+import { useIsOnline } from '../../state/network-hooks';
+import { selectTimeZone } from '../../state/selectors';
+import { CalendarFeedSection } from './CalendarFeedSection';
+import { SwapFinderSection } from './SwapFinderSection';
+
+export function SharingScreen({ navigation }: RootScreenProps<'Sharing'>): ReactElement {
+  const { t } = useTranslation('sharing');
+  const account = useAccount();
+  const isOnline = useIsOnline();
+  const timeZone = useAccountState(selectTimeZone);
+  const { data: status, dataUpdatedAt, error, isPending, isError } = useQuery(createSharingQuery(account.api));
+  const refresh = useMutation({ mutationFn: () => synchronizeSharing(account) });
+
+  useLayoutEffect(() => {
+    navigation.setOptions({ title: t('title') });
+  }, [navigation, t]);
+
+  if (status === undefined) {
+    const errorTexts = isOnline
+      ? { message: getErrorMessage(error) }
+      : ({ icon: 'cloud_off', title: t('offlineTitle'), message: t('offlineMessage') } as const);
+    return (
+      <Screen>{isPending ? <SkeletonList /> : <ErrorState {...errorTexts} onRetry={() => refresh.mutate()} />}</Screen>
+    );
+  }
+
+  return (
+    <Screen onRefresh={() => refresh.mutate()} isRefreshing={refresh.isPending}>
+      {(!isOnline || isError) && <OfflineBanner updatedAt={dataUpdatedAt} timeZone={timeZone} />}
+      <Banner variant="info" icon="lock" message={t('neverShared')} />
+      <SwapFinderSection isEnabled={status.isSwapFinderEnabled} />
+      <CalendarFeedSection status={status} />
+      {status.uploadRange !== null && <UploadStatus status={status} />}
+    </Screen>
+  );
+}
+
+function UploadStatus({ status: { uploadedAt } }: { status: SharingStatus }): ReactElement {
+  const { t } = useTranslation('sharing');
+  const now = useNow();
+  const timeZone = useAccountState(selectTimeZone);
+  const hasSchedule = useAccountState((state) => state.assignments.length > 0);
+  if (!hasSchedule) return <Banner message={t('upload.noSchedule')} />;
+  return (
+    <Text variant="caption" color="secondary" align="center">
+      {uploadedAt === null
+        ? t('upload.pending')
+        : t('upload.sent', { time: formatTimestamp(Date.parse(uploadedAt), now, timeZone) })}
+    </Text>
+  );
+}
