@@ -12,6 +12,10 @@ import { BackupsScreen } from '../features/backups/BackupsScreen';
 import { RestoreOfferScreen } from '../features/backups/RestoreOfferScreen';
 import { CalendarExportScreen } from '../features/calendar-export/CalendarExportScreen';
 import { RecordChangeScreen } from '../features/day/RecordChangeScreen';
+import { HolidayFormScreen } from '../features/holidays/HolidayFormScreen';
+import { HolidaysScreen } from '../features/holidays/HolidaysScreen';
+import { LeavePlannerScreen } from '../features/holidays/LeavePlannerScreen';
+import { YearViewScreen } from '../features/holidays/YearViewScreen';
 import { WorkingTimeLimitsScreen } from '../features/limits/WorkingTimeLimitsScreen';
 import { NoteFormScreen } from '../features/records/NoteFormScreen';
 import { PhotoCaptionScreen } from '../features/records/PhotoCaptionScreen';
@@ -24,6 +28,7 @@ import { ScheduleHistoryScreen } from '../features/schedule/ScheduleHistoryScree
 import { ScheduleSetupScreen } from '../features/schedule/ScheduleSetupScreen';
 import { SearchScreen } from '../features/search/SearchScreen';
 import { AboutScreen } from '../features/settings/AboutScreen';
+import { SharingScreen } from '../features/sharing/SharingScreen';
 import { AllowanceDaysScreen } from '../features/summary/accounting/AllowanceDaysScreen';
 import { EntryScreen } from '../features/summary/accounting/EntryScreen';
 import { NetEstimateScreen } from '../features/summary/accounting/NetEstimateScreen';
@@ -93,7 +98,11 @@ export function RootStack(): ReactElement {
         options={{ headerShown: false, animation: 'fade' }}
       />
 
+      <Stack.Screen name="Holidays" component={HolidaysScreen} />
+      <Stack.Screen name="YearView" component={YearViewScreen} />
+      <Stack.Screen name="LeavePlanner" component={LeavePlannerScreen} />
       <Stack.Screen name="Swaps" component={SwapsScreen} />
+      <Stack.Screen name="Sharing" component={SharingScreen} />
 
       <Stack.Screen name="Backups" component={BackupsScreen} options={{ title: t('title', { ns: 'backups' }) }} />
       <Stack.Screen
@@ -130,6 +139,7 @@ export function RootStack(): ReactElement {
         <Stack.Screen name="PhotoCaption" component={PhotoCaptionScreen} />
         <Stack.Screen name="TagForm" component={TagFormScreen} />
         <Stack.Screen name="AbsenceForm" component={AbsenceFormScreen} />
+        <Stack.Screen name="HolidayForm" component={HolidayFormScreen} />
         <Stack.Screen name="OfferSwap" component={OfferSwapScreen} />
         <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
         <Stack.Screen name="Entry" component={EntryScreen} />

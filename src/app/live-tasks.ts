@@ -1,4 +1,5 @@
 import type { SocketEventType } from '../services/event-socket';
+import { refreshDepotHolidays, synchronizeHolidays } from '../services/holiday-sync';
 import { synchronizeSwaps } from '../services/swap-sync';
 import type { RequestKind } from '../storage/tables/queued-requests';
 import type { SyncTask } from './sync-tasks';
@@ -8,8 +9,8 @@ export type ChangeEventType = Exclude<SocketEventType, 'ready'>;
 /** The fetches that a socket event triggers. All of them run after a connection or reconnection. */
 export const EVENT_TASKS: Record<ChangeEventType, SyncTask[]> = {
   swapChanged: [synchronizeSwaps],
-  holidaysChanged: [],
-  depotHolidaysChanged: [],
+  holidaysChanged: [synchronizeHolidays],
+  depotHolidaysChanged: [refreshDepotHolidays],
 };
 
 /** The event whose tasks also run once the server has accepted or refused a queued request. */

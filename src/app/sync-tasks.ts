@@ -5,8 +5,10 @@ import { refreshPublicHolidays } from '../state/public-holidays';
 import { synchronizeAlarms } from '../services/alarm-sync';
 import { updateCalendarExport } from '../services/calendar-export';
 import { applyDeferredSwaps } from '../services/accepted-swaps';
+import { synchronizeHolidays } from '../services/holiday-sync';
 import { cancelOffersOfChangedDays } from '../services/offer-cancellation';
 import { sendQueuedRequests } from '../services/request-sender';
+import { synchronizeSharing, uploadSharedDays } from '../services/shared-days';
 import { synchronizeSwaps } from '../services/swap-sync';
 import { renewToken } from '../services/token-renewal';
 import { synchronizeWidgets } from '../services/widget-sync';
@@ -25,6 +27,7 @@ export const DATA_CHANGE_TASKS: SyncTask[] = [
   updateCalendarExport,
   cancelOffersOfChangedDays,
   applyDeferredSwaps,
+  uploadSharedDays,
   markBackupDue,
 ];
 
@@ -36,6 +39,8 @@ export const REFRESH_TASKS: SyncTask[] = [
   refreshCodes,
   sendQueuedRequests,
   synchronizeSwaps,
+  synchronizeHolidays,
+  synchronizeSharing,
   removeOrphanedPhotoFiles,
   backUpIfDue,
 ];

@@ -4,8 +4,8 @@ export type Holiday = DateRange & {
   id: string;
   status: 'planned' | 'confirmed';
   sharedWithDepot: boolean;
-  /** The server's revision, or 0 before the first upload. */
-  revision: number;
+  /** A UUID that the client generates for each edit. */
+  revision: string;
 };
 
 export type PublicHoliday = { date: IsoDate; name: string };

@@ -24,6 +24,8 @@ export const settingsSchema = z.object({
   /** "HH:mm", or null when the evening reminder is off. */
   eveningReminderTime: z.string().nullable().default(null),
   workingTimeLimits: workingTimeLimitsSchema.default(DEFAULT_WORKING_TIME_LIMITS),
+  /** Leave days by year. */
+  leaveEntitlements: z.record(z.string(), z.number()).default({}),
   backupTarget: z.enum(['device', 'account']).default('account'),
 });
 

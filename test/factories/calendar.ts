@@ -96,10 +96,10 @@ export function createAbsence(fields: Partial<Absence> = {}): Absence {
 export function createHoliday(fields: Partial<Holiday> = {}): Holiday {
   const startDate = fields.startDate ?? '2026-03-10';
   return {
-    id: 'holiday-1',
+    id: crypto.randomUUID(),
     status: 'confirmed',
     sharedWithDepot: false,
-    revision: 0,
+    revision: crypto.randomUUID(),
     startDate,
     endDate: startDate,
     ...fields,

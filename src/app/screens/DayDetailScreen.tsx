@@ -11,6 +11,7 @@ import { PublicHolidayRow, RotationWeekRow } from '../../features/day/DayCalenda
 import { DayChangeButtons } from '../../features/day/DayChangeButtons';
 import { DayRestRows } from '../../features/day/DayRestRows';
 import { DayRotations } from '../../features/day/DayRotations';
+import { DayHolidayRow } from '../../features/holidays/DayHolidayRow';
 import { DayTagsRow } from '../../features/records/DayTagsRow';
 import { NoteRows } from '../../features/records/NoteRows';
 import { NoteTile } from '../../features/records/NoteTile';
@@ -62,6 +63,7 @@ export function DayDetailScreen({ navigation, route }: RootScreenProps<'DayDetai
         <DayRestRows date={date} />
         <DayPayRows date={date} />
         <AbsenceRows date={date} />
+        <DayHolidayRow date={date} />
         <DayOfferRows date={date} />
         <DayEntryRows date={date} />
         <DayTagsRow date={date} />

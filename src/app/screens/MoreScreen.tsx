@@ -5,6 +5,7 @@ import { AccountRow } from '../../features/account/AccountRow';
 import { LeadTimeRow } from '../../features/alarms/LeadTimeRow';
 import { BackupsRow } from '../../features/backups/BackupsRow';
 import { CalendarExportRow } from '../../features/calendar-export/CalendarExportRow';
+import { HolidaysRow } from '../../features/holidays/HolidaysRow';
 import { WorkingTimeLimitsRow } from '../../features/limits/WorkingTimeLimitsRow';
 import { TagsSettingsRow } from '../../features/records/TagsSettingsRow';
 import { ScheduleRow } from '../../features/schedule/ScheduleRow';
@@ -12,6 +13,7 @@ import { AboutRow } from '../../features/settings/AboutRow';
 import { LanguageRow } from '../../features/settings/LanguageRow';
 import { TextSizeRow } from '../../features/settings/TextSizeRow';
 import { ThemeRow } from '../../features/settings/ThemeRow';
+import { SharingRow } from '../../features/sharing/SharingRow';
 import { PayRulesRow } from '../../features/summary/pay-rules/PayRulesRow';
 import { SwapsRow } from '../../features/swaps/SwapsRow';
 import { RowGroup } from '../../shared/ui/RowGroup';
@@ -27,7 +29,9 @@ export function MoreScreen(): ReactElement {
       </RowGroup>
 
       <RowGroup>
+        <HolidaysRow />
         <SwapsRow />
+        <SharingRow />
       </RowGroup>
 
       <SectionHeader title={t('title')} />

@@ -50,7 +50,13 @@ export function LeavePlannerScreen({ navigation, route }: RootScreenProps<'Leave
         <ListRow
           title={label}
           control={
-            <Stepper label={label} value={leaveDayCount} min={1} max={MAX_LEAVE_DAY_COUNT} onChange={setLeaveDayCount} />
+            <Stepper
+              label={label}
+              value={leaveDayCount}
+              min={1}
+              max={MAX_LEAVE_DAY_COUNT}
+              onChange={setLeaveDayCount}
+            />
           }
         />
       </RowGroup>
@@ -66,7 +72,9 @@ function LeaveOptionList({ year, maxLeaveDayCount }: { year: number; maxLeaveDay
   const addToPlan = useAddToPlan();
 
   if (options.length === 0) {
-    return <EmptyState icon="event_busy" title={t('planner.emptyTitle', { year })} message={t('planner.emptyMessage')} />;
+    return (
+      <EmptyState icon="event_busy" title={t('planner.emptyTitle', { year })} message={t('planner.emptyMessage')} />
+    );
   }
   return (
     <>

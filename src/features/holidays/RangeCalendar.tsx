@@ -74,7 +74,12 @@ function WeekdayHeader(): ReactElement {
 
 /** The library reads its theme once, so this holds layout only and the cells take the colours. */
 const CALENDAR_THEME: CalendarProps['theme'] & { 'stylesheet.calendar.main': object } = {
-  'stylesheet.calendar.main': { container: {}, monthView: {}, week: { flexDirection: 'row' }, dayContainer: { flex: 1 } },
+  'stylesheet.calendar.main': {
+    container: {},
+    monthView: {},
+    week: { flexDirection: 'row' },
+    dayContainer: { flex: 1 },
+  },
 };
 
 const styles = StyleSheet.create({

@@ -47,7 +47,11 @@ export function RangeDay({ marking = {} }: { marking?: RangeMarking }): ReactEle
   ];
 
   return (
-    <Touchable aria-label={describeDay(date, actual, { remarks })} onPress={() => selectDate?.(date)} style={styles.cell}>
+    <Touchable
+      aria-label={describeDay(date, actual, { remarks })}
+      onPress={() => selectDate?.(date)}
+      style={styles.cell}
+    >
       {holiday && <View style={[styles.band, getBandEnds(date, holiday), getHolidayStyle(colors, holiday.status)]} />}
       {selection && (
         <View style={[styles.band, getBandEnds(date, selection), { backgroundColor: colors.accent.default }]} />

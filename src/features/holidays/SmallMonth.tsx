@@ -2,14 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  DAYS_PER_WEEK,
-  getMonth,
-  getMonthRange,
-  getWeekday,
-  type IsoDate,
-  type IsoMonth,
-} from '../../domain/dates';
+import { DAYS_PER_WEEK, getMonth, getMonthRange, getWeekday, type IsoDate, type IsoMonth } from '../../domain/dates';
 import { formatMonth } from '../../shared/i18n/format-date';
 import { Text } from '../../shared/ui/Text';
 import { Touchable } from '../../shared/ui/Touchable';

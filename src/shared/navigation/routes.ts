@@ -58,6 +58,8 @@ export type RootStackParamList = {
 
   // Holidays
   Holidays: undefined;
+  /** Edits `holidayId`, or else adds a holiday whose first day is `startDate`. */
+  HolidayForm: { holidayId?: string; month?: IsoMonth; startDate?: IsoDate };
   LeavePlanner: { year: number };
 
   // Swaps

@@ -49,7 +49,7 @@ export const PERSONAL_MIGRATIONS: Migrations = [
       endDate TEXT NOT NULL,
       status TEXT NOT NULL,
       sharedWithDepot INTEGER NOT NULL,
-      revision INTEGER NOT NULL
+      revision TEXT NOT NULL
     )`,
     `CREATE TABLE day_notes (
       id TEXT PRIMARY KEY,

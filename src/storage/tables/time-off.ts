@@ -24,6 +24,6 @@ export const holidayTable: Table<Holiday> = {
     endDate: z.string(),
     status: z.enum(['planned', 'confirmed']),
     sharedWithDepot: booleanColumn,
-    revision: z.number(),
+    revision: z.string(),
   }),
 };

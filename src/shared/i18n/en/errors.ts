@@ -13,6 +13,8 @@ export const errors = {
   date_too_far: 'You can offer a day up to two years ahead.',
   day_already_swapped: 'Another swap has already changed this day.',
   day_unavailable: 'You have an absence or a confirmed holiday on this day.',
+  holiday_conflict: 'This holiday was changed or deleted on another phone first.',
+  too_many_holidays: 'Your plan can hold 1,000 holidays. Delete an old one first.',
   invalid_recipient: 'This colleague is no longer in your depot.',
   no_shift_to_replace: 'A rest day needs no replacement.',
   offer_accepted: 'This offer has already been accepted.',

@@ -14,6 +14,8 @@ export const errors: typeof english = {
   date_too_far: 'Pode propor um dia com até dois anos de antecedência.',
   day_already_swapped: 'Outra troca já alterou este dia.',
   day_unavailable: 'Tem uma ausência ou férias confirmadas neste dia.',
+  holiday_conflict: 'Estas férias foram alteradas ou eliminadas primeiro noutro telemóvel.',
+  too_many_holidays: 'O plano pode ter 1000 períodos de férias. Elimine primeiro um antigo.',
   invalid_recipient: 'Este colega já não pertence ao seu depósito.',
   no_shift_to_replace: 'Um dia de descanso não precisa de substituição.',
   offer_accepted: 'Esta proposta já foi aceite.',

@@ -26,7 +26,8 @@ export const sharing: typeof english = {
     created: 'Endereço criado',
     address: 'Endereço secreto',
     createdAt: 'Criado: {{time}}',
-    instructions: 'Na aplicação de calendário, basta adicionar um calendário «por URL» ou «por subscrição» e colar o endereço.',
+    instructions:
+      'Na aplicação de calendário, basta adicionar um calendário «por URL» ou «por subscrição» e colar o endereço.',
     share: 'Partilhar endereço',
     shareFailed: 'Não foi possível partilhar o endereço. Tente de novo.',
     otherPhone: 'O endereço só está no telemóvel que o criou. Partilhe-o a partir de lá, ou substitua-o aqui.',
@@ -37,7 +38,8 @@ export const sharing: typeof english = {
     replaced: 'Endereço substituído',
     revoke: 'Desligar',
     revokeTitle: 'Desligar o calendário?',
-    revokeMessage: 'O endereço deixa de funcionar de vez. As aplicações de calendário podem manter os dias já carregados.',
+    revokeMessage:
+      'O endereço deixa de funcionar de vez. As aplicações de calendário podem manter os dias já carregados.',
     revoked: 'O endereço deixou de funcionar',
   },
 };
