@@ -17,7 +17,7 @@ test('a published version is announced, lists the changed days and updates the c
 
   await expect(getNotificationBanner(page)).toContainText('2 upcoming days changed.');
   await page.getByRole('button', { name: 'Review' }).click();
-  await expect(page.getByRole('button', { name: /^Thursday 12 March 2037, 218.*Was 212, 14:55/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Thursday 12 March 2037, 218.*Was: 212, 14:55/ })).toBeVisible();
   await page.getByRole('button', { name: 'Done' }).click();
 
   await expect(page.getByRole('button', { name: 'Review' })).toBeHidden();
@@ -33,7 +33,7 @@ test('a version with another week count keeps the old days until the user choose
   await page.getByRole('button', { name: 'Choose my week' }).click();
   await page.getByRole('radio', { name: /^Week 1\./ }).click();
   await page.getByRole('button', { name: 'Confirm my week' }).click();
-  await expect(page.getByRole('button', { name: /^Monday 9 March 2037, 211.*Was 302/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Monday 9 March 2037, 211.*Was: 302/ })).toBeVisible();
   await page.getByRole('button', { name: 'Done' }).click();
 
   await expect(page.getByRole('button', { name: /^Monday 9 March 2037, 211/ })).toBeVisible();

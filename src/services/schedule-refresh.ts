@@ -1,6 +1,6 @@
 import { fetchChangedScheduleVersions } from '../api/schedules';
 import type { Account } from '../state/account';
-import { storeScheduleVersions } from '../state/schedule-actions';
+import { markVersionsReviewed, storeScheduleVersions } from '../state/schedule-actions';
 import { findScheduleUpdate } from '../state/schedule-update';
 import { getToday, selectCalendarInputs } from '../state/selectors';
 import { readProperty, writeProperty } from '../storage/properties';
@@ -33,7 +33,8 @@ async function notifyOfUpdate(account: Account): Promise<void> {
   const { clock, scheduler } = account.platform;
   const state = account.store.getState();
   const update = findScheduleUpdate(selectCalendarInputs(state), state.unreviewedVersions, getToday(account));
-  if (update === null || (await scheduler.getPermissionStatus()).notifications !== 'granted') return;
+  if (update === null) return markVersionsReviewed(account);
+  if ((await scheduler.getPermissionStatus()).notifications !== 'granted') return;
 
   const { title, message } = describeScheduleUpdate(update);
   await configureScheduler(scheduler);

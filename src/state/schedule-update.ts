@@ -18,10 +18,12 @@ export function findScheduleUpdate(
   today: IsoDate,
 ): ScheduleUpdate | null {
   const anchorRequest = findAnchorRequest(inputs, today);
-  const changes = inputs.scheduleVersions
-    .filter(({ scheduleId, version }) => unreviewedVersions[scheduleId] === version)
-    .flatMap((version) => listPlanChanges(inputs, version, today))
-    .sort((first, second) => first.date.localeCompare(second.date));
+  const allChanges = inputs.scheduleVersions
+    .filter(({ scheduleId, version }) => version >= (unreviewedVersions[scheduleId] ?? Infinity))
+    .flatMap((version) => listPlanChanges(inputs, version, today));
+  // The earliest version's entry wins, because it compares with the plan that the user last saw.
+  const changesByDate = new Map(allChanges.reverse().map((change) => [change.date, change]));
+  const changes = [...changesByDate.values()].sort((first, second) => first.date.localeCompare(second.date));
   return anchorRequest === null && changes.length === 0 ? null : { anchorRequest, changes };
 }
 

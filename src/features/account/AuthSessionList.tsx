@@ -75,7 +75,7 @@ function AuthSessionRow({ authSession }: { authSession: AuthSessionResponse }): 
       subtitle={t('phones.lastUsed', { time })}
       control={
         <Button
-          variant="secondary"
+          variant="text"
           size="small"
           label={t('phones.revoke')}
           aria-label={t('phones.revokeLabel', { name })}

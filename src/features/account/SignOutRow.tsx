@@ -5,18 +5,22 @@ import { signOut } from '../../services/sign-out';
 import { useConfirm } from '../../shared/ui/ConfirmDialog';
 import { ListRow } from '../../shared/ui/ListRow';
 import { useRunWrite } from '../../shared/ui/use-run-write';
-import { useRuntime } from '../../state/context';
+import { useAccount, useRuntime } from '../../state/context';
+import { countUnsentRequests } from '../../state/request-queue';
 
 export function SignOutRow(): ReactElement {
   const { t } = useTranslation('account');
   const runtime = useRuntime();
+  const account = useAccount();
   const confirm = useConfirm();
   const runWrite = useRunWrite();
 
   async function confirmSignOut(): Promise<void> {
+    const unsentCount = countUnsentRequests(account);
+    const paragraphs = [unsentCount > 0 && t('signOut.unsentRequests', { count: unsentCount }), t('signOut.message')];
     const isConfirmed = await confirm({
       title: t('signOut.confirmTitle'),
-      message: t('signOut.message'),
+      message: paragraphs.filter(Boolean).join('\n\n'),
       confirmLabel: t('signOut.title'),
       isDestructive: true,
     });

@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
 import { requestPasswordReset } from '../../api/accounts';
 import { createAccountFieldSchemas, describeFormFailure } from '../../services/account-forms';
 import type { SignedOutScreenProps } from '../../shared/navigation/routes';
 import { Button } from '../../shared/ui/Button';
+import { EmptyState } from '../../shared/ui/EmptyState';
 import { FormFooter } from '../../shared/ui/FormFooter';
 import { Screen } from '../../shared/ui/Screen';
-import { Text } from '../../shared/ui/Text';
 import { TextField } from '../../shared/ui/TextField';
 import { useRequestForm } from '../../shared/ui/use-request-form';
 import { useRuntime } from '../../state/context';
@@ -29,7 +30,12 @@ export function PasswordResetScreen({ navigation, route }: SignedOutScreenProps<
 
   return (
     <Screen background="plain" footer={<FormFooter form={form} submitLabel={t('reset.sendCode')} />}>
-      <Text color="secondary">{t('reset.introduction')}</Text>
+      <EmptyState
+        icon="key"
+        title={t('reset.introductionTitle')}
+        message={t('reset.introduction')}
+        style={styles.introduction}
+      />
       <TextField
         label={t('account:fields.email')}
         {...EMAIL_INPUT_PROPS}
@@ -45,3 +51,7 @@ export function PasswordResetScreen({ navigation, route }: SignedOutScreenProps<
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  introduction: { flexGrow: 0 },
+});

@@ -11,6 +11,7 @@ import { RowGroup } from '../../shared/ui/RowGroup';
 import { Screen } from '../../shared/ui/Screen';
 import { useRunWrite } from '../../shared/ui/use-run-write';
 import { useAccount, useAccountState } from '../../state/context';
+import { FirstAlarmCard } from './FirstAlarmCard';
 
 /** Explains the system's notification prompt, which iOS shows only once. */
 export function AlarmPermissionScreen({ navigation }: RootScreenProps<'AlarmPermission'>): ReactElement {
@@ -35,6 +36,7 @@ export function AlarmPermissionScreen({ navigation }: RootScreenProps<'AlarmPerm
   return (
     <Screen hasTopInset footer={footer}>
       <EmptyState icon="notifications_active" title={t('permission.title')} message={t('permission.message')} />
+      <FirstAlarmCard />
       <RowGroup>
         <ListRow
           icon="alarm"

@@ -7,6 +7,7 @@ import { ListRow } from '../../shared/ui/ListRow';
 import { OfflineBanner } from '../../shared/ui/OfflineBanner';
 import { RowGroup } from '../../shared/ui/RowGroup';
 import { SectionHeader } from '../../shared/ui/SectionHeader';
+import { Text } from '../../shared/ui/Text';
 import { useAccountState } from '../../state/context';
 import { useIsOnline } from '../../state/network-hooks';
 import { selectTimeZone } from '../../state/selectors';
@@ -49,6 +50,9 @@ export function ScheduleList({ catalog, onSelect }: ScheduleListProps): ReactEle
           />
         ))}
       </RowGroup>
+      <Text variant="caption" color="secondary" align="center">
+        {t('setup.missingSchedule')}
+      </Text>
     </>
   );
 }

@@ -1,10 +1,12 @@
 import { type ReactElement, useCallback, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 
 import { formatDate } from '../../shared/i18n/format-date';
 import type { RootScreenProps } from '../../shared/navigation/routes';
 import { Banner } from '../../shared/ui/Banner';
+import { EmptyState } from '../../shared/ui/EmptyState';
 import { Screen } from '../../shared/ui/Screen';
 import { useCalendarInputs } from '../../state/calendar-hooks';
 import { useToday } from '../../state/clock-hooks';
@@ -61,6 +63,14 @@ export function ScheduleSetupScreen({ navigation, route }: RootScreenProps<'Sche
   if (version === null) {
     return (
       <Screen>
+        {draft.mode === 'first' && draft.schedule === null && catalog.schedules.length > 0 && (
+          <EmptyState
+            icon="calendar_month"
+            title={t('setup.introductionTitle')}
+            message={t('setup.introductionMessage')}
+            style={styles.introduction}
+          />
+        )}
         {header}
         {draft.schedule === null ? (
           <ScheduleList catalog={catalog} onSelect={(schedule) => changeDraft({ schedule })} />
@@ -86,3 +96,7 @@ export function ScheduleSetupScreen({ navigation, route }: RootScreenProps<'Sche
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  introduction: { flexGrow: 0 },
+});

@@ -115,7 +115,7 @@ export function WeekListFooter({ message }: { message: string | null }): ReactEl
 const styles = StyleSheet.create({
   card: { paddingHorizontal: CARD_PADDING },
   cardTop: { paddingTop: spacing.xs, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
-  cardBottom: { minHeight: spacing.sm, borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+  cardBottom: { minHeight: radius.card, borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
   row: {
     flexDirection: 'row',
     gap: CELL_GAP,

@@ -30,10 +30,12 @@ export function createScheduleDraft(
   const anchorRequest = params?.mode === 'anchor' ? findAnchorRequest(inputs, today) : null;
   if (anchorRequest !== null) {
     const { assignment, validFrom } = anchorRequest;
+    // The first assignment is never replaced, because it also covers the dates before the new cycle.
+    const isReplaced = assignment.validFrom === validFrom && assignment !== inputs.assignments[0];
     return {
       ...emptyDraft,
       mode: 'anchor',
-      assignmentId: assignment.validFrom === validFrom ? assignment.id : null,
+      assignmentId: isReplaced ? assignment.id : null,
       schedule: getAssignedSchedule(assignment),
       validFrom,
       anchorDate: getLaterDate(validFrom, today),

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LANGUAGES } from '../../shared/i18n/language';
+import { LANGUAGES, LOCALES } from '../../shared/i18n/language';
 import { ChoiceRow } from './ChoiceRow';
 
 export function LanguageRow(): ReactElement {
@@ -13,7 +13,7 @@ export function LanguageRow(): ReactElement {
       icon="language"
       options={[
         { value: 'system', label: t('system.label'), subtitle: t('system.description') },
-        ...LANGUAGES.map((language) => ({ value: language, label: t('language.ownName', { lng: language }) })),
+        ...LANGUAGES.map((language) => ({ value: language, label: t('language.ownName', { lng: LOCALES[language] }) })),
       ]}
     />
   );

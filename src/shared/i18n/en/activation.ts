@@ -20,8 +20,8 @@ export const activation = {
   },
   reset: {
     title: 'Forgotten password',
-    introduction:
-      'We will e-mail you a code to set a new password. If you can’t reach your e-mail, ask your depot’s administrator for a code.',
+    introductionTitle: 'Get a code by e-mail',
+    introduction: 'It lets you set a new password. Your depot’s administrator can also give you one.',
     sendCode: 'Send code',
     haveCode: 'I already have a code',
     codeTitle: 'Set a new password',

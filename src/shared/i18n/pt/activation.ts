@@ -26,8 +26,8 @@ export const activation: typeof english = {
   },
   reset: {
     title: 'Recuperar acesso',
-    introduction:
-      'Enviamos-lhe um código por e-mail para definir uma nova palavra-passe. Se não tiver acesso ao e-mail, peça um código ao administrador do seu depósito.',
+    introductionTitle: 'Receba um código por e-mail',
+    introduction: 'Serve para definir uma nova palavra-passe. Também o pode pedir ao administrador do seu depósito.',
     sendCode: 'Enviar código',
     haveCode: 'Já tenho um código',
     codeTitle: 'Nova palavra-passe',

@@ -1,0 +1,82 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import type { ScheduleVersion } from '../../../src/domain/schedule';
+import { saveAssignment } from '../../../src/state/schedule-actions';
+import { createAssignment, createScheduleVersion } from '../../factories/calendar';
+import { renderApp } from '../../support/render-app';
+import { fillFields, pressControl } from '../../support/user-actions';
+
+async function openFirstSetup(versionFields: Partial<ScheduleVersion> = {}) {
+  const testAccount = await renderApp({
+    scheduleVersion: null,
+    async arrange({ platform }) {
+      platform.server.schedules.addSchedule({ versions: [createScheduleVersion(versionFields)] });
+      platform.scheduler.setPermissionStatus({ notifications: 'undetermined' });
+    },
+  });
+  await pressControl(/^Drivers A/);
+  return testAccount;
+}
+
+async function openHistory() {
+  await pressControl(/^More/);
+  await pressControl(/^Schedule/);
+}
+
+it('names today’s rotation in the chosen week', async () => {
+  await openFirstSetup();
+
+  await pressControl(/^Week 3\./, 'radio');
+
+  expect(screen.getByText('Week 3: today you work 303 at 07:00.')).toBeOnTheScreen();
+});
+
+it('schedules the alarms once notifications are allowed after the first setup', async () => {
+  const { platform } = await openFirstSetup();
+  await pressControl(/^Week 3\./, 'radio');
+  await pressControl('Use this schedule');
+
+  await pressControl('Turn on alarms');
+
+  await waitFor(async () =>
+    expect(await platform.scheduler.listPending()).toContainEqual(expect.objectContaining({ id: 'alarm-2026-03-05' })),
+  );
+});
+
+it('finds the last of 520 weeks by its number', async () => {
+  await openFirstSetup({ weekCount: 520 });
+
+  await fillFields({ 'Week number or rotation code': '520' });
+
+  expect(screen.getByRole('radio', { name: /^Week 520\./ })).toBeOnTheScreen();
+});
+
+it('corrects the week offline', async () => {
+  const { account } = await renderApp({ arrange: async ({ platform }) => platform.network.setOnline(false) });
+  await openHistory();
+  await pressControl(/^Correct a mistake/);
+
+  await pressControl(/^Week 4\./, 'radio');
+  await pressControl('Use this schedule');
+
+  await screen.findByText('Schedule saved');
+  expect(account.store.getState().assignments).toMatchObject([{ anchorWeekIndex: 3 }]);
+});
+
+it('restores a removed assignment with Undo', async () => {
+  const { account } = await renderApp({
+    arrange({ account }) {
+      const scheduleId = account.store.getState().assignments[0]?.scheduleId;
+      const fields = { id: 'second', scheduleId, scheduleName: 'Drivers B', validFrom: '2026-04-06' };
+      return saveAssignment(account, createAssignment(fields), []);
+    },
+  });
+  await openHistory();
+  await pressControl(/^Drivers B/);
+  await pressControl(/^Remove/);
+  await screen.findByText('Schedule removed');
+
+  await pressControl('Undo');
+
+  await waitFor(() => expect(account.store.getState().assignments).toHaveLength(2));
+});

@@ -1,0 +1,67 @@
+import { resolveDay } from '../../src/domain/resolve-days';
+import type { ScheduleAssignment } from '../../src/domain/schedule';
+import type { Account } from '../../src/state/account';
+import { deleteAssignment, saveAssignment } from '../../src/state/schedule-actions';
+import { selectCalendarInputs } from '../../src/state/selectors';
+import { createAssignment, createOverride, createScheduleVersion } from '../factories/calendar';
+import { openTestAccount } from '../support/open-test-account';
+
+function resolveAccountDay(account: Account, date: string) {
+  return resolveDay(selectCalendarInputs(account.store.getState()), date);
+}
+
+/** Assigns week 1 of an 8-week schedule from `validFrom`. */
+async function changeSchedule(account: Account, validFrom: string, fields: Partial<ScheduleAssignment> = {}) {
+  const scheduleId = 'schedule-2';
+  const assignment = createAssignment({
+    id: 'second',
+    scheduleId,
+    validFrom,
+    anchorDate: validFrom,
+    anchorWeekIndex: 0,
+    ...fields,
+  });
+  await saveAssignment(account, assignment, [createScheduleVersion({ scheduleId, weekCount: 8 })]);
+  return assignment;
+}
+
+it.each([
+  ['after', '2026-03-16', '2026-03-15'],
+  ['on', '2026-03-02', '2026-03-01'],
+  ['before', '2026-02-16', '2026-02-15'],
+])('a change %s the date of the first setup leaves earlier days alone', async (_, validFrom, previousDate) => {
+  const { account } = await openTestAccount();
+
+  await changeSchedule(account, validFrom);
+
+  expect(resolveAccountDay(account, previousDate).planned?.weekCount).toBe(6);
+  expect(resolveAccountDay(account, validFrom).planned?.weekCount).toBe(8);
+  expect(resolveAccountDay(account, '2026-06-01').planned?.weekCount).toBe(8);
+});
+
+it('a change keeps overrides', async () => {
+  const override = createOverride({ date: '2026-03-20' });
+  const { account } = await openTestAccount({ overrides: [override] });
+
+  await changeSchedule(account, '2026-03-16');
+
+  expect(resolveAccountDay(account, '2026-03-20').override).toEqual(override);
+});
+
+it('a correction replaces the assignment for earlier days too', async () => {
+  const { account } = await openTestAccount();
+
+  await changeSchedule(account, '2026-03-02', { id: createAssignment().id });
+
+  expect(account.store.getState().assignments).toHaveLength(1);
+  expect(resolveAccountDay(account, '2026-01-05').planned?.weekCount).toBe(8);
+});
+
+it('removing a change continues the schedule before it', async () => {
+  const { account } = await openTestAccount();
+  const assignment = await changeSchedule(account, '2026-03-16');
+
+  await deleteAssignment(account, assignment);
+
+  expect(resolveAccountDay(account, '2026-03-16').planned?.rotation.code).toBe('501');
+});
