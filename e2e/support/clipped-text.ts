@@ -22,16 +22,31 @@ export function findClippedText(page: Page) {
       return false;
     }
 
+    /** Excludes spaces, because the one at which a line wraps hangs outside its box. */
+    function measureWords(node: Node, text: string) {
+      const wordBounds = [...text.matchAll(/\S+/g)].map(({ 0: word, index }) => {
+        const range = document.createRange();
+        range.setStart(node, index);
+        range.setEnd(node, index + word.length);
+        return range.getBoundingClientRect();
+      });
+      if (wordBounds.length === 0) return new DOMRect();
+      const left = Math.min(...wordBounds.map((bounds) => bounds.left));
+      const top = Math.min(...wordBounds.map((bounds) => bounds.top));
+      const right = Math.max(...wordBounds.map((bounds) => bounds.right));
+      const bottom = Math.max(...wordBounds.map((bounds) => bounds.bottom));
+      return new DOMRect(left, top, right - left, bottom - top);
+    }
+
     const clippedTexts = new Set<string>();
     const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
     while (walker.nextNode()) {
       const parent = walker.currentNode.parentElement;
       if (!parent?.checkVisibility({ opacityProperty: true, visibilityProperty: true })) continue;
-      const range = document.createRange();
-      range.selectNodeContents(walker.currentNode);
-      const bounds = range.getBoundingClientRect();
+      const text = walker.currentNode.textContent ?? '';
+      const bounds = measureWords(walker.currentNode, text);
       const isOnScreen = bounds.width > 0 && bounds.right > 0 && bounds.left < window.innerWidth;
-      if (isOnScreen && AXES.some((axis) => isClippedOnAxis(parent, bounds, axis))) clippedTexts.add(range.toString());
+      if (isOnScreen && AXES.some((axis) => isClippedOnAxis(parent, bounds, axis))) clippedTexts.add(text);
     }
     return [...clippedTexts];
   });

@@ -1,5 +1,5 @@
 import type { ScheduleVersion } from '../domain/schedule';
-import type { ApiClient, ApiRequest, VersionedBody } from './client';
+import type { ApiClient } from './client';
 import type { ScheduleSummary } from './generated/types.gen';
 import { zScheduleSummary, zScheduleTemplates } from './generated/zod.gen';
 import { type ResourceQuery, TRANSIENT_QUERY_OPTIONS } from './query-client';
@@ -22,20 +22,7 @@ export function createScheduleVersionsQuery(api: ApiClient, scheduleId: string):
   return {
     ...TRANSIENT_QUERY_OPTIONS,
     queryKey: ['schedule-versions', scheduleId],
-    queryFn: () => api.request(buildVersionsRequest(scheduleId)),
+    queryFn: () => api.request({ path: `/schedules/${scheduleId}/templates`, schema: scheduleVersionsSchema }),
     staleTime: 0,
   };
-}
-
-/** Resolves to null when the schedule still has `etag`. */
-export function fetchChangedScheduleVersions(
-  api: ApiClient,
-  scheduleId: string,
-  etag: string | null,
-): Promise<VersionedBody<ScheduleVersion[]> | null> {
-  return api.requestIfChanged(buildVersionsRequest(scheduleId), etag);
-}
-
-function buildVersionsRequest(scheduleId: string): ApiRequest<ScheduleVersion[]> {
-  return { path: `/schedules/${scheduleId}/templates`, schema: scheduleVersionsSchema };
 }

@@ -3,7 +3,6 @@ import { z } from 'zod';
 
 import { ApiError } from '../api/errors';
 import { zActivateRequest, zLoginRequest } from '../api/generated/zod.gen';
-import type { FormFailure } from '../shared/ui/use-request-form';
 import { getErrorMessage } from './error-message';
 
 export const MIN_PASSWORD_LENGTH = zActivateRequest.shape.password.minLength ?? 1;
@@ -29,7 +28,7 @@ export function createAccountFieldSchemas(): AccountFieldSchemas {
 export function describeFormFailure<const Field extends string = never>(
   error: unknown,
   fieldsByErrorCode: Partial<Record<string, Field>> = {},
-): FormFailure<Field> {
+): { field: Field | null; message: string } {
   const errorCode = error instanceof ApiError ? error.code : null;
   return { field: fieldsByErrorCode[errorCode ?? ''] ?? null, message: getErrorMessage(error) };
 }

@@ -1,10 +1,9 @@
-import { fetchChangedScheduleVersions } from '../api/schedules';
-import type { Account } from '../state/account';
+import type { ScheduleSummary } from '../api/generated/types.gen';
+import { createSchedulesQuery, createScheduleVersionsQuery } from '../api/schedules';
+import type { Account, AccountState } from '../state/account';
 import { markVersionsReviewed, storeScheduleVersions } from '../state/schedule-actions';
 import { findScheduleUpdate } from '../state/schedule-update';
 import { getToday, selectCalendarInputs } from '../state/selectors';
-import { readProperty, writeProperty } from '../storage/properties';
-import { getScheduleEtagProperty } from '../storage/schedule-properties';
 import { coalesceRuns } from './coalesce-runs';
 import { describeScheduleUpdate } from './schedule-update-text';
 import { configureScheduler } from './scheduler-setup';
@@ -13,20 +12,24 @@ const NOTIFICATION_ID = 'schedule-update';
 
 /** Stores the newly published versions of the assigned schedules, and tells the user when they affect upcoming days. */
 export const refreshSchedules = coalesceRuns(async (account) => {
-  const scheduleIds = new Set(account.store.getState().assignments.map(({ scheduleId }) => scheduleId));
-  // Latest assignment first, so that a failure of a past schedule cannot delay the current one.
-  for (const scheduleId of [...scheduleIds].reverse()) await refreshSchedule(account, scheduleId);
+  const { api, queryClient, store } = account;
+  if (store.getState().assignments.length === 0) return;
+
+  const schedules = await queryClient.fetchQuery(createSchedulesQuery(api));
+  for (const { id } of schedules.filter((schedule) => isOutdated(store.getState(), schedule))) {
+    const versions = await queryClient.fetchQuery(createScheduleVersionsQuery(api, id));
+    if (account.signal.aborted) return;
+    await storeScheduleVersions(account, versions);
+    await notifyOfUpdate(account);
+  }
 });
 
-async function refreshSchedule(account: Account, scheduleId: string): Promise<void> {
-  const etagProperty = getScheduleEtagProperty(scheduleId);
-  const etag = await readProperty(account.personalDatabase, etagProperty);
-  const response = await fetchChangedScheduleVersions(account.api, scheduleId, etag);
-  if (response === null || account.signal.aborted) return;
-
-  const hasNewVersions = await storeScheduleVersions(account, response.body);
-  await writeProperty(account.personalDatabase, etagProperty, response.etag);
-  if (hasNewVersions) await notifyOfUpdate(account);
+/** True for an assigned schedule whose latest version is not stored. */
+function isOutdated({ assignments, scheduleVersions }: AccountState, schedule: ScheduleSummary): boolean {
+  return (
+    assignments.some(({ scheduleId }) => scheduleId === schedule.id) &&
+    !scheduleVersions.some(({ scheduleId, version }) => scheduleId === schedule.id && version >= schedule.version)
+  );
 }
 
 async function notifyOfUpdate(account: Account): Promise<void> {

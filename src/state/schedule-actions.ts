@@ -32,12 +32,10 @@ export function restoreAssignment(account: Account, assignment: ScheduleAssignme
   return commitPersonalChange(account, [buildPutStatement(assignmentTable, assignment)], ['assignments']);
 }
 
-/** `versions` belong to one schedule. Resolves to false, and leaves the store alone, when all are already stored. */
-export async function storeScheduleVersions(account: Account, versions: readonly ScheduleVersion[]): Promise<boolean> {
+/** `versions` belong to one schedule. */
+export function storeScheduleVersions(account: Account, versions: readonly ScheduleVersion[]): Promise<void> {
   const statements = buildVersionStatements(account.store.getState(), versions);
-  if (statements.length === 0) return false;
-  await commitPersonalChange(account, statements, ['scheduleVersions', 'unreviewedVersions']);
-  return true;
+  return commitPersonalChange(account, statements, ['scheduleVersions', 'unreviewedVersions']);
 }
 
 export function markVersionsReviewed(account: Account): Promise<void> {

@@ -147,8 +147,9 @@ describe('the stored schedule stays intact', () => {
   });
 
   it('after a 500', async () => {
-    const { account, platform } = await openAssignedAccount();
+    const { account, platform, schedule } = await openAssignedAccount();
     const state = account.store.getState();
+    schedule.versions.push(createSecondVersion());
     platform.server.overrideRoute('GET', TEMPLATES_ROUTE, () => {
       throw new HttpError(500, 'internal_error', 'Internal error');
     });
@@ -161,6 +162,7 @@ describe('the stored schedule stays intact', () => {
   it('after a malformed response', async () => {
     const { account, platform, schedule } = await openAssignedAccount();
     const state = account.store.getState();
+    schedule.versions.push(createSecondVersion());
     platform.server.overrideRoute('GET', TEMPLATES_ROUTE, () => ({
       scheduleId: schedule.id,
       versions: [{ ...createSecondVersion(), templates: [{ code: '999' }] }],

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { hasChangesNotInAccountBackup } from '../../services/backups/backup-due';
 import { signOut } from '../../services/sign-out';
 import { useConfirm } from '../../shared/ui/ConfirmDialog';
 import { ListRow } from '../../shared/ui/ListRow';
@@ -17,7 +18,11 @@ export function SignOutRow(): ReactElement {
 
   async function confirmSignOut(): Promise<void> {
     const unsentCount = countUnsentRequests(account);
-    const paragraphs = [unsentCount > 0 && t('signOut.unsentRequests', { count: unsentCount }), t('signOut.message')];
+    const paragraphs = [
+      unsentCount > 0 && t('signOut.unsentRequests', { count: unsentCount }),
+      (await hasChangesNotInAccountBackup(account)) && t('signOut.unsavedChanges'),
+      t('signOut.message'),
+    ];
     const isConfirmed = await confirm({
       title: t('signOut.confirmTitle'),
       message: paragraphs.filter(Boolean).join('\n\n'),

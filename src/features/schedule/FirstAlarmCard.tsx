@@ -5,12 +5,11 @@ import { useShallow } from 'zustand/react/shallow';
 import { listUpcomingAlarms, planAlarms } from '../../domain/alarms';
 import { getClockTimeAt } from '../../domain/time-zone';
 import { formatRelativeDate } from '../../shared/i18n/format-date';
-import { Card } from '../../shared/ui/Card';
-import { Text } from '../../shared/ui/Text';
 import { useCalendarInputs } from '../../state/calendar-hooks';
 import { useNow, useToday } from '../../state/clock-hooks';
 import { useAccountState } from '../../state/context';
 import { selectAlarmPreferences } from '../../state/selectors';
+import { HighlightCard } from './HighlightCard';
 
 export function FirstAlarmCard(): ReactElement | null {
   const { t } = useTranslation('schedule');
@@ -22,16 +21,10 @@ export function FirstAlarmCard(): ReactElement | null {
 
   const { code, startTime } = alarm.rotation;
   return (
-    <Card variant="accent">
-      <Text variant="caption" weight="semibold" color="onAccent">
-        {t('permission.firstAlarm')}
-      </Text>
-      <Text variant="display" color="onAccent" isTabular>
-        {getClockTimeAt(alarm.fireAt, inputs.timeZone)}
-      </Text>
-      <Text color="onAccent">
-        {t('permission.firstShift', { day: formatRelativeDate(alarm.date, today), code, time: startTime })}
-      </Text>
-    </Card>
+    <HighlightCard
+      label={t('permission.firstAlarm')}
+      figure={getClockTimeAt(alarm.fireAt, inputs.timeZone)}
+      caption={t('permission.firstShift', { day: formatRelativeDate(alarm.date, today), code, time: startTime })}
+    />
   );
 }

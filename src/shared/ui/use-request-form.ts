@@ -6,7 +6,7 @@ import type { ZodType } from 'zod';
 import { bindTextField, createFormValidator } from './form';
 
 /** `field` is null for a failure of the whole form. */
-export type FormFailure<Field> = { field: Field | null; message: string };
+type FormFailure<Field> = { field: Field | null; message: string };
 
 type TextValues<Field extends string> = Record<Field, string>;
 

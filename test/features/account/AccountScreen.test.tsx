@@ -49,6 +49,14 @@ it('cancels the alarms at sign-out', async () => {
   await waitFor(async () => expect(await platform.scheduler.listPending()).toEqual([]));
 });
 
+it('warns of changes without a backup before sign-out', async () => {
+  await openAccountScreen({ arrange: async ({ platform }) => platform.network.setOnline(false) });
+
+  await pressControl('Sign out');
+
+  expect(await screen.findByText(/Your latest changes are not backed up/)).toBeOnTheScreen();
+});
+
 it('warns of an unsent request before sign-out', async () => {
   await openAccountScreen({
     arrange({ account, platform }) {

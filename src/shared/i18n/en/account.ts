@@ -34,7 +34,7 @@ export const account = {
     message: 'Your alarms stop and the widgets are cleared. Your data stays on this phone for your next sign-in.',
     unsentRequests_one: '{{count}} swap or holiday request has not been sent yet.',
     unsentRequests_other: '{{count}} swap or holiday requests have not been sent yet.',
-    unsavedChanges: 'Your latest changes have not been backed up.',
+    unsavedChanges: 'Your latest changes are not backed up to your account.',
   },
   delete: {
     title: 'Delete account',

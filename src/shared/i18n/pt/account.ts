@@ -37,7 +37,7 @@ export const account: typeof english = {
       'Os alarmes param e os widgets ficam vazios. Os seus dados ficam neste telemóvel para quando voltar a iniciar sessão.',
     unsentRequests_one: '{{count}} pedido de troca ou de férias ainda não foi enviado.',
     unsentRequests_other: '{{count}} pedidos de troca ou de férias ainda não foram enviados.',
-    unsavedChanges: 'As suas últimas alterações ainda não têm cópia de segurança.',
+    unsavedChanges: 'As suas últimas alterações ainda não têm cópia de segurança na conta.',
   },
   delete: {
     title: 'Eliminar conta',
