@@ -1,0 +1,100 @@
+import type { Page } from '@playwright/test';
+
+import { captureScreen } from '../support/capture-screen';
+import { addNewTag, addNote, addPhotos } from '../support/day-records';
+import { test } from '../support/fixtures';
+import { launchSignedIn, openUrl, restartApp } from '../support/phone';
+import { translate } from '../support/translate';
+
+const OBSERVATION = 'Held 95 min at North Junction. Signal 210 failed, relieved at São Bento.';
+const CAPTION = 'Signal 210 at dusk';
+
+function getButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+function getPhotoButton(page: Page, position: number) {
+  return page.getByRole('button', { name: translate('records:photos.position', { position, total: 3 }) });
+}
+
+/** A restart also clears the toast of the last write. */
+async function reopenDay(page: Page) {
+  await restartApp(page);
+  await openUrl(page, 'turnout://day/2026-03-04');
+}
+
+test.beforeEach(async ({ page }) => {
+  await launchSignedIn(page);
+  await openUrl(page, 'turnout://day/2026-03-04');
+});
+
+test('notes', async ({ page }) => {
+  await getButton(page, translate('records:notes.add')).click();
+  await captureScreen(page, 'note-new');
+  await page.getByRole('textbox').fill(`${OBSERVATION} `.repeat(150));
+  await getButton(page, translate('common:actions.save')).click();
+  await captureScreen(page, 'note-too-long');
+  await page.getByRole('textbox').fill(OBSERVATION);
+  await getButton(page, translate('common:actions.save')).click();
+  await page.getByRole('button', { name: OBSERVATION }).waitFor();
+  await reopenDay(page);
+  await page.getByRole('button', { name: OBSERVATION }).click();
+  await captureScreen(page, 'note-edit');
+});
+
+test('photo permission', async ({ page }) => {
+  await page.evaluate(() => window.preview.imagePicker.setPermission('denied'));
+  await getButton(page, translate('records:photos.add')).click();
+  await captureScreen(page, 'photo-add');
+  await getButton(page, translate('records:photos.sources.camera')).click();
+  await captureScreen(page, 'photo-denied');
+});
+
+test('tags', async ({ page }) => {
+  await getButton(page, translate('records:tags.editDay')).click();
+  await captureScreen(page, 'day-tags-empty');
+  await restartApp(page);
+  await page.getByText(translate('common:tabs.more'), { exact: true }).click();
+  await getButton(page, translate('records:tags.title')).click();
+  await captureScreen(page, 'tags-empty');
+
+  await reopenDay(page);
+  for (const name of ['Route learning', 'Late finish', 'Instructor on board']) await addNewTag(page, name);
+  await reopenDay(page);
+  await getButton(page, translate('records:tags.editDay')).click();
+  await page.getByRole('checkbox', { name: 'Late finish' }).click();
+  await captureScreen(page, 'day-tags');
+  await getButton(page, translate('records:tags.manage')).click();
+  await captureScreen(page, 'tags');
+  await page.getByRole('button', { name: /^Route learning/ }).click();
+  await captureScreen(page, 'tag-edit');
+});
+
+test('photos and search', async ({ page }) => {
+  await addNote(page, OBSERVATION, 'observation');
+  await addNewTag(page, 'Signal fault');
+  await addNewTag(page, 'Late finish');
+  await addPhotos(page, 3);
+  await reopenDay(page);
+  await getPhotoButton(page, 2).click();
+  await getButton(page, translate('records:photos.addCaption')).click();
+  await page.getByRole('textbox').fill(CAPTION);
+  await captureScreen(page, 'photo-caption');
+  await getButton(page, translate('common:actions.save')).click();
+  await getButton(page, translate('records:photos.editCaption')).waitFor();
+
+  await reopenDay(page);
+  await getPhotoButton(page, 2).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'day-records');
+  await getPhotoButton(page, 2).click();
+  await captureScreen(page, 'photo-viewer');
+
+  await restartApp(page);
+  await getButton(page, translate('common:actions.search')).click();
+  await captureScreen(page, 'search-start');
+  const queries = { 'search-text': 'signal', 'search-code': '210', 'search-empty': 'pantograph' };
+  for (const [name, query] of Object.entries(queries)) {
+    await page.getByRole('searchbox').fill(query);
+    await captureScreen(page, name);
+  }
+});
