@@ -92,7 +92,9 @@ function SheetPanel({
         <Text role="heading" variant="heading" align="center" maxFontSizeMultiplier={1.3} style={styles.title}>
           {title}
         </Text>
-        <View style={styles.headerEnd}>{action && <HeaderButton {...action} />}</View>
+        <View style={styles.headerEnd}>
+          {action ? <HeaderButton {...action} /> : <View style={styles.headerSpacer} />}
+        </View>
       </View>
       <SurfaceContext value="plain">
         <DividerContext value={false}>
@@ -130,6 +132,8 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', padding: spacing.sm },
   headerStart: { flexGrow: 1, minWidth: 80, alignItems: 'flex-start' },
   headerEnd: { flexGrow: 1, minWidth: 80, alignItems: 'flex-end' },
+  // The width of the Close button, which centres the title of a sheet without an action.
+  headerSpacer: { width: 60 },
   title: { flexShrink: 1 },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 });
