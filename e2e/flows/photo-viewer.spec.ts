@@ -1,12 +1,12 @@
 import type { Page } from '@playwright/test';
 
-import { addPhotos } from '../support/day-records';
+import { addPhotos, openDay } from '../support/day-records';
 import { expect, test } from '../support/fixtures';
-import { launchSignedIn, openUrl } from '../support/phone';
+import { launchSignedIn } from '../support/phone';
 
 async function openSecondOfThreePhotos(page: Page) {
   await launchSignedIn(page);
-  await openUrl(page, 'turnout://day/2026-03-04');
+  await openDay(page, '2026-03-04');
   await addPhotos(page, 3);
   await page.getByRole('button', { name: 'Photo 2 of 3' }).click();
   await expect(getPhoto(page, 'Photo 2 of 3')).toBeInViewport({ ratio: 0.9 });

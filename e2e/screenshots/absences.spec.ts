@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import { captureScreen } from '../support/capture-screen';
+import { openDay } from '../support/day-records';
 import { test } from '../support/fixtures';
-import { launchSignedIn, openUrl, restartApp } from '../support/phone';
+import { launchSignedIn, restartApp } from '../support/phone';
 import { translate } from '../support/translate';
 
 const CODES_URL = '**/reference/codes';
@@ -12,7 +13,7 @@ function clickButton(page: Page, name: string) {
 }
 
 async function openForm(page: Page, date: string) {
-  await openUrl(page, `turnout://day/${date}`);
+  await openDay(page, date);
   await clickButton(page, translate('absences:add'));
 }
 
@@ -39,7 +40,7 @@ test('absence form', async ({ page }) => {
   await page.getByText(translate('absences:saved')).waitFor();
 
   await restartApp(page);
-  await openUrl(page, 'turnout://day/2026-03-04');
+  await openDay(page, '2026-03-04');
   await captureScreen(page, 'absence-day');
   await clickButton(page, translate('absences:edit'));
   await captureScreen(page, 'absence-edit');

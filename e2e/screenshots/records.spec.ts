@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import { captureScreen } from '../support/capture-screen';
-import { addNewTag, addNote, addPhotos } from '../support/day-records';
-import { test } from '../support/fixtures';
-import { launchSignedIn, openUrl, restartApp } from '../support/phone';
+import { addNewTag, addNote, addPhotos, openDay } from '../support/day-records';
+import { expect, test } from '../support/fixtures';
+import { launchSignedIn, restartApp } from '../support/phone';
 import { translate } from '../support/translate';
 
 const OBSERVATION = 'Held 95 min at North Junction. Signal 210 failed, relieved at São Bento.';
@@ -20,12 +20,12 @@ function getPhotoButton(page: Page, position: number) {
 /** A restart also clears the toast of the last write. */
 async function reopenDay(page: Page) {
   await restartApp(page);
-  await openUrl(page, 'turnout://day/2026-03-04');
+  await openDay(page, '2026-03-04');
 }
 
 test.beforeEach(async ({ page }) => {
   await launchSignedIn(page);
-  await openUrl(page, 'turnout://day/2026-03-04');
+  await openDay(page, '2026-03-04');
 });
 
 test('notes', async ({ page }) => {
@@ -62,7 +62,9 @@ test('tags', async ({ page }) => {
   for (const name of ['Route learning', 'Late finish', 'Instructor on board']) await addNewTag(page, name);
   await reopenDay(page);
   await getButton(page, translate('records:tags.editDay')).click();
-  await page.getByRole('checkbox', { name: 'Late finish' }).click();
+  const checkbox = page.getByRole('checkbox', { name: 'Late finish' });
+  await checkbox.click();
+  await expect(checkbox).not.toBeChecked();
   await captureScreen(page, 'day-tags');
   await getButton(page, translate('records:tags.manage')).click();
   await captureScreen(page, 'tags');

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { openUrl } from './phone';
 import { translate } from './translate';
 
 function clickButton(page: Page, name: string) {
@@ -29,7 +30,13 @@ async function drawImage(page: Page, hue: number) {
   return { name: `track-${hue}.jpg`, mimeType: 'image/jpeg', buffer };
 }
 
-// Each function starts and ends on Day Detail.
+/** Starts on Calendar, and waits for it because the navigator ignores a URL that arrives before it has mounted. */
+export async function openDay(page: Page, date: string) {
+  await page.getByRole('button', { name: translate('common:actions.search'), exact: true }).waitFor();
+  await openUrl(page, `turnout://day/${date}`);
+}
+
+// Each function below starts and ends on Day Detail.
 
 export async function addNote(page: Page, text: string, kind: 'note' | 'observation' = 'note') {
   await clickButton(page, translate('records:notes.add'));

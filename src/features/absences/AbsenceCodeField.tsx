@@ -7,7 +7,9 @@ import type { Code } from '../../api/generated/types.gen';
 import { createCodesQuery } from '../../api/reference';
 import { matchesSearchTerms, normalizeSearchText, toSearchTerms } from '../../domain/text-search';
 import { getErrorMessage } from '../../services/error-message';
-import { spacing } from '../../shared/theme/tokens';
+import { useTheme } from '../../shared/theme/ThemeProvider';
+import { radius, spacing } from '../../shared/theme/tokens';
+import { Badge } from '../../shared/ui/Badge';
 import { BottomSheet, type SheetProps } from '../../shared/ui/BottomSheet';
 import { EmptyState } from '../../shared/ui/EmptyState';
 import { ErrorState } from '../../shared/ui/ErrorState';
@@ -55,6 +57,7 @@ type CodeSheetProps = SheetProps & { value: string | null; onChange: (code: Abse
 
 function CodeSheet({ value, onChange, ...sheetProps }: CodeSheetProps): ReactElement {
   const { t } = useTranslation(['absences', 'common']);
+  const { colors } = useTheme();
   const timeZone = useAccountState(selectTimeZone);
   const isOnline = useIsOnline();
   const { data, dataUpdatedAt, error, isFetching, refetch } = useQuery(createCodesQuery(useAccount()));
@@ -85,7 +88,11 @@ function CodeSheet({ value, onChange, ...sheetProps }: CodeSheetProps): ReactEle
   const terms = toSearchTerms(query);
   const options = codes
     .filter(({ code, label }) => matchesSearchTerms(normalizeSearchText(`${code} ${label}`), terms))
-    .map(({ code, label }) => ({ value: code, label, subtitle: code }));
+    .map(({ code, label }) => ({
+      value: code,
+      label,
+      leading: <Badge label={code} colors={colors.rotation.absence} style={styles.badge} />,
+    }));
   return (
     <OptionSheet
       {...sheetProps}
@@ -106,5 +113,6 @@ function CodeSheet({ value, onChange, ...sheetProps }: CodeSheetProps): ReactEle
 }
 
 const styles = StyleSheet.create({
+  badge: { minWidth: 76, maxWidth: '45%', borderRadius: radius.cell },
   headerItem: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
 });

@@ -8,8 +8,9 @@ import { formatDate } from '../../shared/i18n/format-date';
 import { formatNumber } from '../../shared/i18n/format-number';
 import type { RootScreenProps } from '../../shared/navigation/routes';
 import { useRecordForm } from '../../shared/navigation/use-record-form';
+import { spacing } from '../../shared/theme/tokens';
 import { Button } from '../../shared/ui/Button';
-import { bindTextField } from '../../shared/ui/form';
+import { bindTextField, getFieldError } from '../../shared/ui/form';
 import { Screen } from '../../shared/ui/Screen';
 import { SegmentedControl } from '../../shared/ui/SegmentedControl';
 import { TextField } from '../../shared/ui/TextField';
@@ -39,6 +40,8 @@ export function NoteFormScreen({ route }: RootScreenProps<'NoteForm'>): ReactEle
     },
   });
   const { kind, text } = form.values;
+  const characterCount = countCharacters(text);
+  const lengths = { length: formatNumber(characterCount), limit: formatNumber(MAX_NOTE_LENGTH) };
 
   async function deleteWithUndo(deletedNote: DayNote): Promise<void> {
     await deleteNote(account, deletedNote.id);
@@ -57,7 +60,8 @@ export function NoteFormScreen({ route }: RootScreenProps<'NoteForm'>): ReactEle
         {...bindTextField(form, 'text')}
         label={t('notes.text')}
         placeholder={t(`notes.placeholders.${kind}`)}
-        hint={t('notes.length', { length: formatNumber(countCharacters(text)), limit: formatNumber(MAX_NOTE_LENGTH) })}
+        hint={t('notes.length', lengths)}
+        error={characterCount > MAX_NOTE_LENGTH ? t('notes.tooLong', lengths) : getFieldError(form, 'text')}
         multiline
         autoFocus={note === undefined}
         inputStyle={styles.input}
@@ -76,5 +80,5 @@ export function NoteFormScreen({ route }: RootScreenProps<'NoteForm'>): ReactEle
 
 const styles = StyleSheet.create({
   // A long text scrolls inside the field, which keeps its error within reach.
-  input: { minHeight: 180, maxHeight: 320 },
+  input: { minHeight: 180, maxHeight: 320, marginTop: spacing.md, paddingTop: 0 },
 });

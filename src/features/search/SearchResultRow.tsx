@@ -1,4 +1,4 @@
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -52,16 +52,9 @@ export function SearchResultRow({ entry, terms, today }: SearchResultRowProps): 
 
 function Excerpt({ entry, terms }: Pick<SearchResultRowProps, 'entry' | 'terms'>): ReactElement[] {
   return createExcerpt(entry, terms).map(({ text, isMatch }, index) => (
-    <Fragment key={index}>
-      {index > 0 && ' '}
-      {isMatch ? (
-        <Text weight="semibold" color="accent">
-          {text}
-        </Text>
-      ) : (
-        text
-      )}
-    </Fragment>
+    <Text key={index} weight={isMatch ? 'semibold' : 'regular'} color={isMatch ? 'accent' : 'primary'}>
+      {index === 0 ? text : ` ${text}`}
+    </Text>
   ));
 }
 

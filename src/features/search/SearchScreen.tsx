@@ -13,6 +13,7 @@ import { SkeletonList } from '../../shared/ui/Skeleton';
 import { useToday } from '../../state/clock-hooks';
 import { SEARCH_CATEGORIES, type SearchCategory } from './search-index';
 import { SearchResults } from './SearchResults';
+import { TagSuggestions } from './TagSuggestions';
 import { useSearchIndex } from './use-search-index';
 
 export function SearchScreen({ navigation }: RootScreenProps<'Search'>): ReactElement {
@@ -27,10 +28,20 @@ export function SearchScreen({ navigation }: RootScreenProps<'Search'>): ReactEl
     navigation.setOptions({ title: t('common:actions.search') });
   }, [navigation, t]);
 
+  function searchTag(name: string): void {
+    setText(name);
+    setCategory('tag');
+  }
+
   function renderStatus(): ReactElement {
     if (isError) return <ErrorState message={t('search.loadFailed')} onRetry={retry} />;
     if (query !== '') return <SkeletonList />;
-    return <EmptyState icon="search" title={t('search.introTitle')} message={t('search.introMessage')} />;
+    return (
+      <>
+        <TagSuggestions onSelect={searchTag} />
+        <EmptyState icon="search" title={t('search.introTitle')} message={t('search.introMessage')} />
+      </>
+    );
   }
 
   return (
