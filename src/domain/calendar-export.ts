@@ -1,4 +1,4 @@
-import { type DateRange, expandRange, getRangeFrom, type IsoDate } from './dates';
+import { type DateRange, expandRange, getRangeFrom, isIsoDate, type IsoDate } from './dates';
 
 /** A rolling period starts today, so it moves forward with each update. */
 export type ExportPeriod = { kind: 'rolling'; dayCount: number } | ({ kind: 'fixed' } & DateRange);
@@ -31,6 +31,6 @@ export function formatEventMarker(userId: string, date: IsoDate): string {
 
 /** The date in the marker of `userId`, or null when `notes` has no such marker. */
 export function parseEventMarker(userId: string, notes: string): IsoDate | null {
-  const [marker, date] = /\[turnout:\w+:(\d{4}-\d{2}-\d{2})\]/.exec(notes) ?? [];
-  return date !== undefined && marker === formatEventMarker(userId, date) ? date : null;
+  const [marker, date = ''] = /\[turnout:\w+:(\d{4}-\d{2}-\d{2})\]/.exec(notes) ?? [];
+  return isIsoDate(date) && marker === formatEventMarker(userId, date) ? date : null;
 }

@@ -1,0 +1,57 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
+
+import type { TestAccountOptions } from '../../support/open-test-account';
+import { renderApp } from '../../support/render-app';
+
+async function pressButton(name: string | RegExp) {
+  await fireEventAsync.press(await screen.findByRole('button', { name }));
+}
+
+async function renderExportScreen(options: TestAccountOptions = { calendarPermission: 'granted' }) {
+  const testAccount = await renderApp(options);
+  await fireEventAsync.press(await screen.findByText('More'));
+  await pressButton(/^Export to phone calendar/);
+  return testAccount;
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test('exports to the chosen calendar and shows the count', async () => {
+  await renderExportScreen();
+  await pressButton(/^Calendar ?Personal/);
+  await fireEventAsync.press(screen.getByRole('radio', { name: /^Family/ }));
+
+  await pressButton('Export');
+
+  expect(await screen.findByText('64 events in Family.')).toBeOnTheScreen();
+});
+
+test('links to the settings after access is denied', async () => {
+  const { platform } = await renderExportScreen({ promptAnswer: 'denied' });
+  await pressButton('Allow calendar access');
+
+  await pressButton('Open settings');
+
+  expect(platform.links.getOpenedSettingsPages()).toEqual(['app']);
+});
+
+test('says so when the export does not finish', async () => {
+  jest.spyOn(console, 'error').mockImplementation();
+  const { platform } = await renderExportScreen();
+  jest.spyOn(platform.deviceCalendar, 'saveEvent').mockRejectedValue(new Error('calendar is read-only'));
+
+  await pressButton('Export');
+
+  expect(await screen.findByText('The export did not finish.')).toBeOnTheScreen();
+});
+
+test('removes the exported events after a confirmation', async () => {
+  await renderExportScreen();
+  await pressButton('Export');
+  await screen.findByText('64 events in Personal.');
+  await pressButton('Remove exported events');
+
+  await pressButton('Remove');
+
+  expect(await screen.findByText('64 events removed from Personal.')).toBeOnTheScreen();
+});
