@@ -21,12 +21,20 @@ function createInitialState(): PhoneState {
 
 const SYSTEM_SETTING_KEYS = ['clock', 'timeZone', 'alarmPermissions', 'calendarPermission'] as const;
 
+/** A listener that reacts to transitions, such as TanStack Query's focus manager, needs both states. */
+function emitBackgroundAndForeground(): void {
+  Object.defineProperty(document, 'visibilityState', { value: 'hidden', configurable: true });
+  document.dispatchEvent(new Event('visibilitychange'));
+  Reflect.deleteProperty(document, 'visibilityState');
+  document.dispatchEvent(new Event('visibilitychange'));
+}
+
 /** On a phone these settings change outside the app, which then returns to the foreground. */
 function emitForegroundOnSettingChange({ phoneStore, scheduler }: SimulatedPlatform): void {
   phoneStore.subscribe((state, previousState) => {
     if (SYSTEM_SETTING_KEYS.every((key) => JSON.stringify(state[key]) === JSON.stringify(previousState[key]))) return;
     scheduler.deliverDueNotifications();
-    document.dispatchEvent(new Event('visibilitychange'));
+    emitBackgroundAndForeground();
   });
 }
 

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { AlarmFailureBanner } from '../../features/alarms/AlarmBanners';
 import { AlarmTimeLabel } from '../../features/alarms/AlarmTimeLabel';
 import { BackupOverdueBanner } from '../../features/backups/BackupOverdueBanner';
 import { CalendarScreen } from '../../features/calendar/CalendarScreen';
@@ -14,6 +15,7 @@ export function CalendarTabScreen({ route }: TabScreenProps<'Calendar'>): ReactE
       TodayAccessory={AlarmTimeLabel}
       banners={
         <>
+          <AlarmFailureBanner />
           <ScheduleUpdateBanner />
           <BackupOverdueBanner />
           <TimeZoneBanner />
