@@ -42,7 +42,9 @@ def create_text_field(label: str, description: str = "", *, is_required: bool = 
 
 
 def create_depot_field(choices: Iterable[tuple[str, str]] = ()) -> SelectField:
-    return SelectField("Depot", REQUIRED, coerce=lambda value: UUID(str(value)), choices=list(choices))
+    return SelectField(
+        "Depot", REQUIRED, coerce=lambda value: UUID(str(value)) if value else None, choices=list(choices)
+    )
 
 
 def create_new_password_field(label: str) -> PasswordField:
@@ -55,7 +57,9 @@ def create_new_password_field(label: str) -> PasswordField:
 
 
 def list_depot_choices(session: Session) -> list[tuple[str, str]]:
-    return [(str(depot.id), depot.name) for depot in list_depots(session)]
+    """Among several depots none is preselected, so that nothing is published to the first one by accident."""
+    choices = [(str(depot.id), depot.name) for depot in list_depots(session)]
+    return [("", "Choose…"), *choices] if len(choices) > 1 else choices
 
 
 class SignInForm(Form):

@@ -30,6 +30,7 @@ body { font-variant-numeric: tabular-nums; }
 h1 { margin: 0 0 4px; font-size: 24px; font-weight: 700; overflow-wrap: anywhere; }
 h2 { margin: 0; font-size: 17px; font-weight: 600; }
 .btn, .form-control, .form-select { min-height: 40px; box-shadow: none; }
+.form-check-input { border-color: var(--text-secondary); border-radius: 4px; }
 .form-hint { margin-top: 4px; color: var(--text-secondary); }
 .field-error { margin-top: 4px; color: var(--danger-text); }
 

@@ -8,6 +8,7 @@ from typing import Any, ClassVar
 
 from pydantic import ValidationError
 from pydantic.alias_generators import to_snake
+from pydantic_core import ErrorDetails
 from sqladmin import ModelView
 from sqladmin.exceptions import ModelValidationError
 from sqladmin.flash import Flash
@@ -17,6 +18,12 @@ from starlette.responses import RedirectResponse, Response
 
 from turnout.admin.formatting import format_date, format_timestamp
 from turnout.schemas import Schema
+
+FIELD_ERROR_MESSAGES = {
+    "string_pattern_mismatch": "This does not have the form described below.",
+    "string_too_long": "Use at most {max_length:,} characters.",
+    "string_too_short": "Fill in this field.",
+}
 
 
 def redirect_to(request: Request, route_name: str, **path_parameters: object) -> Response:
@@ -28,12 +35,19 @@ def get_form_status(request: Request) -> HTTPStatus:
     return HTTPStatus.BAD_REQUEST if request.method == "POST" else HTTPStatus.OK
 
 
+def describe_error(error: ErrorDetails) -> str:
+    """Reword the Pydantic messages that speak of strings and patterns."""
+    if message := FIELD_ERROR_MESSAGES.get(error["type"]):
+        return message.format(**error["ctx"])
+    return error["msg"].removeprefix("Value error, ")
+
+
 def validate_fields(schema: type[Schema], data: dict[str, Any]) -> dict[str, Any]:
     """Return `data` as `schema` normalises it, or raise its errors in the form that SQLAdmin shows beside fields."""
     try:
         return schema.model_validate(data).model_dump(by_alias=False)
     except ValidationError as error:
-        messages = [(item["loc"], item["msg"].removeprefix("Value error, ")) for item in error.errors()]
+        messages = [(item["loc"], describe_error(item)) for item in error.errors()]
         form_errors = [message for location, message in messages if not location]
         field_errors = {to_snake(str(location[0])): message for location, message in messages if location}
         raise ModelValidationError(*form_errors, **field_errors) from error
