@@ -56,7 +56,7 @@ function createTabOptions({ colors }: Theme, name: keyof TabParamList): BottomTa
     headerRightContainerStyle: { paddingRight: spacing.sm },
     tabBarActiveTintColor: colors.accent.default,
     tabBarInactiveTintColor: colors.text.secondary,
-    tabBarBadgeStyle: { backgroundColor: colors.accent.default, color: colors.accent.foreground },
+    tabBarBadgeStyle: { end: -14, backgroundColor: colors.accent.default, color: colors.accent.foreground },
     tabBarLabelPosition: 'below-icon',
     tabBarLabelStyle: { fontSize: 11, fontWeight: fontWeights.medium },
     tabBarIcon: ({ focused, color }) => <Icon name={focused ? `${icon}-fill` : icon} fill={color} />,

@@ -33,8 +33,7 @@ export async function synchronizeAll(runtime: AppRuntime): Promise<void> {
   if (account.store.getState() !== initialState) await runTasks(runtime, account, DATA_CHANGE_TASKS);
 }
 
-/** Never rejects. */
-export async function runTasks(runtime: AppRuntime, account: Account, tasks: SyncTask[]): Promise<void> {
+async function runTasks(runtime: AppRuntime, account: Account, tasks: SyncTask[]): Promise<void> {
   if (account.signal.aborted) return;
   await Promise.all(
     tasks.map((task) =>

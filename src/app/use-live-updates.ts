@@ -1,14 +1,15 @@
 import { useEffect, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-import { openEventSocket } from '../services/event-socket';
+import { retryWithBackoff } from '../services/backoff';
+import { openEventSocket, type SocketEventType } from '../services/event-socket';
 import { startRequestSender } from '../services/request-sender';
 import type { Account } from '../state/account';
 import { useAccount, useRuntime } from '../state/context';
 import { useIsOnline } from '../state/network-hooks';
+import { subscribeToSettledRequests } from '../state/request-queue';
 import type { AppRuntime } from '../state/runtime';
 import { EVENT_TASKS, REQUEST_EVENT_TYPES } from './live-tasks';
-import { runTasks } from './synchronize';
 
 /** Keeps the socket open and sends queued requests while the app is in the foreground and online. */
 export function useLiveUpdates(): void {
@@ -17,18 +18,8 @@ export function useLiveUpdates(): void {
   const isOnline = useIsOnline();
   const isInForeground = useSyncExternalStore(subscribeToAppState, () => AppState.currentState !== 'background');
 
-  useEffect(() => subscribeToSettledRequests(runtime, account), [runtime, account]);
-
   useEffect(() => {
-    if (!isOnline || !isInForeground) return;
-    const stopSender = startRequestSender(account);
-    const closeSocket = openEventSocket(account, (type) => {
-      void runTasks(runtime, account, type === 'ready' ? Object.values(EVENT_TASKS).flat() : EVENT_TASKS[type]);
-    });
-    return () => {
-      stopSender();
-      closeSocket();
-    };
+    if (isOnline && isInForeground) return startLiveUpdates(runtime, account);
   }, [runtime, account, isOnline, isInForeground]);
 }
 
@@ -37,13 +28,27 @@ function subscribeToAppState(listener: () => void): () => void {
   return () => subscription.remove();
 }
 
-function subscribeToSettledRequests(runtime: AppRuntime, account: Account): () => void {
-  return account.requestQueue.subscribe(({ requests }, previousState) => {
-    for (const { id, kind, outcome } of requests) {
-      const previousStatus = previousState.requests.find((request) => request.id === id)?.outcome.status;
-      if (previousStatus === 'pending' && outcome.status !== 'pending') {
-        void runTasks(runtime, account, EVENT_TASKS[REQUEST_EVENT_TYPES[kind]]);
-      }
-    }
-  });
+function startLiveUpdates(runtime: AppRuntime, account: Account): () => void {
+  const controller = new AbortController();
+
+  // The server sends an event once, so a failed fetch is retried.
+  function runEventTasks(type: SocketEventType): void {
+    const tasks = type === 'ready' ? Object.values(EVENT_TASKS).flat() : EVENT_TASKS[type];
+    for (const task of tasks) void retryWithBackoff(() => task(account, runtime), controller.signal);
+  }
+
+  const unsubscribe = subscribeToSettledRequests(account, ({ kind }) => runEventTasks(REQUEST_EVENT_TYPES[kind]));
+  const stopSender = startRequestSender(account);
+  const closeSocket = openEventSocket(account, runEventTasks);
+
+  function stopLiveUpdates(): void {
+    account.signal.removeEventListener('abort', stopLiveUpdates);
+    controller.abort();
+    unsubscribe();
+    stopSender();
+    closeSocket();
+  }
+
+  account.signal.addEventListener('abort', stopLiveUpdates);
+  return stopLiveUpdates;
 }

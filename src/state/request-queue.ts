@@ -47,6 +47,16 @@ export function countUnsentRequests(account: Account): number {
   return listRequests(account, 'pending').length;
 }
 
+/** Calls `listener` for each request that the server accepts or refuses. Returns the unsubscribe function. */
+export function subscribeToSettledRequests(account: Account, listener: (request: QueuedRequest) => void): () => void {
+  return account.requestQueue.subscribe(({ requests }, previousState) => {
+    for (const request of requests) {
+      const previousStatus = previousState.requests.find(({ id }) => id === request.id)?.outcome.status;
+      if (previousStatus === 'pending' && request.outcome.status !== 'pending') listener(request);
+    }
+  });
+}
+
 export function useQueuedRequests(): readonly QueuedRequest[] {
   return useStore(useAccount().requestQueue, (state) => state.requests);
 }

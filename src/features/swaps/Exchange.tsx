@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { IsoDate } from '../../domain/dates';
 import { formatDate } from '../../shared/i18n/format-date';
@@ -11,6 +11,9 @@ import { spacing } from '../../shared/theme/tokens';
 import { Card } from '../../shared/ui/Card';
 import { Icon } from '../../shared/ui/Icon';
 import { Text } from '../../shared/ui/Text';
+
+/** In a narrower window the arrow would make the times wrap. */
+const MIN_WINDOW_WIDTH_FOR_ARROW = 360;
 
 type ExchangeProps = {
   date: IsoDate;
@@ -23,12 +26,11 @@ type ExchangeProps = {
 
 export function Exchange({ date, givenDay, receivedDay, labels }: ExchangeProps): ReactElement {
   const { t } = useTranslation('swaps');
+  const hasArrow = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_ARROW;
   return (
     <View style={styles.exchange}>
       <ExchangeSide label={labels?.given ?? t('exchange.give')} date={date} day={givenDay} />
-      <View style={styles.arrow}>
-        <Icon name="swap_horiz" size={20} color="secondary" />
-      </View>
+      <View style={styles.arrow}>{hasArrow && <Icon name="swap_horiz" size={20} color="secondary" />}</View>
       <ExchangeSide label={labels?.received ?? t('exchange.get')} date={date} day={receivedDay} />
     </View>
   );
@@ -66,5 +68,13 @@ const styles = StyleSheet.create({
   exchange: { flexDirection: 'row', gap: 2 },
   arrow: { justifyContent: 'center' },
   side: { flex: 1, gap: spacing.xs, padding: spacing.sm },
-  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', minHeight: 24, columnGap: 6, rowGap: 2 },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    minHeight: 24,
+    columnGap: 6,
+    rowGap: 2,
+  },
 });

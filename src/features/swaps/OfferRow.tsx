@@ -5,6 +5,7 @@ import { describeOutcome, describeRotation } from '../../services/swap-texts';
 import { formatDate } from '../../shared/i18n/format-date';
 import { useRootNavigation } from '../../shared/navigation/routes';
 import { ListRow } from '../../shared/ui/ListRow';
+import { useAccountState } from '../../state/context';
 import { getNewRotation, type Offer } from '../../state/swap-offers';
 import { OfferAvatar } from './OfferAvatar';
 import { OfferStatusBadge } from './OfferStatusBadge';
@@ -14,10 +15,12 @@ export function OfferRow({ offer }: { offer: Offer }): ReactElement {
   const { t } = useTranslation('swaps');
   const navigation = useRootNavigation();
   const newRotation = offer.status === 'accepted' && offer.scope !== 'depot' ? getNewRotation(offer) : null;
+  const isApplied = useAccountState((state) => state.overridesByDate.get(offer.date)?.swapId === offer.id);
+  const rotation = newRotation ?? offer.senderRotation;
   return (
     <ListRow
       title={`${t(`kind.${offer.kind}`)} · ${formatDate(offer.date)}`}
-      subtitle={newRotation === null ? describeRotation(offer.senderRotation) : describeOutcome(newRotation)}
+      subtitle={isApplied ? describeOutcome(rotation) : describeRotation(rotation)}
       leading={<OfferAvatar offer={offer} />}
       trailing={<OfferStatusBadge offer={offer} />}
       hasChevron={false}

@@ -1,5 +1,5 @@
 import { useFormik } from 'formik';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 
@@ -43,6 +43,8 @@ export function OfferSwapScreen({ navigation, route }: RootScreenProps<'OfferSwa
   const reportDelivery = useReportDelivery();
   const today = useToday();
   const [offerId] = useState(() => createUuid());
+  // Stays true once the offer is queued, so a second tap does nothing.
+  const hasSubmittedRef = useRef(false);
 
   const form = useFormik<OfferValues>({
     initialValues: { date: route.params?.date ?? addDays(today, 1), kind: 'swap', recipient: null },
@@ -64,9 +66,12 @@ export function OfferSwapScreen({ navigation, route }: RootScreenProps<'OfferSwa
   });
 
   async function submitOffer({ recipient, ...fields }: OfferValues): Promise<void> {
+    if (hasSubmittedRef.current) return;
+    hasSubmittedRef.current = true;
     try {
       await sendOffer(account, { ...fields, id: offerId, recipientId: recipient?.id ?? null });
     } catch (error) {
+      hasSubmittedRef.current = false;
       reportError(error);
       showToast(t('common:errors.saveFailed'));
       return;

@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import type { Colleague } from '../../api/generated/types.gen';
 import { matchesSearchTerms, normalizeSearchText, toSearchTerms } from '../../domain/text-search';
 import { spacing } from '../../shared/theme/tokens';
-import { Avatar } from '../../shared/ui/Avatar';
 import { Banner } from '../../shared/ui/Banner';
 import { type Option, OptionSheet } from '../../shared/ui/OptionSheet';
 import { SearchField } from '../../shared/ui/SearchField';
@@ -53,7 +52,7 @@ function RecipientSheet({ value, onChange, onClose }: RecipientFieldProps & { on
   };
   const colleagueOptions = colleagues
     .filter(({ initials }) => matchesSearchTerms(normalizeSearchText(initials), terms))
-    .map(({ id, initials }) => ({ value: id, label: initials, leading: <Avatar initials={initials} /> }));
+    .map(({ id, initials }) => ({ value: id, label: initials, leading: <IconAvatar icon="person" /> }));
 
   return (
     <OptionSheet

@@ -24,7 +24,12 @@ export function useSwapCandidates(date: IsoDate, kind: SwapKind): CandidateSearc
   const daysAhead = getDaysBetween(useToday(), date);
   const isInRange = daysAhead >= 0 && daysAhead < SHARED_DAY_COUNT;
 
-  const query = useQuery({ ...createSwapCandidatesQuery(api, date), ...TRANSIENT_QUERY_OPTIONS, enabled: isInRange });
+  const query = useQuery({
+    ...createSwapCandidatesQuery(api, date),
+    ...TRANSIENT_QUERY_OPTIONS,
+    gcTime: 0,
+    enabled: isInRange,
+  });
   const calendars = query.data;
   const candidates = useMemo(
     () => findSwapCandidates(inputs, { date, kind }, calendars ?? [], limits),

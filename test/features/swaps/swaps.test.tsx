@@ -1,9 +1,10 @@
-import { act, fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { HttpError } from '../../../dev/fake-server/route';
 import { DEFAULT_WORKING_TIME_LIMITS } from '../../../src/domain/working-time-limits';
 import { synchronizeSwaps } from '../../../src/services/swap-sync';
+import { countUnsentRequests } from '../../../src/state/request-queue';
 import { createOverride } from '../../factories/calendar';
 import { pressButton } from '../../shared/ui/press-button';
 import { renderApp } from '../../support/render-app';
@@ -180,6 +181,20 @@ describe('Offer a day', () => {
     await fireEventAsync.press(await screen.findByRole('radio', { name: /Both keep their minimum rest/ }));
 
     expect(screen.getByLabelText('You get')).toHaveTextContent(/09:00 – 17:00/);
+  });
+
+  test('a double tap queues one offer', async () => {
+    const { platform, account } = await openOfferForm();
+    await act(async () => platform.network.setOnline(false));
+    const sendButton = screen.getByRole('button', { name: 'Send' });
+
+    await act(async () => {
+      fireEvent.press(sendButton);
+      fireEvent.press(sendButton);
+    });
+
+    await screen.findByText('Waiting to send.');
+    expect(countUnsentRequests(account)).toBe(1);
   });
 
   test('a day with an open offer cannot be offered again', async () => {

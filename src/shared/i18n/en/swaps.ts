@@ -26,7 +26,7 @@ export const swaps = {
   sentAt: 'Sent {{time}}',
   savedAt: 'Saved {{time}}',
   shift: '{{code}} at {{time}}',
-  exchange: { give: 'You give', get: 'You get', unknown: 'Their service that day' },
+  exchange: { give: 'You give', get: 'You get', unknown: 'Their service' },
   outcome: { shift: 'You work {{shift}}', spare: 'You are spare', rest: 'You have a rest day' },
   reason: { swap: 'Swap with {{name}}', sender: 'Replaced by {{name}}', recipient: 'Replacing {{name}}' },
   warning: {
@@ -91,7 +91,7 @@ export const swaps = {
     edit: 'Your change',
     swap: 'The swap',
     keepEdit: 'Keep mine',
-    useSwap: 'Use the swap',
+    useSwap: 'Use swap',
     discardTitle: 'Discard the swap?',
     discardMessage: 'Your colleague’s calendar stays swapped. Agree with them who works this day.',
     discardConfirm: 'Discard swap',
@@ -114,7 +114,7 @@ export const swaps = {
     kind: 'Kind of offer',
     hint: {
       swap: 'You and a colleague exchange what you work on this day.',
-      replacement: 'A colleague with no shift takes yours, and you get a rest day.',
+      replacement: 'A colleague with no shift takes yours, and you rest.',
     },
     recipient: 'Send to',
     recipientHint: 'Changing this day later cancels the offer.',

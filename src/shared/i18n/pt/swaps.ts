@@ -28,7 +28,7 @@ export const swaps: typeof english = {
   sentAt: 'Enviada {{time}}',
   savedAt: 'Guardada {{time}}',
   shift: '{{code}} às {{time}}',
-  exchange: { give: 'Cede', get: 'Recebe', unknown: 'O serviço do colega nesse dia' },
+  exchange: { give: 'Cede', get: 'Recebe', unknown: 'Serviço do colega' },
   outcome: { shift: 'Faz {{shift}}', spare: 'Fica de reserva', rest: 'Fica de descanso' },
   reason: { swap: 'Troca com {{name}}', sender: 'Substituição por {{name}}', recipient: 'A substituir {{name}}' },
   warning: {
@@ -95,8 +95,8 @@ export const swaps: typeof english = {
     absenceNote: 'A sua ausência aplica-se até a remover.',
     edit: 'A sua alteração',
     swap: 'A troca',
-    keepEdit: 'Manter a minha',
-    useSwap: 'Usar a troca',
+    keepEdit: 'Manter',
+    useSwap: 'Usar troca',
     discardTitle: 'Descartar a troca?',
     discardMessage: 'O calendário do colega continua trocado. Combinem quem trabalha neste dia.',
     discardConfirm: 'Descartar troca',
@@ -125,7 +125,7 @@ export const swaps: typeof english = {
     kind: 'Tipo de proposta',
     hint: {
       swap: 'Troca com um colega o serviço deste dia.',
-      replacement: 'Um colega sem serviço faz o seu, e fica com o dia de descanso.',
+      replacement: 'Cede o seu serviço a um colega livre e fica de descanso.',
     },
     recipient: 'Enviar a',
     recipientHint: 'Se alterar este dia mais tarde, a proposta é cancelada.',
