@@ -1,6 +1,15 @@
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  Animated,
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../theme/ThemeProvider';
@@ -119,7 +128,9 @@ function useSlideIn(): Animated.Value {
   const [translateY] = useState(() => new Animated.Value(SLIDE_DISTANCE));
   useEffect(() => {
     const animation = Animated.timing(translateY, { toValue: 0, duration: 200, useNativeDriver: true });
-    animation.start();
+    void AccessibilityInfo.isReduceMotionEnabled().then((isReduced) =>
+      isReduced ? translateY.setValue(0) : animation.start(),
+    );
     return () => animation.stop();
   }, [translateY]);
   return translateY;
