@@ -1,14 +1,17 @@
 import { useMutation } from '@tanstack/react-query';
 import { t } from 'i18next';
 
+import { synchronizeAlarms } from '../../services/alarm-sync';
 import { getBackupProblem } from '../../services/backups/backup-errors';
 import type { Manifest } from '../../services/backups/backup-format';
 import type { Backup } from '../../services/backups/backup-list';
 import { restoreBackup, restoreFile } from '../../services/backups/restore';
+import { reportError } from '../../services/report-error';
 import { useConfirm } from '../../shared/ui/ConfirmDialog';
 import { useToast } from '../../shared/ui/Toast';
 import { selectIsInstallationEmpty } from '../../state/backup-state';
 import { useAccount, useRuntime } from '../../state/context';
+import type { AppRuntime } from '../../state/runtime';
 import type { BackupProblem } from '../../storage/backup-records';
 import { describeContents, describeProblem } from './backup-texts';
 import { useFormatBackupTime } from './use-backups';
@@ -35,7 +38,9 @@ export function useRestore(): RestoreControls {
   const { mutate, isPending, error } = useMutation({
     mutationFn: (restore: () => Promise<boolean>) => restore(),
     onSuccess(isRestored) {
-      if (isRestored) showToast(t('backups:toasts.restored'));
+      if (!isRestored) return;
+      showToast(t('backups:toasts.restored'));
+      enableAlarms(runtime).catch(reportError);
     },
     onError(cause) {
       if (account.signal.aborted) showToast(describeProblem(getBackupProblem(cause)));
@@ -73,4 +78,12 @@ export function useRestore(): RestoreControls {
     startBackupRestore: (backup) => void startBackupRestore(backup),
     startFileRestore: () => void startFileRestore().catch(() => showToast(describeProblem({ reason: 'storage' }))),
   };
+}
+
+/** A restore on a new phone skips Schedule Setup, which otherwise asks for the notification permission. */
+async function enableAlarms({ platform: { scheduler }, sessionStore }: AppRuntime): Promise<void> {
+  if ((await scheduler.getPermissionStatus()).notifications !== 'undetermined') return;
+  await scheduler.requestPermission();
+  const { account } = sessionStore.getState();
+  if (account !== null) await synchronizeAlarms(account);
 }

@@ -7,6 +7,9 @@ import { type Settings, settingsSchema } from '../../storage/settings';
 const TABLE_NAMES_SQL = `SELECT name FROM sqlite_master
   WHERE type = 'table' AND name NOT LIKE 'sqlite_%' AND name <> 'android_metadata' ORDER BY name`;
 
+/** A synchronisation stores an ETag even when the response holds nothing new. */
+const PROPERTIES_FILTER = "WHERE name NOT LIKE '%-etag:%'";
+
 /** Calls share one temporary file. */
 const enqueueHashing = createSerialQueue();
 
@@ -35,6 +38,7 @@ export async function computeFingerprint(
 }
 
 async function serializeTable(database: SqliteConnection, tableName: string): Promise<string> {
-  const rows = await database.query(`SELECT * FROM "${tableName}"`);
+  const filter = tableName === 'properties' ? PROPERTIES_FILTER : '';
+  const rows = await database.query(`SELECT * FROM "${tableName}" ${filter}`);
   return [tableName, ...rows.map((row) => JSON.stringify(row)).sort()].join('\n');
 }

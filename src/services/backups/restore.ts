@@ -13,9 +13,11 @@ import {
 import { NewerSchemaError, openDatabase } from '../../storage/database';
 import { PERSONAL_MIGRATIONS } from '../../storage/migrations/personal';
 import { loadPersonalData, PERSONAL_DATA_KEYS } from '../../storage/personal-data';
+import { writeProperty } from '../../storage/properties';
 import { type Settings, settingsSchema } from '../../storage/settings';
 import { selectRows } from '../../storage/table';
 import { photoTable } from '../../storage/tables/day-records';
+import { lastSwapSequenceProperty } from '../../storage/tables/swaps';
 import { BackupError } from './backup-errors';
 import { createDataDirectoryPath, createStagingDirectory } from './backup-files';
 import { DATABASE_ENTRY, getPhotoEntry, type Manifest, SETTINGS_ENTRY } from './backup-format';
@@ -68,7 +70,7 @@ async function stageArchive(account: Account, archivePath: string, startStep: St
   const databasePath = getPersonalDatabasePath(dataDirectory);
   await fileSystem.createDirectory(getPhotoDirectory(dataDirectory));
   await fileSystem.moveFile(`${directory}/${DATABASE_ENTRY}`, databasePath);
-  for (const fileName of await migrateDatabase(account.platform, databasePath)) {
+  for (const fileName of await migrateDatabase(account, databasePath, manifest)) {
     const entry = getPhotoEntry(fileName);
     if (!(entry in manifest.checksums)) throwDamagedError(`The manifest does not list ${entry}`);
     await fileSystem.moveFile(`${directory}/${entry}`, `${getPhotoDirectory(dataDirectory)}/${fileName}`);
@@ -81,13 +83,19 @@ async function readArchivedSettings({ fileSystem }: Platform, { directory }: Ext
 }
 
 /** Also proves that the account can open with the result. Resolves to the file names of its photos. */
-async function migrateDatabase({ sqlite }: Platform, databasePath: string): Promise<Set<string>> {
-  const database = await openDatabase(sqlite, databasePath, PERSONAL_MIGRATIONS).catch((error: unknown) => {
+async function migrateDatabase(
+  { platform, userId }: Account,
+  databasePath: string,
+  manifest: Manifest,
+): Promise<Set<string>> {
+  const database = await openDatabase(platform.sqlite, databasePath, PERSONAL_MIGRATIONS).catch((error: unknown) => {
     if (error instanceof NewerSchemaError) throw new BackupError({ reason: 'newer-format' }, error.message);
     return throwDamagedError(error);
   });
   try {
     await assertIntegrity(database);
+    // Another account's position in its swaps would make this account skip its own.
+    if (manifest.userId !== userId) await writeProperty(database, lastSwapSequenceProperty, 0);
     await loadPersonalData(database, PERSONAL_DATA_KEYS);
     return new Set((await selectRows(database, photoTable)).map(({ fileName }) => fileName));
   } catch (error) {
