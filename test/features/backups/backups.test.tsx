@@ -66,7 +66,9 @@ describe('the Backups screen', () => {
     const { platform } = await openBackups();
     platform.documents.queueZipFile(await createArchive(sourcePhone));
     await pressButton('Restore from a file');
-    expect(await screen.findByText(/^Made today at 09:41: 1 note\. It was made with another account/)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/^Made today at 09:41: 1 note\. It was made with another account/),
+    ).toBeOnTheScreen();
     await pressButton('Cancel');
   });
 

@@ -4,9 +4,10 @@ import { synchronizeAll } from '../../../src/app/synchronize';
 import { getArchivePath } from '../../../src/services/backups/backup-files';
 import { restoreFile } from '../../../src/services/backups/restore';
 import { backUpIfDue, backUpNow } from '../../../src/services/backups/run-backup';
+import { saveHoliday } from '../../../src/state/holiday-actions';
 import { deleteOverride } from '../../../src/state/override-actions';
 import { sendOffer } from '../../../src/state/swap-actions';
-import { createOverride, createRotation, parseRotation } from '../../factories/calendar';
+import { createHoliday, createOverride, createRotation, parseRotation } from '../../factories/calendar';
 import {
   addNote,
   addPhoto,
@@ -139,6 +140,18 @@ describe('the synchronisation after a restore', () => {
     const { account, runtime } = await restoreArchive(phone, await createArchive(otherPhone));
     await synchronizeAll(runtime);
     expect(account.store.getState().overridesByDate.get(EARLY_OVERRIDE.date)?.rotation.code).toBe('999');
+  });
+
+  test("replaces the backup's holidays with the server's", async () => {
+    const phone = await openTestAccount();
+    const holiday = createHoliday({ id: crypto.randomUUID() });
+    await saveHoliday(phone.account, holiday, null);
+    await synchronizeAll(phone.runtime);
+    phone.platform.server.holidays.setPlan(phone.account.userId, []);
+    const { account, runtime } = await restoreNewestBackup(phone);
+    expect(account.store.getState().holidays).toMatchObject([{ id: holiday.id }]);
+    await synchronizeAll(runtime);
+    expect(account.store.getState().holidays).toEqual([]);
   });
 
   test('does not send again a request that was queued at the time of the backup', async () => {
