@@ -62,7 +62,7 @@ test('month and agenda', async ({ page }) => {
 test('largest text in another time zone', async ({ page }) => {
   await launchWithRecords(page, { settings: { textScale: 1.6 }, timeZone: 'Europe/Madrid' });
   await pressButton(page, translate('calendar:chooseMonth', { month: '' }));
-  await page.getByRole('radio', { name: formatMonth('2026-12', 'withYear') }).click();
+  await page.getByRole('radio', { name: formatMonth('2026-12', 'withYear') }).press('Enter');
   await captureScreen(page, 'calendar-large-text');
 });
 

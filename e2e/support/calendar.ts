@@ -12,7 +12,8 @@ export function getDayCell(page: Page, date: string) {
 export async function setTimeField(page: Page, label: string, time: string) {
   await page.getByRole('button', { name: new RegExp(`^${label},`) }).click();
   await page.getByLabel('Time picker').fill(time);
-  await page.getByRole('button', { name: translate('common:actions.done') }).click();
+  // A key press cannot miss the button while the sheet is still sliding in.
+  await page.getByRole('button', { name: translate('common:actions.done') }).press('Enter');
 }
 
 /** Records a new end time for an unchanged day, from the calendar. It leaves Day Detail open. */

@@ -5,7 +5,6 @@ import { FlatList, StyleSheet, type ViewToken } from 'react-native';
 import { addDays, type DateRange, getMonth, getWeekStart, type IsoDate, type IsoMonth } from '../../domain/dates';
 import { findPlanVersion } from '../../domain/schedule-rotations';
 import { formatDateRange } from '../../shared/i18n/format-date';
-import { formatPlaces } from '../../shared/rotation/day-texts';
 import { DayRow } from '../../shared/rotation/DayRow';
 import { spacing } from '../../shared/theme/tokens';
 import { Button } from '../../shared/ui/Button';
@@ -14,7 +13,7 @@ import { screenStyles } from '../../shared/ui/Screen';
 import { SectionHeader } from '../../shared/ui/SectionHeader';
 import { listAgendaWeeks } from './agenda-weeks';
 import { type CalendarDay, type CalendarSource, listCalendarDays } from './calendar-day';
-import { formatRotationWeek, listDayRemarks } from './calendar-texts';
+import { capitalizeClause, formatRotationWeek, listDayRemarks } from './calendar-texts';
 
 const WEEKS_PER_PAGE = 12;
 const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 10 };
@@ -88,7 +87,7 @@ const AgendaWeek = memo(function AgendaWeek({ week, source, onSelectDate }: Agen
             key={day.date}
             date={day.date}
             day={day.actual}
-            subtitle={getRowSubtitle(day)}
+            subtitle={capitalizeClause(listDayRemarks(day).join(' · ')) || undefined}
             indicators={day.indicators}
             hasConflict={day.hasConflict}
             isToday={day.isToday}
@@ -99,11 +98,6 @@ const AgendaWeek = memo(function AgendaWeek({ week, source, onSelectDate }: Agen
     </>
   );
 });
-
-function getRowSubtitle(day: CalendarDay): string {
-  const places = 'rotation' in day.actual ? formatPlaces(day.actual.rotation) : '';
-  return [places, ...listDayRemarks(day)].filter(Boolean).join(' · ');
-}
 
 const styles = StyleSheet.create({
   content: { paddingTop: 0 },

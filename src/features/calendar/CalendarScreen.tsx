@@ -51,9 +51,11 @@ function ScheduledCalendar({ params, banners, TodayAccessory }: CalendarScreenPr
           onSelectDate={openDay}
         />
       ) : (
-        <MonthView month={month} source={source} onChangeMonth={setMonth} onSelectDate={openDay} />
+        <>
+          <MonthView month={month} source={source} onChangeMonth={setMonth} onSelectDate={openDay} />
+          <TodayCard Accessory={TodayAccessory} onSelectDate={openDay} />
+        </>
       )}
-      <TodayCard Accessory={TodayAccessory} onSelectDate={openDay} />
     </Screen>
   );
 }

@@ -17,8 +17,9 @@ const MAX_NUMBER_SCALE = 1.25;
 const NUMBER_CIRCLE_RATIO = 1.6;
 const HINT_SIZE = 11;
 const BLOCK_MARGIN = 2;
-/** Points at text scale 1: a code, a time and one line of indicators. */
-const MIN_BLOCK_HEIGHT = 54;
+/** Points. A tall window keeps a line free for indicators, so its rows are equal. A short one fits more weeks. */
+const MIN_BLOCK_HEIGHTS = { tall: 54, short: 42 };
+const MIN_TALL_WINDOW_HEIGHT = 800;
 const CONFLICT_BAR_HEIGHT = 3;
 
 type DayCellProps = { day: CalendarDay; width: number; textScale: number; isAdjacent: boolean };
@@ -26,7 +27,7 @@ type DayCellProps = { day: CalendarDay; width: number; textScale: number; isAdja
 /** The contents of a grid cell. The enclosing button carries the accessible name. */
 export const DayCell = memo(function DayCell({ day, width, textScale, isAdjacent }: DayCellProps): ReactElement {
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, height: windowHeight } = useWindowDimensions();
   const fontSize = NUMBER_FONT_SIZE * Math.min(textScale * fontScale, MAX_NUMBER_SCALE);
   const circleSize = Math.round(fontSize * NUMBER_CIRCLE_RATIO);
   const { background, text } = getNumberColors(colors, day, isAdjacent);
@@ -54,7 +55,10 @@ export const DayCell = memo(function DayCell({ day, width, textScale, isAdjacent
         textScale={textScale}
         indicators={day.indicators}
         variant={isAdjacent ? 'adjacent' : 'default'}
-        style={styles.block}
+        style={[
+          styles.block,
+          { minHeight: MIN_BLOCK_HEIGHTS[windowHeight < MIN_TALL_WINDOW_HEIGHT ? 'short' : 'tall'] },
+        ]}
       />
       {day.hasConflict && (
         <View testID="conflict-bar" style={[styles.conflictBar, { backgroundColor: colors.danger.default }]} />
@@ -79,6 +83,6 @@ const styles = StyleSheet.create({
   circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
   number: { fontWeight: fontWeights.medium, fontVariant: ['tabular-nums'], includeFontPadding: false },
   bold: { fontWeight: fontWeights.bold },
-  block: { minHeight: MIN_BLOCK_HEIGHT, marginHorizontal: BLOCK_MARGIN, marginBottom: 2 * CONFLICT_BAR_HEIGHT },
+  block: { marginHorizontal: BLOCK_MARGIN, marginBottom: 2 * CONFLICT_BAR_HEIGHT },
   conflictBar: { position: 'absolute', left: 0, right: 0, bottom: 1, height: CONFLICT_BAR_HEIGHT },
 });

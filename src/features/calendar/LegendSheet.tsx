@@ -10,6 +10,7 @@ import { BottomSheet } from '../../shared/ui/BottomSheet';
 import { Divider } from '../../shared/ui/Divider';
 import { Icon } from '../../shared/ui/Icon';
 import { Text } from '../../shared/ui/Text';
+import { capitalizeClause } from './calendar-texts';
 import { DAY_HINT_ICONS, DAY_HINTS } from './day-hints';
 
 const BANDS = ['early', 'day', 'late', 'night'] as const;
@@ -47,12 +48,11 @@ export function LegendSheet({ onClose }: { onClose: () => void }): ReactElement 
   );
 }
 
-/** `label` is a clause of a cell's accessible name, which starts in lower case. */
 function LegendItem({ label, children }: { label: string; children: ReactNode }): ReactElement {
   return (
     <View style={styles.item}>
       {children}
-      <Text style={styles.label}>{label.charAt(0).toUpperCase() + label.slice(1)}</Text>
+      <Text style={styles.label}>{capitalizeClause(label)}</Text>
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useDeferredValue, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { Animated, Easing, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 
@@ -34,8 +34,8 @@ export function MonthPager({ month, width, renderMonth, onChangeMonth }: MonthPa
     onUpdate: ({ translationX }) => position.setValue(index - translationX / width),
     onDeactivate: (event) => {
       const step = event.canceled ? 0 : getSwipeStep(event, width);
-      if (step === 0) slideTo(position, index);
-      else onChangeMonth(addMonths(month, step));
+      slideTo(position, index + step);
+      if (step !== 0) onChangeMonth(addMonths(month, step));
     },
   });
 
@@ -75,7 +75,7 @@ function Page({ month, position, width, isCurrent, children }: PageProps): React
 function useSlidingPosition(index: number): Animated.Value {
   const [position] = useState(() => new Animated.Value(index));
   const previousIndexRef = useRef(index);
-  useLayoutEffect(() => {
+  useEffect(() => {
     const distance = index - previousIndexRef.current;
     previousIndexRef.current = index;
     if (Math.abs(distance) > 1) position.setValue(index - Math.sign(distance) * JUMP_SLIDE_FRACTION);

@@ -38,11 +38,15 @@ export const TodayCard = memo(function TodayCard({ Accessory, onSelectDate }: To
     <Card testID="today-card" onPress={() => onSelectDate(date)} style={styles.card}>
       <RotationBadge day={actual} />
       <View style={styles.labels}>
-        <Text weight="semibold" isTabular maxFontSizeMultiplier={MAX_FONT_SCALE}>
-          {isOnDuty ? t('todayCard.now') : formatRelativeDate(date, today)}
-          {actual.kind === 'shift' ? ' ' : ' · '}
-          {getDayTitle(actual)}
-        </Text>
+        <View style={styles.title}>
+          <Text weight="semibold" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {isOnDuty ? t('todayCard.now') : formatRelativeDate(date, today)}
+            {actual.kind === 'shift' ? ' ' : ' · '}
+          </Text>
+          <Text weight="semibold" isTabular maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {getDayTitle(actual)}
+          </Text>
+        </View>
         {subtitle ? (
           <Text variant="caption" color="secondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {subtitle}
@@ -71,12 +75,14 @@ const styles = StyleSheet.create({
     minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 10,
+    gap: spacing.sm,
     marginHorizontal: spacing.sm,
     marginTop: spacing.xs,
     marginBottom: spacing.sm,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
     paddingVertical: 6,
   },
   labels: { flex: 1 },
+  // The times move to a second line as a whole.
+  title: { flexDirection: 'row', flexWrap: 'wrap' },
 });

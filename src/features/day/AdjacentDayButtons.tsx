@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { addDays, type IsoDate } from '../../domain/dates';
 import { formatDate } from '../../shared/i18n/format-date';
 import { RotationBadge } from '../../shared/rotation/RotationBadge';
+import { useTheme } from '../../shared/theme/ThemeProvider';
 import { spacing } from '../../shared/theme/tokens';
 import { Icon } from '../../shared/ui/Icon';
 import { Text } from '../../shared/ui/Text';
@@ -14,8 +15,9 @@ import { useResolvedDay } from '../../state/calendar-hooks';
 type AdjacentDayButtonsProps = { date: IsoDate; onSelect: (date: IsoDate) => void };
 
 export function AdjacentDayButtons({ date, onSelect }: AdjacentDayButtonsProps): ReactElement {
+  const { colors } = useTheme();
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, { borderTopColor: colors.border }]}>
       <AdjacentDayButton direction="previous" date={addDays(date, -1)} onSelect={onSelect} />
       <AdjacentDayButton direction="next" date={addDays(date, 1)} onSelect={onSelect} />
     </View>
@@ -44,7 +46,16 @@ function AdjacentDayButton({ direction, date, onSelect }: AdjacentDayButtonProps
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm, marginVertical: -spacing.sm },
+  // Extends through the padding of the screen's footer, so that its border spans the screen.
+  row: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    marginHorizontal: -spacing.lg,
+    marginVertical: -spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
   button: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   reversed: { flexDirection: 'row-reverse' },
   badge: { flexShrink: 1, marginHorizontal: spacing.xs },

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { IsoDate } from '../../domain/dates';
-import { findPlanVersion } from '../../domain/schedule-rotations';
 import { extendShift, isTimedRotation, normalizeRotation } from '../../domain/rotation';
+import { findPlanVersion } from '../../domain/schedule-rotations';
 import { formatDuration } from '../../shared/i18n/format-number';
 import { spacing } from '../../shared/theme/tokens';
 import { Chip, ChipRow } from '../../shared/ui/Chip';
 import { useCalendarInputs } from '../../state/calendar-hooks';
-import { type ChangeForm, changeTimes } from './change-form';
+import type { ChangeForm } from './change-form';
 import { RotationPickerSheet } from './RotationPickerSheet';
 
 const LATE_FINISH_MINUTES = [15, 60];
@@ -21,7 +21,6 @@ export function ChangeShortcuts({ date, form }: ChangeShortcutsProps): ReactElem
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const version = findPlanVersion(useCalendarInputs(), date);
   const { values } = form;
-  const hasTime = !values.isRestDay && (values.startTime !== null || values.endTime !== null);
 
   return (
     <>
@@ -40,12 +39,6 @@ export function ChangeShortcuts({ date, form }: ChangeShortcutsProps): ReactElem
               />
             );
           })}
-        {hasTime && (
-          <Chip
-            label={t('form.clearTimes')}
-            onPress={() => void form.setValues(changeTimes(values, { startTime: null, endTime: null }))}
-          />
-        )}
       </ChipRow>
       {version && isPickerOpen && (
         <RotationPickerSheet

@@ -1,4 +1,3 @@
-import { useFormik } from 'formik';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,14 +6,13 @@ import { reportError } from '../../services/report-error';
 import { sendRestWarning } from '../../services/rest-warning';
 import { formatDate } from '../../shared/i18n/format-date';
 import type { RootScreenProps } from '../../shared/navigation/routes';
-import { useFormHeader } from '../../shared/navigation/use-form-header';
+import { useRecordForm } from '../../shared/navigation/use-record-form';
 import { Banner } from '../../shared/ui/Banner';
-import { bindTextField, createFormValidator } from '../../shared/ui/form';
+import { bindTextField } from '../../shared/ui/form';
 import { Screen } from '../../shared/ui/Screen';
 import { SegmentedControl } from '../../shared/ui/SegmentedControl';
 import { TextField } from '../../shared/ui/TextField';
 import { useToast } from '../../shared/ui/Toast';
-import { useDiscardGuard } from '../../shared/ui/use-discard-guard';
 import { useResolvedDay } from '../../state/calendar-hooks';
 import { useAccount } from '../../state/context';
 import { saveOverride } from '../../state/override-actions';
@@ -31,29 +29,21 @@ export function RecordChangeScreen({ route }: RootScreenProps<'RecordChange'>): 
   const day = useResolvedDay(date);
   const showToast = useToast();
   const [initialValues] = useState(() => getInitialValues(day));
-  const [validate] = useState(() => createFormValidator<ChangeFormValues>(createChangeFormSchema()));
-  const form = useFormik({ initialValues, validate, onSubmit: saveChange });
-  const leaveScreen = useDiscardGuard(form.dirty);
-
-  useFormHeader({ title: t('form.title'), isSaving: form.isSubmitting, onSave: () => void form.submitForm() });
+  const [schema] = useState(createChangeFormSchema);
+  const { form } = useRecordForm({ title: t('form.title'), initialValues, schema, saveRecord: saveChange });
 
   async function saveChange(values: ChangeFormValues): Promise<void> {
     // On a day of leave the untouched form is a change too: it records that the planned rotation is worked.
-    if (!form.dirty && getActualRotation(day) !== null) return leaveScreen();
-    try {
-      await saveOverride(account, {
-        date,
-        rotation: toRotation(values),
-        reason: values.reason.trim(),
-        swapId: day.override?.swapId ?? null,
-        createdAt: account.platform.clock.now(),
-      });
-    } catch (error) {
-      reportError(error);
-      return showToast(t('common:errors.saveFailed'));
-    }
-    leaveScreen();
+    if (!form.dirty && getActualRotation(day) !== null) return;
+    await saveOverride(account, {
+      date,
+      rotation: toRotation(values),
+      reason: values.reason.trim(),
+      swapId: day.override?.swapId ?? null,
+      createdAt: account.platform.clock.now(),
+    });
     showToast(t('changeSaved'));
+    // The form closes without waiting for the permission prompt.
     sendRestWarning(account, date).catch(reportError);
   }
 

@@ -15,8 +15,6 @@ import {
   OPTIONAL_LIMIT_NAMES,
 } from './limit-fields';
 
-const DURATION_STEP_MINUTES = 15;
-
 /** A null `value` is a limit that is off. */
 type LimitValueProps = { value: number | null; onChange: (value: number | null) => void };
 
@@ -61,7 +59,6 @@ function DurationLimitSheet({ field, isOptional, value, ...sheetProps }: Duratio
       min={field.min}
       max={field.max}
       presets={field.presets}
-      step={DURATION_STEP_MINUTES}
     >
       {isOptional && value !== null && <Button variant="text" label={t('turnOff')} onPress={disableLimit} />}
     </DurationSheet>

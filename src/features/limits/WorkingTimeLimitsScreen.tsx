@@ -13,8 +13,8 @@ import { ListRow } from '../../shared/ui/ListRow';
 import { RowGroup } from '../../shared/ui/RowGroup';
 import { Screen } from '../../shared/ui/Screen';
 import { SectionHeader } from '../../shared/ui/SectionHeader';
-import { useToast } from '../../shared/ui/Toast';
 import { useRunWrite } from '../../shared/ui/use-run-write';
+import { useUndoToast } from '../../shared/ui/use-undo-toast';
 import { useAccount, useAccountState } from '../../state/context';
 import { updateSettings } from '../../state/settings-actions';
 import { type LimitName, OPTIONAL_LIMIT_NAMES, REST_LIMIT_NAMES } from './limit-fields';
@@ -24,17 +24,14 @@ export function WorkingTimeLimitsScreen(): ReactElement {
   const { t } = useTranslation(['limits', 'common']);
   const account = useAccount();
   const limits = useAccountState((state) => state.settings.workingTimeLimits);
-  const showToast = useToast();
+  const showUndoToast = useUndoToast();
   const runWrite = useRunWrite();
   const activePreset = findWorkingTimePreset(limits);
 
   function saveLimits(workingTimeLimits: WorkingTimeLimits, message: string): void {
     runWrite(async () => {
       await updateSettings(account, { workingTimeLimits });
-      showToast(message, {
-        label: t('common:actions.undo'),
-        onPress: () => runWrite(() => updateSettings(account, { workingTimeLimits: limits })),
-      });
+      showUndoToast(message, () => updateSettings(account, { workingTimeLimits: limits }));
     });
   }
 

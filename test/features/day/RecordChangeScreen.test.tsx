@@ -46,6 +46,16 @@ test('a rotation picked from the schedule fills the form', async () => {
   expect(screen.getByLabelText('Code')).toHaveDisplayValue('605');
 });
 
+test('a working day can become a spare day', async () => {
+  const { getOverride } = await openForm();
+  await pressText('Pick another rotation');
+  await pressText('Spare day');
+
+  await saveForm();
+
+  expect(getOverride()?.rotation).toMatchObject({ isRestDay: false, startTime: null, endTime: null });
+});
+
 test('a conflict shows before saving', async () => {
   await openForm({ overrides: [createOverride({ date: DATE, rotation: parseRotation('11:00-19:00') })] });
 

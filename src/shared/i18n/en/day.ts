@@ -15,7 +15,7 @@ export const day = {
   hiddenByAbsence: 'A change is recorded for this day ({{service}}). It applies if you remove the absence.',
   discardSwap: {
     title: 'Restore the plan?',
-    message: 'This day comes from a swap. Your colleague’s calendar stays swapped, so tell them too.',
+    message: 'This day comes from a swap. Your colleague’s calendar stays swapped. Remember to let them know.',
   },
   publicHoliday: 'Public holiday',
   rest: {
@@ -39,7 +39,6 @@ export const day = {
     endsNextDay: 'Ends next day',
     endsOn: 'Ends {{date}} · {{duration}}',
     spareHint: 'Without times this is a spare day.',
-    clearTimes: 'Clear times',
     description: 'Description',
     restType: 'Rest after this shift',
     restTypes: { headquarters: 'Headquarters', away: 'Away', none: 'None' },

@@ -23,17 +23,17 @@ export const limits = {
     minimum: 'Your minimum is {{limit}}.',
   },
   title: 'Rest and working time',
-  note: 'These checks are aids. They warn and never block, and your own working agreement applies.',
+  note: 'These checks are aids that warn and never block. Your own agreement applies.',
   sections: { presets: 'Start from a preset', rest: 'Minimum rest between shifts', limits: 'Optional limits' },
   presets: {
-    default: { name: 'Rest only', summary: '12 h between shifts' },
+    default: { name: 'Rest only', summary: '12\u00A0h between shifts' },
     'eu-cross-border': {
       name: 'EU cross-border rail',
-      summary: 'Directive 2005/47/EC: 12 h at headquarters, 8 h away, 36 h weekly rest',
+      summary: 'Directive 2005/47/EC: 12\u00A0h at headquarters, 8\u00A0h away, 36\u00A0h weekly rest',
     },
     'uk-rail': {
       name: 'Common UK rail limits',
-      summary: '12 h shift, 12 h rest, 72 h in 7 days, 13 days in a row',
+      summary: '12\u00A0h shift, 12\u00A0h rest, 72\u00A0h in 7 days, 13 days in a row',
     },
   },
   presetApplied: 'Preset applied',

@@ -41,7 +41,6 @@ export const day: typeof english = {
     endsNextDay: 'Termina no dia seguinte',
     endsOn: 'Termina {{date}} · {{duration}}',
     spareHint: 'Sem horário, é um dia de reserva.',
-    clearTimes: 'Limpar horário',
     description: 'Descrição',
     restType: 'Descanso após o serviço',
     restTypes: { headquarters: 'Na sede', away: 'Fora da sede', none: 'Nenhum' },

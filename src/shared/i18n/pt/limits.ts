@@ -32,14 +32,14 @@ export const limits: typeof english = {
     limits: 'Limites opcionais',
   },
   presets: {
-    default: { name: 'Só descanso', summary: '12 h entre serviços' },
+    default: { name: 'Só descanso', summary: '12\u00A0h entre serviços' },
     'eu-cross-border': {
       name: 'Serviço transfronteiriço na UE',
-      summary: 'Diretiva 2005/47/CE: 12 h na sede, 8 h fora da sede, 36 h de descanso semanal',
+      summary: 'Diretiva 2005/47/CE: 12\u00A0h na sede, 8\u00A0h fora da sede, 36\u00A0h de descanso semanal',
     },
     'uk-rail': {
       name: 'Limites habituais no Reino Unido',
-      summary: '12 h de serviço, 12 h de descanso, 72 h em 7 dias, 13 dias seguidos',
+      summary: '12\u00A0h de serviço, 12\u00A0h de descanso, 72\u00A0h em 7 dias, 13 dias seguidos',
     },
   },
   presetApplied: 'Predefinição aplicada',
