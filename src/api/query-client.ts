@@ -45,7 +45,7 @@ export async function createPersistedQueryClient(
 
 async function readEntries(keyValueStore: KeyValueStore, prefix: string): Promise<[string, string][]> {
   const keys = (await keyValueStore.getAllKeys()).filter((key) => key.startsWith(prefix));
-  return Promise.all(
-    keys.map(async (key): Promise<[string, string]> => [key, (await keyValueStore.getItem(key)) ?? '']),
-  );
+  // Android cannot read a value over 2 MB. An empty entry is discarded and downloaded again.
+  const values = await Promise.all(keys.map((key) => keyValueStore.getItem(key).catch(() => null)));
+  return keys.map((key, index) => [key, values[index] ?? '']);
 }

@@ -22,6 +22,9 @@ import { PhotoCaptionScreen } from '../features/records/PhotoCaptionScreen';
 import { PhotoViewerScreen } from '../features/records/PhotoViewerScreen';
 import { TagFormScreen } from '../features/records/TagFormScreen';
 import { TagsScreen } from '../features/records/TagsScreen';
+import { ErrorCodeScreen } from '../features/reference/ErrorCodeScreen';
+import { StationScreen } from '../features/reference/StationScreen';
+import { TimetableScreen } from '../features/reference/TimetableScreen';
 import { AlarmPermissionScreen } from '../features/schedule/AlarmPermissionScreen';
 import { ScheduleChangesScreen } from '../features/schedule/ScheduleChangesScreen';
 import { ScheduleHistoryScreen } from '../features/schedule/ScheduleHistoryScreen';
@@ -132,6 +135,20 @@ export function RootStack(): ReactElement {
         options={{ title: t('estimate.title', { ns: 'pay' }) }}
       />
       <Stack.Screen name="PayRules" component={PayRulesScreen} options={{ title: t('rules.title', { ns: 'pay' }) }} />
+
+      <Stack.Screen
+        name="Timetable"
+        component={TimetableScreen}
+        options={({ route }) => ({
+          title: t('train.title', { ns: 'reference', trainNumber: route.params.trainNumber }),
+        })}
+      />
+      <Stack.Screen name="Station" component={StationScreen} options={({ route }) => ({ title: route.params.name })} />
+      <Stack.Screen
+        name="ErrorCode"
+        component={ErrorCodeScreen}
+        options={{ title: t('error.title', { ns: 'reference' }) }}
+      />
 
       <Stack.Group screenOptions={createFormOptions(theme)}>
         <Stack.Screen name="RecordChange" component={RecordChangeScreen} />

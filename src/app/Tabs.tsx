@@ -2,6 +2,7 @@ import { type BottomTabNavigationOptions, createBottomTabNavigator } from '@reac
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ReferenceScreen } from '../features/reference/ReferenceScreen';
 import { SummaryScreen } from '../features/summary/SummaryScreen';
 import { useSwapAttentionCount } from '../features/swaps/use-offers';
 import type { TabParamList } from '../shared/navigation/routes';
@@ -36,6 +37,7 @@ export function Tabs(): ReactElement {
       />
       <Tab.Screen name="Alarms" component={AlarmsTabScreen} options={{ title: t('tabs.alarms') }} />
       <Tab.Screen name="Summary" component={SummaryScreen} options={{ title: t('tabs.summary') }} />
+      <Tab.Screen name="Reference" component={ReferenceScreen} options={{ title: t('tabs.reference') }} />
       <Tab.Screen
         name="More"
         component={MoreScreen}

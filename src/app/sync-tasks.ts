@@ -7,6 +7,7 @@ import { updateCalendarExport } from '../services/calendar-export';
 import { applyDeferredSwaps } from '../services/accepted-swaps';
 import { synchronizeHolidays } from '../services/holiday-sync';
 import { cancelOffersOfChangedDays } from '../services/offer-cancellation';
+import { refreshReferenceTables, refreshTimetable } from '../services/reference-sync';
 import { sendQueuedRequests } from '../services/request-sender';
 import { synchronizeSharing, uploadSharedDays } from '../services/shared-days';
 import { synchronizeSwaps } from '../services/swap-sync';
@@ -14,7 +15,6 @@ import { renewToken } from '../services/token-renewal';
 import { synchronizeWidgets } from '../services/widget-sync';
 import type { Account } from '../state/account';
 import { removeOrphanedPhotoFiles } from '../state/photo-actions';
-import { refreshCodes } from '../state/reference-actions';
 import type { AppRuntime } from '../state/runtime';
 
 /** A task is idempotent, does nothing costly when nothing is due, and keeps its own runs from overlapping. */
@@ -36,7 +36,8 @@ export const REFRESH_TASKS: SyncTask[] = [
   renewToken,
   refreshSchedules,
   refreshPublicHolidays,
-  refreshCodes,
+  refreshReferenceTables,
+  refreshTimetable,
   sendQueuedRequests,
   synchronizeSwaps,
   synchronizeHolidays,

@@ -19,9 +19,11 @@ import { PERSONAL_MIGRATIONS } from '../storage/migrations/personal';
 import { loadPersonalData, PERSONAL_DATA_KEYS, type PersonalData } from '../storage/personal-data';
 import { readSettings, type Settings } from '../storage/settings';
 import { type QueuedRequest, selectQueuedRequests } from '../storage/tables/queued-requests';
+import { readTimetablePublication } from '../storage/timetable';
 import { type AlarmStatus, createAlarmStatusStore } from './alarm-status';
 import type { BackupState } from './backup-state';
 import { type CalendarExportStatus, createCalendarExportStore } from './calendar-export-status';
+import type { TimetableState } from './timetable-state';
 
 export type AccountState = PersonalData & { user: UserResponse; settings: Settings };
 
@@ -40,6 +42,7 @@ export type Account = {
   alarmStatusStore: StoreApi<AlarmStatus>;
   backupStore: StoreApi<BackupState>;
   calendarExportStore: StoreApi<CalendarExportStatus>;
+  timetableStore: StoreApi<TimetableState>;
   /** Mirrors the request queue in the device database. */
   requestQueue: StoreApi<{ requests: readonly QueuedRequest[] }>;
   /** Aborted when the account closes. Long work checks it between steps. */
@@ -65,6 +68,7 @@ export async function openAccount(
   const personalData = await loadPersonalData(personalDatabase, PERSONAL_DATA_KEYS);
   const requests: readonly QueuedRequest[] = await selectQueuedRequests(deviceDatabase);
   const backupRecords = await readBackupRecords(deviceDatabase);
+  const publication = await readTimetablePublication(deviceDatabase);
 
   const controller = new AbortController();
   const credentials = restrictCredentials(sessionCredentials, controller.signal);
@@ -82,6 +86,7 @@ export async function openAccount(
     alarmStatusStore: createAlarmStatusStore(),
     backupStore: createStore<BackupState>(() => ({ ...backupRecords, progress: null })),
     calendarExportStore: createCalendarExportStore(),
+    timetableStore: createStore<TimetableState>(() => ({ publication, download: { status: 'idle' } })),
     signal: controller.signal,
     async close() {
       controller.abort();

@@ -26,6 +26,8 @@ export const settingsSchema = z.object({
   workingTimeLimits: workingTimeLimitsSchema.default(DEFAULT_WORKING_TIME_LIMITS),
   /** Leave days by year. */
   leaveEntitlements: z.record(z.string(), z.number()).default({}),
+  /** Ids of reference entries, e.g. "train:4412". */
+  pinnedReferenceIds: z.array(z.string()).default([]),
   backupTarget: z.enum(['device', 'account']).default('account'),
 });
 

@@ -18,6 +18,7 @@ import { NoteTile } from '../../features/records/NoteTile';
 import { PhotoSection } from '../../features/records/PhotoSection';
 import { PhotoTile } from '../../features/records/PhotoTile';
 import { TagsTile } from '../../features/records/TagsTile';
+import { DayTrainsRow } from '../../features/reference/DayTrainsRow';
 import { DayEntryRows } from '../../features/summary/day/DayEntryRows';
 import { DayPayRows } from '../../features/summary/day/DayPayRows';
 import { EntryTile } from '../../features/summary/day/EntryTile';
@@ -60,6 +61,7 @@ export function DayDetailScreen({ navigation, route }: RootScreenProps<'DayDetai
       <RowGroup>
         <PublicHolidayRow date={date} />
         <DayAlarmRow date={date} />
+        <DayTrainsRow date={date} />
         <DayRestRows date={date} />
         <DayPayRows date={date} />
         <AbsenceRows date={date} />

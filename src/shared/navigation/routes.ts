@@ -69,6 +69,8 @@ export type RootStackParamList = {
 
   // Reference
   Timetable: { trainNumber: string; date: IsoDate };
+  Station: { name: string; date: IsoDate };
+  ErrorCode: { code: string };
 
   // Backups
   Backups: undefined;

@@ -15,5 +15,21 @@ export const DEVICE_MIGRATIONS: Migrations = [
       createdAt INTEGER NOT NULL,
       outcome TEXT NOT NULL
     )`,
+    `CREATE TABLE timetable_trips (
+      publicationId TEXT NOT NULL,
+      trainNumber TEXT NOT NULL,
+      searchText TEXT NOT NULL,
+      origin TEXT NOT NULL,
+      destination TEXT NOT NULL,
+      service TEXT NOT NULL,
+      stops TEXT NOT NULL
+    )`,
+    'CREATE INDEX timetable_trains ON timetable_trips (publicationId, trainNumber, searchText, origin, destination)',
+    `CREATE TABLE timetable_stations (
+      publicationId TEXT NOT NULL,
+      name TEXT NOT NULL,
+      searchText TEXT NOT NULL,
+      PRIMARY KEY (publicationId, name)
+    )`,
   ],
 ];

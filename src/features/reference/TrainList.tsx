@@ -1,0 +1,84 @@
+import { type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ReferenceEntry } from '../../domain/reference-search';
+import { getActualRotation } from '../../domain/resolve-days';
+import { normalizeSearchText } from '../../domain/text-search';
+import { listTrainNumberCandidates } from '../../domain/timetable';
+import { useRootNavigation } from '../../shared/navigation/routes';
+import { ListRow } from '../../shared/ui/ListRow';
+import { useResolvedDay } from '../../state/calendar-hooks';
+import { useToday } from '../../state/clock-hooks';
+import { pickEntries } from './list-rows';
+import { PinButton } from './PinButton';
+import { ReferenceList } from './ReferenceList';
+import { useTimetableStatus } from './table-status';
+import { getTrainEntryId, type TimetableItem, useTimetableEntries } from './timetable-hooks';
+import { TrainTimetable } from './TrainTimetable';
+
+export function TrainList({ query }: { query: string }): ReactElement {
+  const { t } = useTranslation('reference');
+  const navigation = useRootNavigation();
+  const today = useToday();
+  const [chosenDate, setChosenDate] = useState<string | null>(null);
+  const date = chosenDate ?? today;
+  const { data: entries } = useTimetableEntries();
+  const description = getActualRotation(useResolvedDay(today))?.description ?? '';
+
+  const sections = useMemo(() => {
+    const ownTrainIds = listTrainNumberCandidates(description).map(getTrainEntryId);
+    return [
+      { title: t('sections.ownTrains'), entries: pickEntries(entries ?? [], ownTrainIds) },
+      { title: t('sections.stations'), entries: (entries ?? []).filter(({ item }) => item.kind === 'station') },
+    ];
+  }, [entries, description, t]);
+
+  const searchCode = normalizeSearchText(query);
+  const exactMatch = entries?.find((entry) => entry.searchCode === searchCode);
+  const expandedResult =
+    exactMatch?.item.kind === 'train'
+      ? {
+          entryId: exactMatch.id,
+          content: (
+            <TrainTimetable trainNumber={exactMatch.item.train.trainNumber} date={date} onChangeDate={setChosenDate} />
+          ),
+        }
+      : undefined;
+
+  function renderEntry({ id, item }: ReferenceEntry<TimetableItem>): ReactElement {
+    if (item.kind === 'station') {
+      return (
+        <ListRow
+          icon="location_on"
+          title={item.name}
+          control={<PinButton entryId={id} name={item.name} />}
+          onPress={() => navigation.navigate('Station', { name: item.name, date })}
+        />
+      );
+    }
+    const { trainNumber, origin, destination, variantCount } = item.train;
+    const route = `${origin} → ${destination}`;
+    return (
+      <ListRow
+        icon="train"
+        variant="strong"
+        title={trainNumber}
+        subtitle={variantCount > 1 ? `${route} · ${t('train.variantCount', { count: variantCount })}` : route}
+        control={<PinButton entryId={id} name={trainNumber} />}
+        onPress={() => navigation.navigate('Timetable', { trainNumber, date })}
+      />
+    );
+  }
+
+  return (
+    <ReferenceList
+      icon="train"
+      query={query}
+      status={useTimetableStatus()}
+      entries={entries}
+      sections={sections}
+      renderEntry={renderEntry}
+      expandedResult={expandedResult}
+    />
+  );
+}
