@@ -57,7 +57,7 @@ test('progress', async ({ page }) => {
 });
 
 test('failed automatic update', async ({ page }) => {
-  await openExport(page, { calendarPermission: 'granted' });
+  await openExport(page, { calendarPermission: 'granted', now: '2026-03-04T23:00:00Z' });
   await startExport(page);
   await page.getByRole('link', { name: /back/i }).click();
   await page.evaluate(() => {

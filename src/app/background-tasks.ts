@@ -17,10 +17,10 @@ export async function handleNotificationEvent(runtime: AppRuntime, event: Notifi
   }
 }
 
-/** Waits for the session, which sets the language. The snooze rings even if the account could not be opened. */
+/** The snooze is scheduled before waiting for the session, so a slow or failed account cannot delay it. */
 async function snoozeAlarm(runtime: AppRuntime, notification: NotificationEvent['notification']): Promise<void> {
   const { platform } = runtime;
-  const { account } = await waitForSession(runtime);
   await scheduleSingleAlarm(platform, createSnooze(notification, platform.clock.now()));
+  const { account } = await waitForSession(runtime);
   if (account !== null) await synchronizeAlarms(account);
 }

@@ -111,6 +111,6 @@ function FailedCheckCard({ check }: { check: ReadinessCheck }): ReactElement {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: spacing.md },
   cardContent: { flex: 1, gap: spacing.xs },
-  action: { alignSelf: 'flex-start', marginTop: spacing.xs },
+  action: { alignSelf: 'flex-start', marginTop: spacing.sm, paddingHorizontal: spacing.lg },
   note: { paddingHorizontal: spacing.xs },
 });

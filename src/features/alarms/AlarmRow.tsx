@@ -28,6 +28,7 @@ export function AlarmRow({ alarm, today, onSelectDate }: AlarmRowProps): ReactEl
             weight={isActive ? 'bold' : 'regular'}
             color={isActive ? 'primary' : 'secondary'}
             isTabular
+            style={styles.time}
           >
             {alarm.fireTime}
           </Text>
@@ -60,5 +61,7 @@ const styles = StyleSheet.create({
   body: { flex: 1, minHeight: 60, gap: spacing.sm, paddingRight: spacing.md },
   // On a narrow phone or with large text, the labels move under the time.
   texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
-  labels: { flexGrow: 1, flexShrink: 1, flexBasis: 92 },
+  // Bold and regular digits differ in width, and the labels stay aligned beside both.
+  time: { minWidth: 74 },
+  labels: { flexGrow: 1, flexShrink: 1, flexBasis: 80 },
 });

@@ -6,22 +6,26 @@ import { formatDate } from '../../shared/i18n/format-date';
 import { Switch } from '../../shared/ui/Switch';
 import { useToast } from '../../shared/ui/Toast';
 import { useRunWrite } from '../../shared/ui/use-run-write';
+import { useUndoToast } from '../../shared/ui/use-undo-toast';
 import { updateAlarmSetting } from '../../state/alarm-actions';
 import { useAccount } from '../../state/context';
 
 /** Switching off confirms with Undo, because a slip of the thumb while scrolling would cost a shift. */
 export function AlarmSwitch({ alarm: { date, status } }: { alarm: PlannedAlarm }): ReactElement {
-  const { t } = useTranslation(['alarms', 'common']);
+  const { t } = useTranslation('alarms');
   const account = useAccount();
   const runWrite = useRunWrite();
   const showToast = useToast();
+  const showUndoToast = useUndoToast();
 
   function setEnabled(isEnabled: boolean): void {
     runWrite(async () => {
       await updateAlarmSetting(account, date, { isEnabled });
-      const undoAction = { label: t('common:actions.undo'), onPress: () => setEnabled(true) };
       if (isEnabled) showToast(t('day.enabled', { date: formatDate(date) }));
-      else showToast(t('day.disabled', { date: formatDate(date) }), undoAction);
+      else
+        showUndoToast(t('day.disabled', { date: formatDate(date) }), () =>
+          updateAlarmSetting(account, date, { isEnabled: true }),
+        );
     });
   }
 

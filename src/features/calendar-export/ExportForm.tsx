@@ -77,7 +77,6 @@ export function ExportForm({ calendars, defaultCalendar }: ExportFormProps): Rea
 
   return (
     <Screen footer={footer}>
-      {rangeError === null && <ExportPreview range={range} />}
       <RowGroup>
         <CalendarPickerRow calendars={calendars} value={calendar} onChange={setCalendarId} />
         <PeriodRows period={period} error={rangeError} onChange={setPeriod} />
@@ -91,6 +90,7 @@ export function ExportForm({ calendars, defaultCalendar }: ExportFormProps): Rea
         />
       </RowGroup>
       {previousCalendar && <Banner icon="info" message={t('moveNotice', { calendar: previousCalendar.title })} />}
+      {rangeError === null && <ExportPreview range={range} />}
       <RowGroup>
         <ListRow
           variant="danger"

@@ -13,6 +13,8 @@ import { useAccount, useAccountState } from '../../state/context';
 import { selectTimeZone } from '../../state/selectors';
 import type { ExportOperation } from './use-export-operation';
 
+const CHANGE_COUNT_NAMES = ['addedCount', 'updatedCount', 'removedCount'] as const;
+
 /** The progress or outcome of `operation`, and before any operation the state of the latest export. */
 export function ExportStatus({ operation }: { operation: ExportOperation }): ReactElement {
   const { t } = useTranslation('calendarExport');
@@ -22,14 +24,16 @@ export function ExportStatus({ operation }: { operation: ExportOperation }): Rea
     case 'running':
       return <Progress {...operation} />;
     case 'exported': {
-      const { eventCount, ...changeCounts } = operation.result;
-      const hasChanges = Object.values(changeCounts).some((count) => count > 0);
+      const { result } = operation;
+      const changeTexts = CHANGE_COUNT_NAMES.filter((name) => result[name] > 0).map((name) =>
+        t(`result.${name}`, { count: result[name] }),
+      );
       return (
         <Banner
           variant="info"
           icon="check_circle"
-          title={t('result.title', { count: eventCount, calendar: operation.calendarTitle })}
-          message={hasChanges ? t('result.changes', changeCounts) : t('result.noChanges')}
+          title={t('result.title', { count: result.eventCount, calendar: operation.calendarTitle })}
+          message={changeTexts.join(' ') || t('result.noChanges')}
         />
       );
     }

@@ -6,6 +6,7 @@ import { createCellOverride, createDailyShifts } from '../../factories/shifts';
 import { deliverAt, findPending } from '../../support/notifications';
 import type { TestAccount } from '../../support/open-test-account';
 import { renderApp } from '../../support/render-app';
+import { pressControl } from '../../support/user-actions';
 
 const ALARM_ID = 'alarm-2026-03-05';
 
@@ -21,10 +22,6 @@ async function renderAlarms(arrange?: (testAccount: TestAccount) => void) {
 
 function renderWithPermissions(permissions: Partial<AlarmPermissionStatus>) {
   return renderAlarms(({ platform }) => platform.scheduler.setPermissionStatus(permissions));
-}
-
-async function pressButton(name: string | RegExp) {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -46,9 +43,9 @@ test("switching a day off cancels that day's alarm", async () => {
 test("a day's own lead time moves only that day's alarm", async () => {
   await renderAlarms();
   await fireEventAsync.press(within(screen.getByTestId(ALARM_ID)).getByRole('button'));
-  await fireEventAsync.press(screen.getByRole('radio', { name: '2 h' }));
+  await pressControl('2 h', 'radio');
 
-  await pressButton('Done');
+  await pressControl('Done');
 
   expect(await within(screen.getByTestId(ALARM_ID)).findByText('05:00')).toBeOnTheScreen();
   expect(within(screen.getByTestId('alarm-2026-03-06')).getByText('06:00')).toBeOnTheScreen();
@@ -57,7 +54,7 @@ test("a day's own lead time moves only that day's alarm", async () => {
 test('the test alarm rings after 10 seconds', async () => {
   const { platform } = await renderAlarms();
 
-  await pressButton('Test alarm');
+  await pressControl('Test alarm');
 
   await screen.findByText(/^Rings in 10 seconds/);
   expect((await findPending(platform, 'test-alarm'))?.fireAt).toBe(platform.clock.now() + 10_000);
@@ -66,7 +63,7 @@ test('the test alarm rings after 10 seconds', async () => {
 test('allowing notifications from the banner sets the alarms', async () => {
   await renderWithPermissions({ notifications: 'undetermined' });
 
-  await pressButton('Allow');
+  await pressControl('Allow');
 
   expect(await screen.findByText('Alarms set until Fri 6 Mar')).toBeOnTheScreen();
 });
@@ -94,7 +91,7 @@ test('a snooze can be stopped from its banner', async () => {
     platform.scheduler.respondToNotification(ALARM_ID, 'snoozed');
   });
 
-  await pressButton('Stop');
+  await pressControl('Stop');
 
   await waitFor(() => expect(platform.scheduler.calls).toContainEqual({ method: 'cancel', id: 'snooze-2026-03-05' }));
 });
@@ -105,9 +102,9 @@ test.each([
   ['Battery optimisation', { isBatteryOptimized: true }, 'battery-optimization'],
 ])('the readiness screen links "%s" to its settings page', async (title, permissions, expectedPage) => {
   const { platform } = await renderWithPermissions(permissions);
-  await pressButton(/^Alarms (will not ring|may be delayed)/);
+  await pressControl(/^Alarms (will not ring|may be delayed)/);
 
-  await pressButton(`Open settings, ${title}`);
+  await pressControl(`Open settings, ${title}`);
 
   expect(platform.links.getOpenedSettingsPages()).toEqual([expectedPage]);
 });
@@ -115,7 +112,7 @@ test.each([
 test('the readiness screen warns of the silent switch on iOS', async () => {
   await renderWithPermissions({ isSubjectToSilentSwitch: true });
 
-  await pressButton(/^Ready to ring/);
+  await pressControl(/^Ready to ring/);
 
   expect(await screen.findByText(/iPhone in silent mode mutes these alarms/)).toBeOnTheScreen();
 });

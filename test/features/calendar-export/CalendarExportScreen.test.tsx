@@ -2,15 +2,12 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import type { TestAccountOptions } from '../../support/open-test-account';
 import { renderApp } from '../../support/render-app';
-
-async function pressButton(name: string | RegExp) {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
-}
+import { pressControl } from '../../support/user-actions';
 
 async function renderExportScreen(options: TestAccountOptions = { calendarPermission: 'granted' }) {
   const testAccount = await renderApp(options);
   await fireEventAsync.press(await screen.findByText('More'));
-  await pressButton(/^Export to phone calendar/);
+  await pressControl(/^Export to phone calendar/);
   return testAccount;
 }
 
@@ -18,19 +15,19 @@ afterEach(() => jest.restoreAllMocks());
 
 test('exports to the chosen calendar and shows the count', async () => {
   await renderExportScreen();
-  await pressButton(/^Calendar ?Personal/);
-  await fireEventAsync.press(screen.getByRole('radio', { name: /^Family/ }));
+  await fireEventAsync.press(await screen.findByText('Personal'));
+  await pressControl(/^Family/, 'radio');
 
-  await pressButton('Export');
+  await pressControl('Export');
 
   expect(await screen.findByText('64 events in Family.')).toBeOnTheScreen();
 });
 
 test('links to the settings after access is denied', async () => {
   const { platform } = await renderExportScreen({ promptAnswer: 'denied' });
-  await pressButton('Allow calendar access');
+  await pressControl('Allow calendar access');
 
-  await pressButton('Open settings');
+  await pressControl('Open settings');
 
   expect(platform.links.getOpenedSettingsPages()).toEqual(['app']);
 });
@@ -40,18 +37,18 @@ test('says so when the export does not finish', async () => {
   const { platform } = await renderExportScreen();
   jest.spyOn(platform.deviceCalendar, 'saveEvent').mockRejectedValue(new Error('calendar is read-only'));
 
-  await pressButton('Export');
+  await pressControl('Export');
 
   expect(await screen.findByText('The export did not finish.')).toBeOnTheScreen();
 });
 
 test('removes the exported events after a confirmation', async () => {
   await renderExportScreen();
-  await pressButton('Export');
+  await pressControl('Export');
   await screen.findByText('64 events in Personal.');
-  await pressButton('Remove exported events');
+  await pressControl('Remove exported events');
 
-  await pressButton('Remove');
+  await pressControl('Remove');
 
   expect(await screen.findByText('64 events removed from Personal.')).toBeOnTheScreen();
 });
