@@ -14,9 +14,7 @@ export function FigureCard({ label, value, explanation }: FigureCardProps): Reac
       <Text variant="caption" color="secondary">
         {label}
       </Text>
-      <Text variant="figure" isTabular>
-        {value}
-      </Text>
+      <Text variant="figure">{value}</Text>
       <Text variant="caption" color="secondary">
         {explanation}
       </Text>

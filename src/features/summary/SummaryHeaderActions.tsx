@@ -2,22 +2,22 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { addMonths, getYear, type IsoMonth } from '../../domain/dates';
+import { addMonths, getYear } from '../../domain/dates';
 import { spacing } from '../../shared/theme/tokens';
 import { Chip } from '../../shared/ui/Chip';
 import { OptionSheet } from '../../shared/ui/OptionSheet';
 import { useToday } from '../../state/clock-hooks';
 import { useAccountState } from '../../state/context';
 import { ExportButton } from './ExportButton';
+import { type MonthStore, useSelectedMonth } from './month-selection';
 import { MONTHS_PER_YEAR } from './totals/period-report';
 
 const MIN_PAST_YEAR_COUNT = 3;
 
-type SummaryHeaderActionsProps = { month: IsoMonth; onChangeMonth: (month: IsoMonth) => void };
-
-export function SummaryHeaderActions({ month, onChangeMonth }: SummaryHeaderActionsProps): ReactElement {
+export function SummaryHeaderActions({ monthStore }: { monthStore: MonthStore }): ReactElement {
   const { t } = useTranslation('summary');
   const [isOpen, setIsOpen] = useState(false);
+  const month = useSelectedMonth(monthStore);
   const year = getYear(month);
   const years = useSelectableYears(year);
   return (
@@ -34,7 +34,7 @@ export function SummaryHeaderActions({ month, onChangeMonth }: SummaryHeaderActi
         title={t('period.chooseYear')}
         options={years.map((value) => ({ value, label: String(value) }))}
         value={year}
-        onSelect={(nextYear) => onChangeMonth(addMonths(month, (nextYear - year) * MONTHS_PER_YEAR))}
+        onSelect={(nextYear) => monthStore.setState(addMonths(month, (nextYear - year) * MONTHS_PER_YEAR))}
         onClose={() => setIsOpen(false)}
       />
     </View>

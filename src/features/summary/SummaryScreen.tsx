@@ -1,7 +1,7 @@
 import { type ReactElement, useLayoutEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getMonth, getYear, type IsoMonth } from '../../domain/dates';
+import { getYear, type IsoMonth } from '../../domain/dates';
 import { createPeriod, getPeriodStatus, type Period } from '../../domain/period';
 import { calculateYearTotals } from '../../domain/totals';
 import type { TabScreenProps } from '../../shared/navigation/routes';
@@ -11,6 +11,7 @@ import { useNow, useToday } from '../../state/clock-hooks';
 import { useAccountState } from '../../state/context';
 import { useTotalsInputs } from '../../state/pay-hooks';
 import { AccountingSection } from './accounting/AccountingSection';
+import { createMonthStore, type MonthStore, useSelectedMonth } from './month-selection';
 import { SummaryHeaderActions } from './SummaryHeaderActions';
 import { AbsenceTallies } from './totals/AbsenceTallies';
 import { FigureTiles } from './totals/FigureTiles';
@@ -21,21 +22,18 @@ import { PeriodControl } from './totals/PeriodControl';
 export function SummaryScreen({ navigation }: TabScreenProps<'Summary'>): ReactElement {
   const { t } = useTranslation('summary');
   const hasSchedule = useAccountState((state) => state.assignments.length > 0);
-  const today = useToday();
-  // Null follows the current month, also when the app stays open into the next one.
-  const [selectedMonth, setSelectedMonth] = useState<IsoMonth | null>(null);
-  const month = selectedMonth ?? getMonth(today);
+  const [monthStore] = useState(createMonthStore);
 
   useLayoutEffect(() => {
     navigation.setOptions({
-      headerRight: () => hasSchedule && <SummaryHeaderActions month={month} onChangeMonth={setSelectedMonth} />,
+      headerRight: () => hasSchedule && <SummaryHeaderActions monthStore={monthStore} />,
     });
-  }, [navigation, hasSchedule, month]);
+  }, [navigation, hasSchedule, monthStore]);
 
   return (
     <Screen>
       {hasSchedule ? (
-        <SummaryContent month={month} onChangeMonth={setSelectedMonth} />
+        <SummaryContent monthStore={monthStore} />
       ) : (
         <EmptyState
           icon="bar_chart"
@@ -48,9 +46,8 @@ export function SummaryScreen({ navigation }: TabScreenProps<'Summary'>): ReactE
   );
 }
 
-type SummaryContentProps = { month: IsoMonth; onChangeMonth: (month: IsoMonth) => void };
-
-function SummaryContent({ month, onChangeMonth }: SummaryContentProps): ReactElement {
+function SummaryContent({ monthStore }: { monthStore: MonthStore }): ReactElement {
+  const month = useSelectedMonth(monthStore);
   const inputs = useTotalsInputs();
   const now = useNow();
   const today = useToday();
@@ -63,7 +60,7 @@ function SummaryContent({ month, onChangeMonth }: SummaryContentProps): ReactEle
   const report = { period: createPeriod(periodKind, month), totals, status: getPeriodStatus(totals, today) };
 
   function selectMonth(nextMonth: IsoMonth): void {
-    onChangeMonth(nextMonth);
+    monthStore.setState(nextMonth);
     setPeriodKind('month');
   }
 
@@ -76,7 +73,7 @@ function SummaryContent({ month, onChangeMonth }: SummaryContentProps): ReactEle
           onSelect={selectMonth}
         />
       </HoursCard>
-      <PeriodControl kind={periodKind} month={month} onChangeKind={setPeriodKind} onChangeMonth={onChangeMonth} />
+      <PeriodControl kind={periodKind} month={month} onChangeKind={setPeriodKind} onChangeMonth={monthStore.setState} />
       <FigureTiles report={report} />
       <AbsenceTallies report={report} />
       <AccountingSection month={month} />

@@ -16,6 +16,7 @@ import { SwitchRow } from '../../../shared/ui/SwitchRow';
 import { Text } from '../../../shared/ui/Text';
 import { TextField } from '../../../shared/ui/TextField';
 import { AmountField } from '../number-fields';
+import { useOutlineStyle } from '../use-outline-style';
 import type { AllowanceFormValues, PayRulesFormValues } from './pay-rules-form';
 
 type PayRulesForm = FormikProps<PayRulesFormValues>;
@@ -66,6 +67,7 @@ type AllowanceCardProps = { form: PayRulesForm; allowance: AllowanceFormValues; 
 function AllowanceCard({ form, allowance, index, onRemove }: AllowanceCardProps): ReactElement {
   const { t } = useTranslation('pay');
   const [isUnitSheetOpen, setIsUnitSheetOpen] = useState(false);
+  const outlineStyle = useOutlineStyle();
   const path = `allowances.${index}` as const;
 
   function openUnitSheet(): void {
@@ -74,7 +76,7 @@ function AllowanceCard({ form, allowance, index, onRemove }: AllowanceCardProps)
   }
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, outlineStyle]}>
       <View style={styles.nameRow}>
         <TextField
           label={t('rules.allowanceName')}
@@ -117,7 +119,7 @@ function AllowanceCard({ form, allowance, index, onRemove }: AllowanceCardProps)
 
 const styles = StyleSheet.create({
   heading: { gap: spacing.xs, marginTop: spacing.sm },
-  card: { gap: spacing.sm, paddingBottom: spacing.xs },
+  card: { gap: spacing.md, paddingBottom: spacing.xs },
   nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   name: { flex: 1 },
 });

@@ -7,7 +7,7 @@ import type { MonthAccounting } from '../../../domain/accounting';
 import type { PayslipLine } from '../../../domain/payslip';
 import { useRootNavigation } from '../../../shared/navigation/routes';
 import { spacing } from '../../../shared/theme/tokens';
-import { Chip } from '../../../shared/ui/Chip';
+import { Button } from '../../../shared/ui/Button';
 import { bindTextField } from '../../../shared/ui/form';
 import { RowContainer } from '../../../shared/ui/RowContainer';
 import { RowGroup } from '../../../shared/ui/RowGroup';
@@ -15,6 +15,7 @@ import { useCurrency } from '../../../state/pay-hooks';
 import { AllowanceRow, EntryRow, WithholdingRow } from '../accounting/accounting-rows';
 import { formatAmountField, getEntryTitle } from '../accounting/pay-texts';
 import { AmountField } from '../number-fields';
+import { useOutlineStyle } from '../use-outline-style';
 import { DifferenceBadge } from './DifferenceBadge';
 import type { PayslipFormValues } from './payslip-form';
 
@@ -25,6 +26,7 @@ type PayslipLineCardProps = ExpectedRowProps & { form: FormikProps<PayslipFormVa
 export function PayslipLineCard({ line, accounting, form }: PayslipLineCardProps): ReactElement {
   const { t } = useTranslation('pay');
   const currency = useCurrency();
+  const outlineStyle = useOutlineStyle();
   const field = bindTextField(form, line.id);
 
   function getTitle(): string {
@@ -33,7 +35,7 @@ export function PayslipLineCard({ line, accounting, form }: PayslipLineCardProps
   }
 
   return (
-    <RowGroup>
+    <RowGroup style={outlineStyle}>
       <ExpectedRow line={line} accounting={accounting} />
       <RowContainer style={styles.paidRow}>
         <AmountField
@@ -45,8 +47,9 @@ export function PayslipLineCard({ line, accounting, form }: PayslipLineCardProps
         />
         <View style={styles.result}>
           {line.difference === null ? (
-            <Chip
-              icon="check"
+            <Button
+              variant="secondary"
+              size="small"
               label={t('payslip.same')}
               aria-label={t('payslip.sameFor', { line: getTitle() })}
               onPress={() => field.onChangeText(formatAmountField(line.expectedAmount, currency))}

@@ -8,6 +8,7 @@ import { fitFontSize } from '../../../shared/theme/fit-font-size';
 import { spacing, typography } from '../../../shared/theme/tokens';
 import { Card } from '../../../shared/ui/Card';
 import { Text } from '../../../shared/ui/Text';
+import { Footnote } from '../Footnote';
 import { formatFigure } from './figure-texts';
 import { getDisplayedTotals, type PeriodReport } from './period-report';
 
@@ -30,17 +31,22 @@ const TILE_GAP = spacing.sm;
 const TILE_PADDING = spacing.md;
 
 export function FigureTiles({ report }: { report: PeriodReport }): ReactElement {
+  const { t } = useTranslation('summary');
+  const { spareDays } = getDisplayedTotals(report).figures;
   const { width, fontScale } = useWindowDimensions();
   const rowWidth = width - 2 * spacing.lg + TILE_GAP;
   const fittingCount = Math.floor(rowWidth / (MIN_TILE_WIDTH * fontScale + TILE_GAP));
   const columnCount = Math.max(1, Math.min(MAX_COLUMN_COUNT, fittingCount));
   const tileWidth = Math.floor(rowWidth / columnCount - TILE_GAP);
   return (
-    <View style={styles.grid}>
-      {TILE_FIGURES.map((figure) => (
-        <FigureTile key={figure} figure={figure} report={report} width={tileWidth} fontScale={fontScale} />
-      ))}
-    </View>
+    <>
+      <View style={styles.grid}>
+        {TILE_FIGURES.map((figure) => (
+          <FigureTile key={figure} figure={figure} report={report} width={tileWidth} fontScale={fontScale} />
+        ))}
+      </View>
+      {spareDays > 0 && <Footnote>{t('hours.spareDays', { count: spareDays })}</Footnote>}
+    </>
   );
 }
 
@@ -51,16 +57,13 @@ function FigureTile({ figure, report, width, fontScale }: FigureTileProps): Reac
   const navigation = useRootNavigation();
   const title = t(`figures.${figure}.title`);
   const value = formatFigure(figure, getDisplayedTotals(report).figures);
-  const remark = {
-    past: '',
-    current: t('tile.ofPlan', { value: formatFigure(figure, report.totals.planned.figures) }),
-    future: t('tile.planned'),
-  }[report.status];
+  const plannedValue = formatFigure(figure, report.totals.planned.figures);
+  const remark = plannedValue === value ? null : t('tile.plan', { value: plannedValue });
   const fontSize = fitFontSize(value, width - 2 * TILE_PADDING, typography.subtitle.fontSize * fontScale);
 
   return (
     <Card
-      aria-label={`${title}, ${value} ${remark}`.trim()}
+      aria-label={[title, value, remark].filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('FigureDays', { period: report.period, figure })}
       style={[styles.tile, { flexBasis: width }]}
     >
@@ -71,20 +74,19 @@ function FigureTile({ figure, report, width, fontScale }: FigureTileProps): Reac
       >
         {value}
       </Text>
-      {remark ? (
+      <Text variant="footnote" weight="medium">
+        {title}
+      </Text>
+      {remark !== null && (
         <Text variant="footnote" color="secondary">
           {remark}
         </Text>
-      ) : null}
-      <Text variant="footnote" weight="medium" style={styles.title}>
-        {title}
-      </Text>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: TILE_GAP },
-  tile: { flexGrow: 1, padding: TILE_PADDING, borderWidth: 0 },
-  title: { marginTop: spacing.xs },
+  tile: { flexGrow: 1, gap: 2, padding: TILE_PADDING, borderWidth: 0 },
 });

@@ -18,7 +18,7 @@ export function HoursCard({ report, children }: HoursCardProps): ReactElement {
   const { t } = useTranslation('summary');
   const navigation = useRootNavigation();
   const { period, totals, status } = report;
-  const { workedMinutes, spareDays } = getDisplayedTotals(report).figures;
+  const { workedMinutes } = getDisplayedTotals(report).figures;
 
   const title = t(`hours.${status}`);
   const hours = formatHours(workedMinutes);
@@ -41,23 +41,13 @@ export function HoursCard({ report, children }: HoursCardProps): ReactElement {
           <Icon name="chevron_right" size={20} color="secondary" />
         </View>
         <View style={styles.figureRow}>
-          <Text variant="figure" isTabular>
-            {hours}
-          </Text>
+          <Text variant="figure">{hours}</Text>
           <Text variant="caption" color="secondary">
             {comparison}
           </Text>
         </View>
       </Touchable>
       {children}
-      {spareDays > 0 && (
-        <View style={styles.titleRow}>
-          <Icon name="info" size={16} color="secondary" />
-          <Text variant="footnote" color="secondary" style={styles.fill}>
-            {t('hours.spareDays', { count: spareDays })}
-          </Text>
-        </View>
-      )}
     </Card>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
+import Svg, { ClipPath, Defs, Rect } from 'react-native-svg';
 
 import { type IsoMonth, MINUTES_PER_HOUR } from '../../../domain/dates';
 import type { MonthTotals } from '../../../domain/totals';
@@ -51,6 +51,7 @@ function MonthBar({ totals, pointsPerMinute, isSelected, onPress }: MonthBarProp
   const plannedMinutes = totals.planned.figures.workedMinutes;
   const workedHeight = workedMinutes * pointsPerMinute;
   const height = Math.max(MIN_BAR_HEIGHT, plannedMinutes * pointsPerMinute);
+  const clipPathId = `bar-${totals.month}`;
   const weight = isSelected ? 'bold' : 'regular';
   const label = t('graph.bar', {
     month: formatMonth(totals.month),
@@ -64,8 +65,19 @@ function MonthBar({ totals, pointsPerMinute, isSelected, onPress }: MonthBarProp
         {Math.round(plannedMinutes / MINUTES_PER_HOUR)}
       </Text>
       <Svg width="100%" height={height}>
+        <Defs>
+          <ClipPath id={clipPathId}>
+            <Rect {...BAR_SHAPE} height={height} />
+          </ClipPath>
+        </Defs>
         <Rect {...BAR_SHAPE} height={height} fill={accent.subtle} />
-        <Rect {...BAR_SHAPE} y={height - workedHeight} height={workedHeight} fill={accent.default} />
+        <Rect
+          y={height - workedHeight}
+          width="100%"
+          height={workedHeight}
+          fill={accent.default}
+          clipPath={`url(#${clipPathId})`}
+        />
       </Svg>
       <View style={[styles.month, isSelected && { backgroundColor: accent.default }]}>
         <Text

@@ -25,7 +25,7 @@ export const summary = {
     spareDays_other: '{{count}} spare days have no times yet and add no hours.',
   },
   graph: { label: 'Hours by month', bar: '{{month}}, {{worked}} worked of {{planned}}' },
-  tile: { ofPlan: 'of {{value}}', planned: 'planned', dayCount: '{{count}} d' },
+  tile: { plan: 'Plan {{value}}', planned: 'planned', dayCount: '{{count}} d' },
   figures: {
     workedMinutes: {
       title: 'Hours worked',
@@ -57,7 +57,7 @@ export const summary = {
   days: {
     empty: 'No days to show',
     emptyMessage: 'Days that count towards this figure will be listed here.',
-    overtime: '{{worked}} worked − {{daily}} daily',
+    overtime: '{{worked}} − {{daily}} daily',
     night: 'Night {{start}} – {{end}}',
     partialAbsence: '{{duration}} absent',
     noPublicHolidays: 'Your depot’s public holidays have not been downloaded yet. Connect to count them.',

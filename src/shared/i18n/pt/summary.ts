@@ -27,7 +27,7 @@ export const summary: typeof english = {
     spareDays_other: '{{count}} dias de reserva ainda não têm horário e não somam horas.',
   },
   graph: { label: 'Horas por mês', bar: '{{month}}, {{worked}} trabalhadas de {{planned}}' },
-  tile: { ofPlan: 'de {{value}}', planned: 'previsto', dayCount: '{{count}} d' },
+  tile: { plan: 'Plano {{value}}', planned: 'previsto', dayCount: '{{count}} d' },
   figures: {
     workedMinutes: {
       title: 'Horas trabalhadas',
@@ -59,7 +59,7 @@ export const summary: typeof english = {
   days: {
     empty: 'Sem dias para mostrar',
     emptyMessage: 'Os dias que contam para este valor aparecem aqui.',
-    overtime: '{{worked}} feitas − {{daily}} diárias',
+    overtime: '{{worked}} − {{daily}} diárias',
     night: 'Noite {{start}} – {{end}}',
     partialAbsence: '{{duration}} de ausência',
     noPublicHolidays: 'Os feriados do seu depósito ainda não foram transferidos. Ligue-se para os contar.',
