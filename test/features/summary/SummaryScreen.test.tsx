@@ -111,6 +111,12 @@ describe('Entry form', () => {
   });
 });
 
+test('a month before the first rates says when they start', async () => {
+  await openSummary({ rules: createPayRules({ validFrom: '2026-04-01', withholdingBasisPoints: 1500 }) });
+
+  expect(await screen.findByText(/Your rates apply from 1 Apr 2026/)).toBeOnTheScreen();
+});
+
 test('a new allowance appears in the accounting', async () => {
   await openSummary();
   await pressText('Set rates');

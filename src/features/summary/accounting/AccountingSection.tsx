@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { getMonth, getMonthRange, type IsoMonth } from '../../../domain/dates';
 import { formatMonth } from '../../../shared/i18n/format-date';
 import { useRootNavigation } from '../../../shared/navigation/routes';
-import { Banner } from '../../../shared/ui/Banner';
 import { ListRow } from '../../../shared/ui/ListRow';
 import { RowGroup } from '../../../shared/ui/RowGroup';
 import { SectionHeader } from '../../../shared/ui/SectionHeader';
@@ -14,6 +13,7 @@ import { Footnote } from '../Footnote';
 import { PayRulesRow } from '../pay-rules/PayRulesRow';
 import { PayslipRow } from '../payslip/PayslipRow';
 import { AllowanceRow, EntryRow, EstimateRows } from './accounting-rows';
+import { NoRatesBanner } from './NoRatesBanner';
 
 export function AccountingSection({ month }: { month: IsoMonth }): ReactElement {
   const { t } = useTranslation('pay');
@@ -34,15 +34,7 @@ export function AccountingSection({ month }: { month: IsoMonth }): ReactElement 
           onPress: () => navigation.navigate('Entry', { date: newEntryDate }),
         }}
       />
-      {!hasRates && (
-        <Banner
-          variant="info"
-          icon="payments"
-          title={t('accounting.noRatesTitle')}
-          message={t('accounting.noRatesMessage')}
-          action={{ label: t('accounting.setRates'), onPress: () => navigation.navigate('PayRules') }}
-        />
-      )}
+      {!hasRates && <NoRatesBanner month={month} />}
       <RowGroup>
         {allowanceLines.map((line) => (
           <AllowanceRow key={line.id} line={line} month={month} />

@@ -7,6 +7,7 @@ import type { MonthAccounting } from '../../../domain/accounting';
 import type { PayslipLine } from '../../../domain/payslip';
 import { useRootNavigation } from '../../../shared/navigation/routes';
 import { spacing } from '../../../shared/theme/tokens';
+import { Badge, type BadgeVariant } from '../../../shared/ui/Badge';
 import { Button } from '../../../shared/ui/Button';
 import { bindTextField } from '../../../shared/ui/form';
 import { RowContainer } from '../../../shared/ui/RowContainer';
@@ -16,8 +17,8 @@ import { AllowanceRow, EntryRow, WithholdingRow } from '../accounting/accounting
 import { formatAmountField, getEntryTitle } from '../accounting/pay-texts';
 import { AmountField } from '../number-fields';
 import { useOutlineStyle } from '../use-outline-style';
-import { DifferenceBadge } from './DifferenceBadge';
 import type { PayslipFormValues } from './payslip-form';
+import { describeDifference } from './payslip-texts';
 
 type ExpectedRowProps = { line: PayslipLine; accounting: MonthAccounting };
 
@@ -48,19 +49,25 @@ export function PayslipLineCard({ line, accounting, form }: PayslipLineCardProps
         <View style={styles.result}>
           {line.difference === null ? (
             <Button
-              variant="secondary"
+              variant="text"
+              icon="content_copy"
               size="small"
               label={t('payslip.same')}
               aria-label={t('payslip.sameFor', { line: getTitle() })}
               onPress={() => field.onChangeText(formatAmountField(line.expectedAmount, currency))}
             />
           ) : (
-            <DifferenceBadge difference={line.difference} />
+            <Badge label={describeDifference(line.difference, currency)} variant={getBadgeVariant(line.difference)} />
           )}
         </View>
       </RowContainer>
     </RowGroup>
   );
+}
+
+function getBadgeVariant(difference: number): BadgeVariant {
+  if (difference === 0) return 'accent';
+  return difference < 0 ? 'danger' : 'warning';
 }
 
 /** Turnout's own figure, which opens what it is made of. */

@@ -2,16 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { MonthAccounting } from '../../../domain/accounting';
-import { type PayslipReconciliation, reconcilePayslip } from '../../../domain/payslip';
+import { reconcilePayslip } from '../../../domain/payslip';
 import { formatTimestamp } from '../../../shared/i18n/format-date';
 import { useRootNavigation } from '../../../shared/navigation/routes';
-import { Badge } from '../../../shared/ui/Badge';
 import { ListRow } from '../../../shared/ui/ListRow';
 import { useNow } from '../../../state/clock-hooks';
 import { useAccountState } from '../../../state/context';
-import { usePayslipCheck } from '../../../state/pay-hooks';
+import { useCurrency, usePayslipCheck } from '../../../state/pay-hooks';
 import { selectTimeZone } from '../../../state/selectors';
-import { DifferenceBadge } from './DifferenceBadge';
+import { describeReconciliation } from './payslip-texts';
 
 export function PayslipRow({ accounting }: { accounting: MonthAccounting }): ReactElement {
   const { t } = useTranslation('pay');
@@ -19,22 +18,24 @@ export function PayslipRow({ accounting }: { accounting: MonthAccounting }): Rea
   const now = useNow();
   const timeZone = useAccountState(selectTimeZone);
   const check = usePayslipCheck(accounting.month);
+  const currency = useCurrency();
+  const openCheck = (): void => navigation.navigate('PayslipCheck', { month: accounting.month });
+  if (check === null)
+    return (
+      <ListRow icon="receipt_long" title={t('payslip.title')} subtitle={t('payslip.prompt')} onPress={openCheck} />
+    );
+
+  const reconciliation = reconcilePayslip(accounting, check.paidAmounts);
   return (
     <ListRow
-      icon="receipt_long"
+      icon={reconciliation.status === 'matches' ? 'check_circle' : 'receipt_long'}
+      variant={reconciliation.netDifference < 0 ? 'danger' : 'default'}
       title={t('payslip.title')}
-      subtitle={
-        check ? t('payslip.checkedAt', { time: formatTimestamp(check.checkedAt, now, timeZone) }) : t('payslip.prompt')
-      }
-      trailing={check && <ResultBadge {...reconcilePayslip(accounting, check.paidAmounts)} />}
-      onPress={() => navigation.navigate('PayslipCheck', { month: accounting.month })}
+      subtitle={t('payslip.checkedAt', { time: formatTimestamp(check.checkedAt, now, timeZone) })}
+      value={describeReconciliation(reconciliation, currency)}
+      valueVariant="strong"
+      hasChevron
+      onPress={openCheck}
     />
   );
-}
-
-function ResultBadge({ status, netDifference }: PayslipReconciliation): ReactElement {
-  const { t } = useTranslation('pay');
-  if (status === 'matches' || netDifference !== 0) return <DifferenceBadge difference={netDifference} />;
-  if (status === 'differs') return <Badge variant="warning" label={t('payslip.differs')} />;
-  return <Badge variant="neutral" label={t('payslip.incomplete')} />;
 }

@@ -12,6 +12,7 @@ export const pay = {
     includesFutureDays: 'Allowances include the days still to come this month.',
     noRatesTitle: 'No rates set.',
     noRatesMessage: 'Add your allowances and withholding rate in Pay rules.',
+    laterRatesMessage: 'Your rates apply from {{date}}. Add rules for this month in Pay rules.',
     setRates: 'Set rates',
   },
   estimate: {

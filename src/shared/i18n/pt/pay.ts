@@ -14,6 +14,7 @@ export const pay: typeof english = {
     includesFutureDays: 'Os abonos incluem os dias que ainda faltam neste mês.',
     noRatesTitle: 'Sem valores definidos.',
     noRatesMessage: 'Indique os abonos e a taxa de retenção nas regras de pagamento.',
+    laterRatesMessage: 'Os seus valores só se aplicam desde {{date}}. Crie regras de pagamento para este mês.',
     setRates: 'Definir valores',
   },
   estimate: {
