@@ -10,17 +10,18 @@ export function BalanceRow({ year }: { year: number }): ReactElement {
   const { t } = useTranslation('holidays');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const entitlement = useEntitlementDays(year);
-  const { confirmedDayCount: confirmed, plannedDayCount: planned, remainingDayCount } = useLeaveBalance(year);
+  const { confirmedDayCount, plannedDayCount, remainingDayCount } = useLeaveBalance(year);
+  const bookedDayCount = confirmedDayCount + plannedDayCount;
 
   const texts =
     entitlement === null
-      ? { title: t('balance.booked', { count: confirmed + planned }), subtitle: t('balance.setEntitlement', { year }) }
+      ? { title: t('balance.booked', { count: bookedDayCount }), subtitle: t('balance.setEntitlement', { year }) }
       : {
           title: t(remainingDayCount < 0 ? 'balance.overOf' : 'balance.leftOf', {
             count: Math.abs(remainingDayCount),
             entitlement,
           }),
-          subtitle: t('balance.detail', { year, confirmed, planned }),
+          subtitle: t('balance.bookedInYear', { year, count: bookedDayCount }),
         };
 
   return (

@@ -10,7 +10,7 @@ import { formatDateRange } from '../../shared/i18n/format-date';
 import { spacing } from '../../shared/theme/tokens';
 import { Card } from '../../shared/ui/Card';
 import { ErrorState } from '../../shared/ui/ErrorState';
-import { Icon } from '../../shared/ui/Icon';
+import { IconButton } from '../../shared/ui/IconButton';
 import { ListRow } from '../../shared/ui/ListRow';
 import { OfflineBanner } from '../../shared/ui/OfflineBanner';
 import { RowGroup } from '../../shared/ui/RowGroup';
@@ -93,15 +93,22 @@ type BusiestPeriodRowProps = { period: BusiestPeriod; isFiltered: boolean; onPre
 
 function BusiestPeriodRow({ period, isFiltered, onPress }: BusiestPeriodRowProps): ReactElement {
   const { t } = useTranslation('holidays');
-  const people = t('depot.peopleAway', { count: period.peopleCount });
+  const title = t('depot.busiest', { range: formatDateRange(period) });
+  const subtitle = t('depot.peopleAway', { count: period.peopleCount });
   return (
     <ListRow
       icon="group"
-      title={t('depot.busiest', { range: formatDateRange(period) })}
-      subtitle={t(isFiltered ? 'depot.showEveryone' : 'depot.showOnlyAway', { people })}
-      hasChevron={false}
-      trailing={<Icon name={isFiltered ? 'close' : 'filter_list'} size={20} color="secondary" />}
-      onPress={onPress}
+      title={title}
+      subtitle={subtitle}
+      control={
+        <IconButton
+          icon={isFiltered ? 'close' : 'filter_list'}
+          color="accent"
+          label={t(isFiltered ? 'depot.showEveryone' : 'depot.showOnlyAway')}
+          onPress={onPress}
+        />
+      }
+      style={styles.busiestRow}
     />
   );
 }
@@ -109,5 +116,6 @@ function BusiestPeriodRow({ period, isFiltered, onPress }: BusiestPeriodRowProps
 const styles = StyleSheet.create({
   container: { flex: 1, gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   card: { flexShrink: 1, paddingHorizontal: spacing.xs, paddingVertical: spacing.xs },
+  busiestRow: { paddingRight: 0 },
   caption: { marginHorizontal: spacing.md, marginVertical: spacing.sm },
 });

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { type DateRange, getMonth, type IsoDate } from '../../domain/dates';
 import type { RootScreenProps } from '../../shared/navigation/routes';
-import { useFormHeader } from '../../shared/navigation/use-form-header';
 import { spacing } from '../../shared/theme/tokens';
 import { Banner } from '../../shared/ui/Banner';
 import { Button } from '../../shared/ui/Button';
@@ -31,12 +30,6 @@ export function HolidayFormScreen({ route: { params } }: RootScreenProps<'Holida
   const [month, setMonth] = useState(params.month ?? getMonth(holiday?.startDate ?? today));
   const { form, otherInputs, rangeError, deleteWithUndo } = useHolidayForm(holiday, params.startDate ?? null);
   const { range, isPickingEnd, status, sharedWithDepot } = form.values;
-
-  useFormHeader({
-    title: t(holiday === null ? 'form.newTitle' : 'form.editTitle'),
-    onSave: form.handleSubmit,
-    isSaving: false,
-  });
 
   function updateValues(changes: Partial<HolidayFormValues>): void {
     void form.setValues({ ...form.values, ...changes });

@@ -12,8 +12,8 @@ import { RowGroup } from '../../shared/ui/RowGroup';
 import { Screen } from '../../shared/ui/Screen';
 import { SectionHeader } from '../../shared/ui/SectionHeader';
 import { Stepper } from '../../shared/ui/Stepper';
-import { useToast } from '../../shared/ui/Toast';
 import { useRunWrite } from '../../shared/ui/use-run-write';
+import { useUndoToast } from '../../shared/ui/use-undo-toast';
 import { useCalendarInputs } from '../../state/calendar-hooks';
 import { useToday } from '../../state/clock-hooks';
 import { useAccount, useAccountState } from '../../state/context';
@@ -105,19 +105,16 @@ function useLeaveOptions(year: number, maxLeaveDayCount: number): LeaveOption[] 
 
 /** Adds a planned, private holiday and offers Undo. Calls made during a save are ignored. */
 function useAddToPlan(): (range: DateRange) => void {
-  const { t } = useTranslation(['holidays', 'common']);
+  const { t } = useTranslation('holidays');
   const account = useAccount();
   const runWrite = useRunWrite();
-  const showToast = useToast();
+  const showUndoToast = useUndoToast();
   const isSavingRef = useRef(false);
 
   async function addHoliday(range: DateRange): Promise<void> {
     const fields = { id: createUuid(), ...range, status: 'planned', sharedWithDepot: false } as const;
     const holiday = await saveHoliday(account, fields, null);
-    showToast(t('planner.added', { range: formatDateRange(range) }), {
-      label: t('common:actions.undo'),
-      onPress: () => runWrite(() => deleteHoliday(account, holiday)),
-    });
+    showUndoToast(t('planner.added', { range: formatDateRange(range) }), () => deleteHoliday(account, holiday));
   }
 
   return (range) => {

@@ -9,8 +9,9 @@ import { resolveDay } from '../../domain/resolve-days';
 import { synchronizeHolidays } from '../../services/holiday-sync';
 import { useRootNavigation } from '../../shared/navigation/routes';
 import { spacing } from '../../shared/theme/tokens';
+import { Banner } from '../../shared/ui/Banner';
 import { Card } from '../../shared/ui/Card';
-import { EmptyState } from '../../shared/ui/EmptyState';
+import { ListRow } from '../../shared/ui/ListRow';
 import { OfflineBanner } from '../../shared/ui/OfflineBanner';
 import { RowGroup } from '../../shared/ui/RowGroup';
 import { screenStyles } from '../../shared/ui/Screen';
@@ -18,6 +19,7 @@ import { SectionHeader } from '../../shared/ui/SectionHeader';
 import { Text } from '../../shared/ui/Text';
 import { useCalendarInputs } from '../../state/calendar-hooks';
 import { useAccount } from '../../state/context';
+import { getRequestedHoliday } from '../../state/holiday-requests';
 import { useIsOnline } from '../../state/network-hooks';
 import { BalanceRow } from './BalanceRow';
 import { HolidayRow } from './HolidayRow';
@@ -36,7 +38,11 @@ export function PlanView({ month, onChangeMonth }: MonthProps): ReactElement {
   // Only synchronizeHolidays fetches, because each response has to be merged with the unsent edits.
   const { dataUpdatedAt, isError } = useQuery({ ...createHolidaysQuery(account.api), enabled: false });
   const refresh = useMutation({ mutationFn: () => synchronizeHolidays(account) });
-  const refusedRequests = [...useHolidayRequests().values()].filter(({ outcome }) => outcome.status === 'failed');
+  const requests = [...useHolidayRequests().values()];
+  const refusedRequests = requests.filter(({ outcome }) => outcome.status === 'failed');
+  const pendingDeletionCount = requests.filter(
+    (request) => request.outcome.status === 'pending' && getRequestedHoliday(request) === null,
+  ).length;
   const year = getYear(month);
 
   function openForm(date: IsoDate): void {
@@ -55,15 +61,20 @@ export function PlanView({ month, onChangeMonth }: MonthProps): ReactElement {
       ))}
       <RowGroup>
         <BalanceRow year={year} />
-        <LeavePlannerRow year={year} />
       </RowGroup>
       <Card style={styles.calendar}>
         <RangeCalendar month={month} onChangeMonth={onChangeMonth} inputs={inputs} onSelectDate={openForm} />
         <Text variant="footnote" color="secondary" style={styles.legend}>
-          {t('legend')}. {t('workingDayLegend')}
+          {`${t('legend')}\n${t('workingDayLegend')}`}
         </Text>
       </Card>
       <HolidayList year={year} />
+      {pendingDeletionCount > 0 && (
+        <Banner icon="cloud_upload" message={t('sync.pendingDeletions', { count: pendingDeletionCount })} />
+      )}
+      <RowGroup>
+        <LeavePlannerRow year={year} />
+      </RowGroup>
     </ScrollView>
   );
 }
@@ -72,7 +83,11 @@ function HolidayList({ year }: { year: number }): ReactElement {
   const { t } = useTranslation('holidays');
   const holidays = useCalendarInputs().holidays.filter((holiday) => intersectRanges(holiday, getYearRange(year)));
   if (holidays.length === 0) {
-    return <EmptyState icon="beach_access" title={t('plan.emptyTitle', { year })} message={t('plan.emptyMessage')} />;
+    return (
+      <RowGroup>
+        <ListRow icon="calendar_add_on" title={t('plan.emptyTitle', { year })} subtitle={t('plan.emptyMessage')} />
+      </RowGroup>
+    );
   }
   return (
     <>

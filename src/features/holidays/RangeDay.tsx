@@ -16,7 +16,7 @@ import { Text } from '../../shared/ui/Text';
 import { Touchable } from '../../shared/ui/Touchable';
 import { getHolidayStyle } from './holiday-style';
 
-const BAND_HEIGHT = 32;
+const BAND_HEIGHT = 40;
 const BAND_END_INSET = 3;
 
 /** The added fields are optional because the library's type for a day component requires it. */
@@ -39,6 +39,7 @@ export function RangeDay({ marking = {} }: { marking?: RangeMarking }): ReactEle
 
   const { date, holiday, actual } = day;
   const { background, border } = getDayColors(colors, actual);
+  const barColor = selection ? colors.accent.foreground : (border ?? background);
   const remarks = [
     isToday ? t('common:dates.today') : '',
     publicHolidayName ?? '',
@@ -64,7 +65,7 @@ export function RangeDay({ marking = {} }: { marking?: RangeMarking }): ReactEle
       >
         {formatDate(date, 'day')}
       </Text>
-      {isWorkingDay(day) && <View style={[styles.bar, { backgroundColor: border ?? background }]} />}
+      {isWorkingDay(day) && <View style={[styles.bar, { backgroundColor: barColor }]} />}
     </Touchable>
   );
 }
@@ -88,7 +89,7 @@ function getNumberColor(colors: Colors, day: ResolvedDay, marking: RangeMarking)
 const styles = StyleSheet.create({
   // Seven cells share the width of a 320 pt screen.
   cell: { minWidth: 0, alignItems: 'center', overflow: 'hidden' },
-  band: { position: 'absolute', top: 2, height: BAND_HEIGHT, borderRadius: BAND_HEIGHT / 2 },
-  number: { marginTop: 'auto', marginBottom: 'auto', paddingBottom: 8 },
-  bar: { position: 'absolute', bottom: 4, width: 18, height: 4, borderRadius: radius.pill },
+  band: { position: 'absolute', top: 2, height: BAND_HEIGHT, borderRadius: radius.control },
+  number: { marginTop: 'auto', marginBottom: 'auto', paddingBottom: 6 },
+  bar: { position: 'absolute', bottom: 8, width: 16, height: 4, borderRadius: radius.pill },
 });

@@ -21,22 +21,13 @@ export function RefusedChangeCard({ request }: { request: QueuedRequest }): Reac
   const { t } = useTranslation('holidays');
   const account = useAccount();
   const runWrite = useRunWrite();
-  const requestedHoliday = getRequestedHoliday(request);
   const currentHoliday = useAccountState((state) => state.holidays.find(({ id }) => id === request.subjectId));
 
   return (
     <Card style={styles.card}>
       <Banner variant="danger" icon="sync_problem" message={getFailureMessage(request) ?? undefined} />
-      <View>
-        <Text weight="semibold">
-          {requestedHoliday
-            ? t('sync.refusedSave', { holiday: describeVersion(requestedHoliday) })
-            : t('sync.refusedDeletion')}
-        </Text>
-        <Text color="secondary">
-          {currentHoliday ? t('sync.current', { holiday: describeVersion(currentHoliday) }) : t('sync.currentMissing')}
-        </Text>
-      </View>
+      <HolidayVersion label={t('sync.refusedVersion')} holiday={getRequestedHoliday(request)} />
+      <HolidayVersion label={t('sync.currentVersion')} holiday={currentHoliday ?? null} />
       <View style={styles.buttons}>
         <Button
           variant="secondary"
@@ -56,8 +47,18 @@ export function RefusedChangeCard({ request }: { request: QueuedRequest }): Reac
   );
 }
 
-function describeVersion(holiday: Holiday): string {
-  return `${describeHoliday(holiday)}, ${formatVisibility(holiday)}`;
+function HolidayVersion({ label, holiday }: { label: string; holiday: Holiday | null }): ReactElement {
+  const { t } = useTranslation('holidays');
+  return (
+    <View accessible>
+      <Text variant="caption" color="secondary">
+        {label}
+      </Text>
+      <Text weight="semibold">
+        {holiday === null ? t('sync.deletedVersion') : `${describeHoliday(holiday)}, ${formatVisibility(holiday)}`}
+      </Text>
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

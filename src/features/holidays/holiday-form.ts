@@ -1,4 +1,5 @@
 import i18next from 'i18next';
+import { z } from 'zod';
 
 import { countDays, type DateRange, type IsoDate } from '../../domain/dates';
 import type { Holiday } from '../../domain/holiday';
@@ -47,4 +48,11 @@ export function validateRange(range: DateRange | null, otherHolidays: readonly H
   if (countDays(range) > MAX_HOLIDAY_DAYS) return i18next.t('holidays:form.tooLong', { limit: MAX_HOLIDAY_DAYS });
   const overlappingHoliday = findOverlappingHoliday(otherHolidays, range);
   return overlappingHoliday && i18next.t('holidays:form.overlap', { range: formatDateRange(overlappingHoliday) });
+}
+
+export function createHolidayFormSchema(otherHolidays: readonly Holiday[]): z.ZodType {
+  return z.custom<HolidayFormValues>().superRefine(({ range }, context) => {
+    const message = validateRange(range, otherHolidays);
+    if (message !== null) context.addIssue({ code: 'custom', path: ['range'], message });
+  });
 }

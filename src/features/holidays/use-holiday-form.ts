@@ -1,18 +1,18 @@
-import { type FormikProps, useFormik } from 'formik';
-import { useMemo, useRef, useState } from 'react';
+import type { FormikProps } from 'formik';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 
 import type { IsoDate } from '../../domain/dates';
 import type { Holiday } from '../../domain/holiday';
 import type { CalendarInputs } from '../../domain/resolved-day';
+import { useRecordForm } from '../../shared/navigation/use-record-form';
 import { useToast } from '../../shared/ui/Toast';
-import { useDiscardGuard } from '../../shared/ui/use-discard-guard';
-import { useRunWrite } from '../../shared/ui/use-run-write';
+import { useUndoToast } from '../../shared/ui/use-undo-toast';
 import { useCalendarInputs } from '../../state/calendar-hooks';
 import { useAccount } from '../../state/context';
 import { deleteHoliday, saveHoliday } from '../../state/holiday-actions';
-import { createFormValues, type HolidayFormValues, validateRange } from './holiday-form';
+import { createFormValues, createHolidayFormSchema, type HolidayFormValues, validateRange } from './holiday-form';
 
 type HolidayForm = {
   form: FormikProps<HolidayFormValues>;
@@ -24,54 +24,32 @@ type HolidayForm = {
 
 /** `holiday` is null for a new one. Its revision is the base of the edit. */
 export function useHolidayForm(holiday: Holiday | null, startDate: IsoDate | null): HolidayForm {
-  const { t } = useTranslation(['holidays', 'common']);
+  const { t } = useTranslation('holidays');
   const account = useAccount();
   const showToast = useToast();
-  const runWrite = useRunWrite();
+  const showUndoToast = useUndoToast();
   const inputs = useCalendarInputs();
   const [id] = useState(() => holiday?.id ?? createUuid());
   const otherInputs = useMemo(
     () => ({ ...inputs, holidays: inputs.holidays.filter((other) => other.id !== id) }),
     [inputs, id],
   );
-  const isWritingRef = useRef(false);
 
-  /** A second write from a double tap would name a stale revision. */
-  function writeOnce(write: () => Promise<void>): void {
-    if (isWritingRef.current) return;
-    isWritingRef.current = true;
-    runWrite(async () => {
-      await write().catch((error: unknown) => {
-        isWritingRef.current = false;
-        throw error;
-      });
-      leaveScreen();
-    });
-  }
-
-  const form = useFormik<HolidayFormValues>({
+  const { form, writeAndClose } = useRecordForm<HolidayFormValues>({
+    title: t(holiday === null ? 'form.newTitle' : 'form.editTitle'),
     initialValues: createFormValues(holiday, startDate),
-    validate({ range }) {
-      const error = validateRange(range, otherInputs.holidays);
-      return error === null ? {} : { range: error };
-    },
-    onSubmit({ range, status, sharedWithDepot }) {
+    schema: createHolidayFormSchema(otherInputs.holidays),
+    async saveRecord({ range, status, sharedWithDepot }) {
       if (range === null) return;
-      writeOnce(async () => {
-        await saveHoliday(account, { id, ...range, status, sharedWithDepot }, holiday?.revision ?? null);
-        showToast(t('form.saved'));
-      });
+      await saveHoliday(account, { id, ...range, status, sharedWithDepot }, holiday?.revision ?? null);
+      showToast(t('form.saved'));
     },
   });
-  const leaveScreen = useDiscardGuard(form.dirty);
 
   function deleteWithUndo(deletedHoliday: Holiday): void {
-    writeOnce(async () => {
+    writeAndClose(async () => {
       await deleteHoliday(account, deletedHoliday);
-      showToast(t('form.deleted'), {
-        label: t('common:actions.undo'),
-        onPress: () => runWrite(() => saveHoliday(account, deletedHoliday, null)),
-      });
+      showUndoToast(t('form.deleted'), () => saveHoliday(account, deletedHoliday, null));
     });
   }
 

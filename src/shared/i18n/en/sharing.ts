@@ -2,7 +2,7 @@ export const sharing = {
   title: 'Sharing',
   offlineTitle: 'You are offline',
   offlineMessage: 'Connect to see and change what you share.',
-  neverShared: 'Notes, photos, descriptions, reasons for absence and pay are never shared.',
+  neverShared: 'Neither option shares your notes, photos, pay or reasons for absence.',
   upload: {
     sent: 'Your days were last sent {{time}}.',
     pending: 'Your days have not been sent yet.',

@@ -4,7 +4,7 @@ export const sharing: typeof english = {
   title: 'Partilha',
   offlineTitle: 'Está sem ligação',
   offlineMessage: 'Ligue-se para ver e alterar o que partilha.',
-  neverShared: 'Notas, fotografias, descrições, motivos de ausência e remuneração nunca são partilhados.',
+  neverShared: 'Nenhuma das opções partilha notas, fotografias, remuneração ou motivos de ausência.',
   upload: {
     sent: 'Último envio dos seus dias: {{time}}.',
     pending: 'Os seus dias ainda não foram enviados.',

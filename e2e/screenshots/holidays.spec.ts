@@ -1,0 +1,110 @@
+import type { Page } from '@playwright/test';
+
+import { formatDateRange, formatMonth } from '../../src/shared/i18n/format-date';
+import { captureScreen } from '../support/capture-screen';
+import { expect, test } from '../support/fixtures';
+import { openMoreRow, pressDay, putHoliday, showDepotHolidays } from '../support/holidays';
+import { launchSignedIn, setOnline } from '../support/phone';
+import { createAccount, createDepot } from '../support/server';
+import { translate } from '../support/translate';
+
+const SETTINGS = { leaveEntitlements: { 2026: 22 } };
+
+const COLLEAGUE_HOLIDAYS = [
+  { name: 'Ana Teles', startDate: '2026-02-23', endDate: '2026-03-08' },
+  { name: 'Carlos Brito', startDate: '2026-03-13', endDate: '2026-03-26' },
+  { name: 'Joana Silva', startDate: '2026-03-15', endDate: '2026-03-24', status: 'planned' },
+  { name: 'Luís Faria', startDate: '2026-03-30', endDate: '2026-04-10' },
+  { name: 'Marta Reis', startDate: '2026-03-10', endDate: '2026-03-12', status: 'planned' },
+] as const;
+
+function pressButton(page: Page, name: string) {
+  return page.getByRole('button', { name }).click();
+}
+
+async function createAccountWithPlan(depotName?: string) {
+  const account = await createAccount({ depotName });
+  const holiday = await putHoliday(account, { startDate: '2026-03-23', endDate: '2026-03-29' });
+  await putHoliday(account, { startDate: '2026-03-12', endDate: '2026-03-17', status: 'planned' });
+  await putHoliday(account, { startDate: '2026-07-06', endDate: '2026-07-15', sharedWithDepot: false });
+  return { account, holiday };
+}
+
+test('first holiday', async ({ page }) => {
+  await launchSignedIn(page);
+  await openMoreRow(page, translate('holidays:title'));
+  await captureScreen(page, 'holidays-empty');
+
+  await pressButton(page, translate('holidays:balance.setEntitlement', { year: 2026 }));
+  await captureScreen(page, 'holidays-entitlement');
+
+  await pressButton(page, translate('common:actions.save'));
+  await pressButton(page, translate('holidays:add'));
+  await pressDay(page, '2026-03-17');
+  await pressDay(page, '2026-03-19');
+  await expect(page.getByText(translate('common:status.saved'))).toBeHidden({ timeout: 10_000 });
+  await captureScreen(page, 'holiday-form');
+});
+
+test('plan with pending and refused changes', async ({ page }) => {
+  const { account, holiday } = await createAccountWithPlan();
+  await launchSignedIn(page, { account, settings: SETTINGS });
+  await openMoreRow(page, translate('holidays:title'));
+  await expect(page.getByText(formatDateRange(holiday))).toBeVisible();
+  await captureScreen(page, 'holidays-plan');
+
+  await setOnline(page, false);
+  await pressDay(page, holiday.startDate);
+  await pressDay(page, '2026-03-16');
+  await captureScreen(page, 'holiday-form-overlap');
+
+  await pressDay(page, '2026-03-02');
+  await pressDay(page, '2026-03-05');
+  await pressButton(page, translate('common:actions.save'));
+  await page.getByText(translate('holidays:sync.pending')).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'holidays-pending');
+
+  await putHoliday(account, { ...holiday, endDate: '2026-03-27' });
+  await setOnline(page, true);
+  await page.getByText(translate('errors:holiday_conflict')).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'holidays-conflict');
+});
+
+test('depot', async ({ page }) => {
+  const depotName = await createDepot();
+  const { account } = await createAccountWithPlan(depotName);
+  for (const { name, ...fields } of COLLEAGUE_HOLIDAYS) {
+    await putHoliday(await createAccount({ name, depotName }), fields);
+  }
+  await launchSignedIn(page, { account, settings: SETTINGS });
+  await openMoreRow(page, translate('holidays:title'));
+  await setOnline(page, false);
+  await showDepotHolidays(page);
+  await expect(page.getByText(translate('holidays:depot.offlineTitle'))).toBeVisible();
+  await captureScreen(page, 'holidays-depot-unloaded');
+
+  await setOnline(page, true);
+  await expect(page.getByRole('img', { name: /^MR/ })).toBeVisible();
+  await setOnline(page, false);
+  await captureScreen(page, 'holidays-depot');
+});
+
+test('year view and leave planner', async ({ page }) => {
+  const { account } = await createAccountWithPlan();
+  await launchSignedIn(page, { account, settings: SETTINGS });
+  await pressButton(
+    page,
+    `${formatMonth('2026-03', 'withYear')}, ${translate('calendar:rotationWeek', { week: 3, weekCount: 6 })}`,
+  );
+  await pressButton(page, translate('calendar:picker.openYear', { year: 2026 }));
+  await captureScreen(page, 'year-view');
+
+  await page
+    .getByRole('button', { name: /^[^.]*25[^.]*2026/ })
+    .last()
+    .scrollIntoViewIfNeeded();
+  await captureScreen(page, 'year-view-public-holidays');
+
+  await pressButton(page, translate('holidays:planner.subtitle'));
+  await captureScreen(page, 'leave-planner');
+});
