@@ -3,6 +3,7 @@ import ICAL from 'ical.js';
 
 import { getDateAt, toInstant } from '../../src/domain/time-zone';
 import { createOverride, TIME_ZONE } from '../../test/factories/calendar';
+import { setTimeField } from '../support/calendar';
 import { expect, test } from '../support/fixtures';
 import { openMoreRow } from '../support/holidays';
 import { launchSignedIn, openUrl } from '../support/phone';
@@ -31,9 +32,7 @@ test('the feed follows a recorded change', async ({ page }) => {
   await openUrl(page, `turnout://day/${today}`);
   await page.getByRole('button', { name: 'Edit change' }).click();
 
-  await page.getByRole('button', { name: /^End,/ }).click();
-  await page.getByLabel('Time picker').fill('19:47');
-  await page.getByRole('button', { name: 'Done' }).click();
+  await setTimeField(page, 'End', '19:47');
   await page.getByRole('button', { name: 'Save' }).click();
 
   await expect.poll(() => fetchEndInstants(url)).toContain(toInstant(today, '19:47', TIME_ZONE));

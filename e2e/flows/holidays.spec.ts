@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
+import { getDayCell } from '../support/calendar';
 import { expect, test } from '../support/fixtures';
-import { openMoreRow, pressDay, putHoliday, showDepotHolidays } from '../support/holidays';
+import { openMoreRow, putHoliday, showDepotHolidays } from '../support/holidays';
 import { launchSignedIn, restartApp, setOnline } from '../support/phone';
 import { createAccount, createDepot } from '../support/server';
 
@@ -12,8 +13,8 @@ async function openHolidaysAs(page: Page, name: string, depotName: string) {
 }
 
 async function addSharedHoliday(page: Page, startDate: string, endDate: string) {
-  await pressDay(page, startDate);
-  await pressDay(page, endDate);
+  await getDayCell(page, startDate).click();
+  await getDayCell(page, endDate).click();
   await page.getByRole('switch', { name: 'Share with the depot' }).click();
   await page.getByRole('button', { name: 'Save' }).click();
 }

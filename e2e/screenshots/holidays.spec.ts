@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import { formatDateRange, formatMonth } from '../../src/shared/i18n/format-date';
+import { formatDate, formatDateRange, formatMonth } from '../../src/shared/i18n/format-date';
+import { getDayCell } from '../support/calendar';
 import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
-import { openMoreRow, pressDay, putHoliday, showDepotHolidays } from '../support/holidays';
+import { openMoreRow, putHoliday, showDepotHolidays } from '../support/holidays';
 import { launchSignedIn, setOnline } from '../support/phone';
 import { createAccount, createDepot } from '../support/server';
 import { translate } from '../support/translate';
@@ -40,8 +41,8 @@ test('first holiday', async ({ page }) => {
 
   await pressButton(page, translate('common:actions.save'));
   await pressButton(page, translate('holidays:add'));
-  await pressDay(page, '2026-03-17');
-  await pressDay(page, '2026-03-19');
+  await getDayCell(page, '2026-03-17').click();
+  await getDayCell(page, '2026-03-19').click();
   await expect(page.getByText(translate('common:status.saved'))).toBeHidden({ timeout: 10_000 });
   await captureScreen(page, 'holiday-form');
 });
@@ -54,12 +55,12 @@ test('plan with pending and refused changes', async ({ page }) => {
   await captureScreen(page, 'holidays-plan');
 
   await setOnline(page, false);
-  await pressDay(page, holiday.startDate);
-  await pressDay(page, '2026-03-16');
+  await getDayCell(page, holiday.startDate).click();
+  await getDayCell(page, '2026-03-16').click();
   await captureScreen(page, 'holiday-form-overlap');
 
-  await pressDay(page, '2026-03-02');
-  await pressDay(page, '2026-03-05');
+  await getDayCell(page, '2026-03-02').click();
+  await getDayCell(page, '2026-03-05').click();
   await pressButton(page, translate('common:actions.save'));
   await page.getByText(translate('holidays:sync.pending')).scrollIntoViewIfNeeded();
   await captureScreen(page, 'holidays-pending');
@@ -99,10 +100,7 @@ test('year view and leave planner', async ({ page }) => {
   await pressButton(page, translate('calendar:picker.openYear', { year: 2026 }));
   await captureScreen(page, 'year-view');
 
-  await page
-    .getByRole('button', { name: /^[^.]*25[^.]*2026/ })
-    .last()
-    .scrollIntoViewIfNeeded();
+  await page.getByRole('button', { name: formatDate('2026-12-25', 'full') }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'year-view-public-holidays');
 
   await pressButton(page, translate('holidays:planner.subtitle'));

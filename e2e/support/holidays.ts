@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 
 import type { Holiday } from '../../src/api/generated/types.gen';
-import { formatDate } from '../../src/shared/i18n/format-date';
 import { sendApiRequest, type StaffAccount } from './server';
 import { translate } from './translate';
 
@@ -26,10 +25,6 @@ export async function putHoliday({ token }: StaffAccount, fields: HolidayFields)
 export async function openMoreRow(page: Page, title: string) {
   await page.getByRole('tab', { name: translate('common:tabs.more') }).click();
   await page.getByRole('button', { name: new RegExp(`^${title}`) }).click();
-}
-
-export function pressDay(page: Page, date: string) {
-  return page.getByRole('button', { name: new RegExp(`^${formatDate(date, 'full')}`) }).click();
 }
 
 export function showDepotHolidays(page: Page) {

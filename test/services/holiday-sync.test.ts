@@ -3,7 +3,6 @@ import { calculateYearTotals } from '../../src/domain/totals';
 import { synchronizeAlarms } from '../../src/services/alarm-sync';
 import { synchronizeHolidays } from '../../src/services/holiday-sync';
 import type { Account } from '../../src/state/account';
-import { commitPersonalChange } from '../../src/state/commit';
 import {
   deleteHoliday,
   discardRefusedChanges,
@@ -12,10 +11,9 @@ import {
 } from '../../src/state/holiday-actions';
 import { listRequests } from '../../src/state/request-queue';
 import { selectCalendarInputs } from '../../src/state/selectors';
-import { buildDeleteStatement, buildPutStatement } from '../../src/storage/table';
-import { holidayTable } from '../../src/storage/tables/time-off';
 import { createHoliday } from '../factories/calendar';
 import { createTotalsInputs } from '../factories/pay';
+import { createArchive, restoreArchive } from '../support/backups';
 import { openTestAccount, restartTestAccount } from '../support/open-test-account';
 
 function getHolidays(account: Account) {
@@ -148,25 +146,26 @@ test('a stale deletion brings the holiday back', async () => {
   expect(getHolidays(account)).toEqual([otherVersion]);
 });
 
-describe('when a restore has replaced the holidays table', () => {
-  test("the server's plan replaces the restored one", async () => {
-    const { account, holiday } = await openAccountWithHoliday();
-    const statements = [
-      buildDeleteStatement(holidayTable, { id: holiday.id }),
-      buildPutStatement(holidayTable, createHoliday({ startDate: '2026-07-01' })),
-    ];
-    await commitPersonalChange(account, statements, ['holidays']);
+describe('after a restore', () => {
+  test("the server's plan replaces the restored one, which is not sent again", async () => {
+    const { holiday, server, ...phone } = await openAccountWithHoliday();
+    const archive = await createArchive(phone);
+    const newerHoliday = createHoliday({ startDate: '2026-07-01' });
+    server.holidays.setPlan(phone.account.userId, [newerHoliday]);
+    const { account } = await restoreArchive(phone, archive);
 
     await synchronizeHolidays(account);
 
-    expect(getHolidays(account)).toEqual([holiday]);
+    expect(getHolidays(account)).toEqual([newerHoliday]);
+    expect(server.holidays.getPlan(account.userId)).not.toContainEqual(holiday);
   });
 
-  test('an unsent holiday returns, even offline', async () => {
-    const { account, platform } = await openTestAccount();
-    platform.network.setOnline(false);
-    const holiday = await saveHoliday(account, createHoliday(), null);
-    await commitPersonalChange(account, [buildDeleteStatement(holidayTable, { id: holiday.id })], ['holidays']);
+  test('an unsent holiday that the backup lacks returns, even offline', async () => {
+    const phone = await openTestAccount();
+    const archive = await createArchive(phone);
+    phone.platform.network.setOnline(false);
+    const holiday = await saveHoliday(phone.account, createHoliday(), null);
+    const { account } = await restoreArchive(phone, archive);
 
     await expect(synchronizeHolidays(account)).rejects.toThrow(NetworkError);
 

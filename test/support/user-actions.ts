@@ -12,3 +12,8 @@ export async function fillFields(textsByLabel: Record<string, string>) {
     await fireEventAsync.changeText(await screen.findByLabelText(label), text);
   }
 }
+
+export async function openMoreRow(name: string) {
+  await fireEventAsync.press(await screen.findByLabelText(/^More/));
+  await pressControl(name);
+}

@@ -27,8 +27,8 @@ export function HolidayFormScreen({ route: { params } }: RootScreenProps<'Holida
   const today = useToday();
   // Read once: a change from another phone during the edit must make the save conflict, not be overwritten.
   const [holiday] = useState(() => store.getState().holidays.find(({ id }) => id === params.holidayId) ?? null);
-  const [month, setMonth] = useState(params.month ?? getMonth(holiday?.startDate ?? today));
-  const { form, otherInputs, rangeError, deleteWithUndo } = useHolidayForm(holiday, params.startDate ?? null);
+  const [month, setMonth] = useState(params.month ?? getMonth(holiday?.startDate ?? params.startDate ?? today));
+  const { form, otherInputs, rangeError, deleteWithUndo } = useHolidayForm(holiday, params);
   const { range, isPickingEnd, status, sharedWithDepot } = form.values;
 
   function updateValues(changes: Partial<HolidayFormValues>): void {

@@ -6,6 +6,7 @@ import { isInRange, type IsoDate } from '../../domain/dates';
 import type { LeaveOption } from '../../domain/leave';
 import { isWorkingDay } from '../../domain/resolve-days';
 import { formatDate, formatDateRange } from '../../shared/i18n/format-date';
+import { useTheme } from '../../shared/theme/ThemeProvider';
 import { spacing } from '../../shared/theme/tokens';
 import { Chip } from '../../shared/ui/Chip';
 import { RowContainer } from '../../shared/ui/RowContainer';
@@ -25,6 +26,8 @@ type LeaveOptionRowProps = {
 
 export function LeaveOptionRow({ option, publicHolidayNames, onAdd }: LeaveOptionRowProps): ReactElement {
   const { t } = useTranslation(['holidays', 'common']);
+  const { accent } = useTheme().colors;
+  const leaveDayStyle = { backgroundColor: accent.default, borderColor: accent.default, color: accent.foreground };
   const days = useResolvedDays(option.daysOffRange);
   const leaveText = formatDateRange(option.range);
   const names = days.flatMap(({ date }) => publicHolidayNames.get(date) ?? []);
@@ -35,7 +38,7 @@ export function LeaveOptionRow({ option, publicHolidayNames, onAdd }: LeaveOptio
         <View style={styles.texts}>
           <Text weight="semibold">{formatLeaveCost(option)}</Text>
           <Text variant="caption" color="secondary">
-            {t('planner.takeLeave', { leave: leaveText, off: formatDateRange(option.daysOffRange) })}
+            {t('planner.takeLeave', { range: leaveText })}
           </Text>
         </View>
         <Chip
@@ -48,18 +51,18 @@ export function LeaveOptionRow({ option, publicHolidayNames, onAdd }: LeaveOptio
         {days.map((day) => (
           <DayTile
             key={day.date}
-            category={isWorkingDay(day) && isInRange(day.date, option.range) ? 'holiday' : getDayCategory(day)}
+            category={getDayCategory(day)}
+            style={isWorkingDay(day) && isInRange(day.date, option.range) && leaveDayStyle}
             size={TILE_SIZE}
             label={formatDate(day.date, 'day')}
             ring={publicHolidayNames.has(day.date) ? 'publicHoliday' : null}
           />
         ))}
       </View>
-      {names.length > 0 && (
-        <Text variant="caption" color="secondary">
-          {t('planner.includes', { names: names.join(', ') })}
-        </Text>
-      )}
+      <Text variant="caption" color="secondary">
+        {t('form.offPeriod', { range: formatDateRange(option.daysOffRange) })}
+        {names.length > 0 && ` · ${names.join(', ')}`}
+      </Text>
     </RowContainer>
   );
 }

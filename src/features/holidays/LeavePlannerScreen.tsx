@@ -1,23 +1,20 @@
-import { type ReactElement, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { type ReactElement, useDeferredValue, useLayoutEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { v4 as createUuid } from 'uuid';
+import { StyleSheet } from 'react-native';
 
-import { addDays, type DateRange, getLaterDate, getYear, getYearRange } from '../../domain/dates';
+import { addDays, getLaterDate, getYear, getYearRange } from '../../domain/dates';
 import { findLeaveOptions, type LeaveOption } from '../../domain/leave';
-import { formatDateRange } from '../../shared/i18n/format-date';
-import type { RootScreenProps } from '../../shared/navigation/routes';
+import { type RootScreenProps, useRootNavigation } from '../../shared/navigation/routes';
+import { spacing } from '../../shared/theme/tokens';
 import { EmptyState } from '../../shared/ui/EmptyState';
 import { ListRow } from '../../shared/ui/ListRow';
 import { RowGroup } from '../../shared/ui/RowGroup';
 import { Screen } from '../../shared/ui/Screen';
 import { SectionHeader } from '../../shared/ui/SectionHeader';
 import { Stepper } from '../../shared/ui/Stepper';
-import { useRunWrite } from '../../shared/ui/use-run-write';
-import { useUndoToast } from '../../shared/ui/use-undo-toast';
 import { useCalendarInputs } from '../../state/calendar-hooks';
 import { useToday } from '../../state/clock-hooks';
-import { useAccount, useAccountState } from '../../state/context';
-import { deleteHoliday, saveHoliday } from '../../state/holiday-actions';
+import { useAccountState } from '../../state/context';
 import { usePublicHolidayNames } from '../../state/public-holidays';
 import { BalanceRow } from './BalanceRow';
 import { LeaveOptionRow } from './LeaveOptionRow';
@@ -49,6 +46,7 @@ export function LeavePlannerScreen({ navigation, route }: RootScreenProps<'Leave
         <BalanceRow year={year} />
         <ListRow
           title={label}
+          style={styles.stepperRow}
           control={
             <Stepper
               label={label}
@@ -67,9 +65,9 @@ export function LeavePlannerScreen({ navigation, route }: RootScreenProps<'Leave
 
 function LeaveOptionList({ year, maxLeaveDayCount }: { year: number; maxLeaveDayCount: number }): ReactElement {
   const { t } = useTranslation('holidays');
-  const options = useLeaveOptions(year, maxLeaveDayCount);
+  const options = useLeaveOptions(year, useDeferredValue(maxLeaveDayCount));
   const publicHolidayNames = usePublicHolidayNames();
-  const addToPlan = useAddToPlan();
+  const navigation = useRootNavigation();
 
   if (options.length === 0) {
     return (
@@ -85,7 +83,7 @@ function LeaveOptionList({ year, maxLeaveDayCount }: { year: number; maxLeaveDay
             key={option.range.startDate}
             option={option}
             publicHolidayNames={publicHolidayNames}
-            onAdd={() => addToPlan(option.range)}
+            onAdd={() => navigation.navigate('HolidayForm', option.range)}
           />
         ))}
       </RowGroup>
@@ -103,23 +101,6 @@ function useLeaveOptions(year: number, maxLeaveDayCount: number): LeaveOption[] 
   }, [inputs, today, year, maxLeaveDayCount]);
 }
 
-/** Adds a planned, private holiday and offers Undo. Calls made during a save are ignored. */
-function useAddToPlan(): (range: DateRange) => void {
-  const { t } = useTranslation('holidays');
-  const account = useAccount();
-  const runWrite = useRunWrite();
-  const showUndoToast = useUndoToast();
-  const isSavingRef = useRef(false);
-
-  async function addHoliday(range: DateRange): Promise<void> {
-    const fields = { id: createUuid(), ...range, status: 'planned', sharedWithDepot: false } as const;
-    const holiday = await saveHoliday(account, fields, null);
-    showUndoToast(t('planner.added', { range: formatDateRange(range) }), () => deleteHoliday(account, holiday));
-  }
-
-  return (range) => {
-    if (isSavingRef.current) return;
-    isSavingRef.current = true;
-    runWrite(() => addHoliday(range).finally(() => (isSavingRef.current = false)));
-  };
-}
+const styles = StyleSheet.create({
+  stepperRow: { paddingVertical: spacing.xs },
+});

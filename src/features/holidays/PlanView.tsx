@@ -47,7 +47,7 @@ export function PlanView({ month, onChangeMonth }: MonthProps): ReactElement {
 
   function openForm(date: IsoDate): void {
     const { holiday } = resolveDay(inputs, date);
-    navigation.navigate('HolidayForm', holiday === null ? { month, startDate: date } : { holidayId: holiday.id });
+    navigation.navigate('HolidayForm', holiday === null ? { startDate: date } : { holidayId: holiday.id });
   }
 
   return (

@@ -4,22 +4,18 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getYear, type IsoMonth, listMonths } from '../../domain/dates';
-import { resolveDay } from '../../domain/resolve-days';
 import { type RootScreenProps, useRootNavigation } from '../../shared/navigation/routes';
-import { DayRow } from '../../shared/rotation/DayRow';
 import { spacing } from '../../shared/theme/tokens';
 import { Card } from '../../shared/ui/Card';
 import { IconButton } from '../../shared/ui/IconButton';
-import { ListRow } from '../../shared/ui/ListRow';
 import { RowGroup } from '../../shared/ui/RowGroup';
 import { Screen, screenStyles } from '../../shared/ui/Screen';
-import { SectionHeader } from '../../shared/ui/SectionHeader';
-import { useCalendarInputs } from '../../state/calendar-hooks';
 import { useToday } from '../../state/clock-hooks';
 import { useAccountState } from '../../state/context';
 import { usePublicHolidayNames } from '../../state/public-holidays';
 import { LeavePlannerRow } from './LeavePlannerRow';
 import { NoScheduleScreen } from './NoScheduleScreen';
+import { PublicHolidayList } from './PublicHolidayList';
 import { SmallMonth } from './SmallMonth';
 import { YearChips } from './YearChips';
 import { YearLegend } from './YearLegend';
@@ -93,30 +89,6 @@ function useMonthWidth(): number {
   const gridWidth = useSafeAreaFrame().width - left - right - 2 * (spacing.lg + CARD_PADDING);
   const columnCount = gridWidth >= 3 * MIN_MONTH_WIDTH ? 3 : 2;
   return Math.floor((gridWidth - (columnCount - 1) * MONTH_GAP) / columnCount);
-}
-
-function PublicHolidayList({ year }: { year: number }): ReactElement {
-  const { t } = useTranslation('holidays');
-  const navigation = useRootNavigation();
-  const inputs = useCalendarInputs();
-  const publicHolidays = [...usePublicHolidayNames()].filter(([date]) => getYear(date) === year);
-  return (
-    <>
-      <SectionHeader title={t('year.publicHolidays')} />
-      <RowGroup>
-        {publicHolidays.length === 0 && <ListRow icon="flag" title={t('year.noPublicHolidays', { year })} />}
-        {publicHolidays.map(([date, name]) => (
-          <DayRow
-            key={date}
-            date={date}
-            day={resolveDay(inputs, date).actual}
-            subtitle={name}
-            onPress={() => navigation.navigate('DayDetail', { date })}
-          />
-        ))}
-      </RowGroup>
-    </>
-  );
 }
 
 const styles = StyleSheet.create({

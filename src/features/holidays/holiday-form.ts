@@ -17,14 +17,15 @@ export type HolidayFormValues = Pick<Holiday, 'status' | 'sharedWithDepot'> & {
 
 type Selection = Pick<HolidayFormValues, 'range' | 'isPickingEnd'>;
 
-export function createFormValues(holiday: Holiday | null, startDate: IsoDate | null): HolidayFormValues {
+export function createFormValues(holiday: Holiday | null, initialDates: Partial<DateRange>): HolidayFormValues {
   if (holiday !== null) {
     const { status, sharedWithDepot } = holiday;
     const range = { startDate: holiday.startDate, endDate: holiday.endDate };
     return { range, isPickingEnd: false, status, sharedWithDepot };
   }
-  const range = startDate === null ? null : { startDate, endDate: startDate };
-  return { range, isPickingEnd: range !== null, status: 'planned', sharedWithDepot: false };
+  const { startDate, endDate } = initialDates;
+  const range = startDate === undefined ? null : { startDate, endDate: endDate ?? startDate };
+  return { range, isPickingEnd: range !== null && endDate === undefined, status: 'planned', sharedWithDepot: false };
 }
 
 /** The second tap ends the range, unless it is before the first. Any other tap starts a new range. */

@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 
-import type { IsoDate } from '../../domain/dates';
+import type { DateRange } from '../../domain/dates';
 import type { Holiday } from '../../domain/holiday';
 import type { CalendarInputs } from '../../domain/resolved-day';
 import { useRecordForm } from '../../shared/navigation/use-record-form';
@@ -23,7 +23,7 @@ type HolidayForm = {
 };
 
 /** `holiday` is null for a new one. Its revision is the base of the edit. */
-export function useHolidayForm(holiday: Holiday | null, startDate: IsoDate | null): HolidayForm {
+export function useHolidayForm(holiday: Holiday | null, initialDates: Partial<DateRange>): HolidayForm {
   const { t } = useTranslation('holidays');
   const account = useAccount();
   const showToast = useToast();
@@ -37,7 +37,7 @@ export function useHolidayForm(holiday: Holiday | null, startDate: IsoDate | nul
 
   const { form, writeAndClose } = useRecordForm<HolidayFormValues>({
     title: t(holiday === null ? 'form.newTitle' : 'form.editTitle'),
-    initialValues: createFormValues(holiday, startDate),
+    initialValues: createFormValues(holiday, initialDates),
     schema: createHolidayFormSchema(otherInputs.holidays),
     async saveRecord({ range, status, sharedWithDepot }) {
       if (range === null) return;

@@ -58,8 +58,8 @@ export type RootStackParamList = {
 
   // Holidays
   Holidays: undefined;
-  /** Edits `holidayId`, or else adds a holiday whose first day is `startDate`. */
-  HolidayForm: { holidayId?: string; month?: IsoMonth; startDate?: IsoDate };
+  /** Edits `holidayId`, or else adds a holiday with the given dates. */
+  HolidayForm: { holidayId?: string; month?: IsoMonth; startDate?: IsoDate; endDate?: IsoDate };
   LeavePlanner: { year: number };
 
   // Swaps

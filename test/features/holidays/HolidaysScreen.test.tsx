@@ -2,8 +2,8 @@ import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-nat
 
 import type { Holiday } from '../../../src/domain/holiday';
 import { createHoliday } from '../../factories/calendar';
-import { findAndPressButton, openMoreRow } from '../../support/more-tab';
 import { renderApp } from '../../support/render-app';
+import { openMoreRow, pressControl } from '../../support/user-actions';
 
 type Options = Parameters<typeof renderApp>[0];
 
@@ -25,8 +25,8 @@ async function openHolidays(holidays: Holiday[] = [], options: Options = {}) {
 }
 
 async function pickRange(startName: RegExp, endName: RegExp) {
-  await findAndPressButton(startName);
-  await findAndPressButton(endName);
+  await pressControl(startName);
+  await pressControl(endName);
 }
 
 test('a confirmed holiday shows as leave on Calendar', async () => {
@@ -54,7 +54,7 @@ test('a new holiday is planned and private', async () => {
   const { getServerPlan } = await openHolidays();
   await pickRange(/^Monday 9 March/, /^Friday 13 March/);
 
-  await findAndPressButton('Save');
+  await pressControl('Save');
 
   await waitFor(() =>
     expect(getServerPlan()).toMatchObject([{ endDate: '2026-03-13', status: 'planned', sharedWithDepot: false }]),
@@ -65,7 +65,7 @@ test('a range that overlaps another holiday is not saved', async () => {
   const { account } = await openHolidays([HOLIDAY]);
   await pickRange(/^Thursday 5 March/, /^Tuesday 10 March/);
 
-  await findAndPressButton('Save');
+  await pressControl('Save');
 
   expect(screen.getByText('These days overlap your holiday of 9–13 Mar')).toBeOnTheScreen();
   expect(account.store.getState().holidays).toHaveLength(1);
@@ -73,22 +73,22 @@ test('a range that overlaps another holiday is not saved', async () => {
 
 test('Undo brings a deleted holiday back', async () => {
   const { getServerPlan } = await openHolidays([HOLIDAY]);
-  await findAndPressButton('9–13 Mar');
-  await findAndPressButton('Delete holiday');
+  await pressControl('9–13 Mar');
+  await pressControl('Delete holiday');
   await waitFor(() => expect(getServerPlan()).toEqual([]));
 
-  await findAndPressButton('Undo');
+  await pressControl('Undo');
 
   await waitFor(() => expect(getServerPlan()).toMatchObject([{ id: HOLIDAY.id, status: 'confirmed' }]));
 });
 
 test('a change from another phone during an edit is explained, not overwritten', async () => {
   const { platform, account } = await openHolidays([HOLIDAY]);
-  await findAndPressButton('9–13 Mar');
+  await pressControl('9–13 Mar');
   const otherVersion = createHoliday({ id: HOLIDAY.id, startDate: '2026-03-16' });
   await act(async () => platform.server.holidays.setPlan(account.userId, [otherVersion]));
 
-  await findAndPressButton('Save');
+  await pressControl('Save');
 
   expect(await screen.findByText('This holiday was changed or deleted on another phone first.')).toBeOnTheScreen();
   expect(await screen.findByText('16 Mar, confirmed, private')).toBeOnTheScreen();
@@ -96,10 +96,10 @@ test('a change from another phone during an edit is explained, not overwritten',
 
 test('setting the entitlement shows the balance', async () => {
   await openHolidays([HOLIDAY], { settings: {} });
-  await findAndPressButton('Set your leave days for 2026');
-  await findAndPressButton('Increase Leave days');
+  await pressControl('Set your leave days for 2026');
+  await pressControl('Increase Leave days');
 
-  await findAndPressButton('Save');
+  await pressControl('Save');
 
   expect(await screen.findByText('18 days left of 23')).toBeOnTheScreen();
 });

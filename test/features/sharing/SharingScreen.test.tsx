@@ -1,7 +1,7 @@
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
-import { findAndPressButton, openMoreRow } from '../../support/more-tab';
 import { renderApp } from '../../support/render-app';
+import { openMoreRow, pressControl } from '../../support/user-actions';
 
 async function openSharing(options: Parameters<typeof renderApp>[0] = {}) {
   const { platform, account } = await renderApp(options);
@@ -31,9 +31,9 @@ test('a consent that cannot be sent stays off and says why', async () => {
 
 test("the share sheet gets the feed's full address", async () => {
   const { platform, getSharing } = await openSharing();
-  await findAndPressButton('Create address');
+  await pressControl('Create address');
 
-  await findAndPressButton('Share address');
+  await pressControl('Share address');
 
   expect(platform.documents.getSharedTexts()).toEqual([`https://api.example.com${getSharing().feed?.path}`]);
 });
@@ -45,9 +45,9 @@ test('a phone without the address can replace it', async () => {
       Object.assign(platform.server.sharing.getSharing(account.userId), { feed }),
   });
   await screen.findByText(/only on the phone that created it/);
-  await findAndPressButton('Replace address');
+  await pressControl('Replace address');
 
-  await findAndPressButton('Replace');
+  await pressControl('Replace');
 
   await screen.findByText('Address replaced');
   expect(screen.getByText(`https://api.example.com${getSharing().feed?.path}`)).toBeOnTheScreen();
