@@ -1,15 +1,13 @@
-import { type ReactElement, type ReactNode, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
-import { Animated, Easing, StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, useDeferredValue, useMemo } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 
 import { addMonths, type IsoMonth } from '../../domain/dates';
 import { getMonthIndex, getSwipeStep } from './month-paging';
+import { useSlidingPosition } from './use-sliding-position';
 
 /** Points of horizontal movement that start a swipe, and of vertical movement that rule one out. */
 const SWIPE_THRESHOLD = 12;
-const SLIDE_DURATION_MS = 220;
-/** The fraction of a page from which a month slides in after a jump over other months. */
-const JUMP_SLIDE_FRACTION = 0.2;
 
 type MonthPagerProps = {
   month: IsoMonth;
@@ -17,12 +15,20 @@ type MonthPagerProps = {
   width: number;
   renderMonth: (month: IsoMonth) => ReactNode;
   onChangeMonth: (month: IsoMonth) => void;
+  /** True from the start of a swipe until its pages come to rest. */
+  onSwipingChange: (isSwiping: boolean) => void;
 };
 
 /** The adjacent months are rendered at low priority ahead of a swipe, which then only moves them. */
-export function MonthPager({ month, width, renderMonth, onChangeMonth }: MonthPagerProps): ReactElement {
+export function MonthPager({
+  month,
+  width,
+  renderMonth,
+  onChangeMonth,
+  onSwipingChange,
+}: MonthPagerProps): ReactElement {
   const index = getMonthIndex(month);
-  const position = useSlidingPosition(index);
+  const { position, slideTo } = useSlidingPosition(index, () => onSwipingChange(false));
   const settledMonth = useDeferredValue<IsoMonth | null>(month, null);
   const preloadedMonths = settledMonth === null ? [] : [-1, 0, 1].map((step) => addMonths(settledMonth, step));
   const months = [...new Set([month, ...preloadedMonths])].sort();
@@ -31,10 +37,11 @@ export function MonthPager({ month, width, renderMonth, onChangeMonth }: MonthPa
     testID: 'month-swipe',
     activeOffsetX: [-SWIPE_THRESHOLD, SWIPE_THRESHOLD],
     failOffsetY: [-SWIPE_THRESHOLD, SWIPE_THRESHOLD],
+    onActivate: () => onSwipingChange(true),
     onUpdate: ({ translationX }) => position.setValue(index - translationX / width),
     onDeactivate: (event) => {
       const step = event.canceled ? 0 : getSwipeStep(event, width);
-      slideTo(position, index + step);
+      slideTo(index + step);
       if (step !== 0) onChangeMonth(addMonths(month, step));
     },
   });
@@ -69,28 +76,6 @@ function Page({ month, position, width, isCurrent, children }: PageProps): React
       {children}
     </Animated.View>
   );
-}
-
-/** The month index at the viewport's left edge, which slides to each new `index`. */
-function useSlidingPosition(index: number): Animated.Value {
-  const [position] = useState(() => new Animated.Value(index));
-  const previousIndexRef = useRef(index);
-  useEffect(() => {
-    const distance = index - previousIndexRef.current;
-    previousIndexRef.current = index;
-    if (Math.abs(distance) > 1) position.setValue(index - Math.sign(distance) * JUMP_SLIDE_FRACTION);
-    if (distance !== 0) slideTo(position, index);
-  }, [position, index]);
-  return position;
-}
-
-function slideTo(position: Animated.Value, index: number): void {
-  Animated.timing(position, {
-    toValue: index,
-    duration: SLIDE_DURATION_MS,
-    easing: Easing.out(Easing.cubic),
-    useNativeDriver: true,
-  }).start();
 }
 
 const styles = StyleSheet.create({

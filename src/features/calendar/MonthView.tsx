@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -23,6 +23,16 @@ export function MonthView({ month, source, onChangeMonth, onSelectDate }: MonthV
   const textScale = useAccountState((state) => state.settings.textScale);
   const insets = useSafeAreaInsets();
   const width = useSafeAreaFrame().width - insets.left - insets.right;
+
+  // A cell moves with the pointer, so the release that ends a swipe can also count as a press on it.
+  const isSwipingRef = useRef(false);
+  const selectDate = useCallback(
+    (date: IsoDate) => {
+      if (!isSwipingRef.current) onSelectDate(date);
+    },
+    [onSelectDate],
+  );
+
   return (
     <>
       <WeekdayNames />
@@ -30,14 +40,11 @@ export function MonthView({ month, source, onChangeMonth, onSelectDate }: MonthV
         month={month}
         width={width}
         onChangeMonth={onChangeMonth}
+        onSwipingChange={(isSwiping) => {
+          isSwipingRef.current = isSwiping;
+        }}
         renderMonth={(pageMonth) => (
-          <MonthGrid
-            month={pageMonth}
-            source={source}
-            width={width}
-            textScale={textScale}
-            onSelectDate={onSelectDate}
-          />
+          <MonthGrid month={pageMonth} source={source} width={width} textScale={textScale} onSelectDate={selectDate} />
         )}
       />
     </>
