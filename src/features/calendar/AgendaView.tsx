@@ -12,7 +12,7 @@ import { RowGroup } from '../../shared/ui/RowGroup';
 import { screenStyles } from '../../shared/ui/Screen';
 import { SectionHeader } from '../../shared/ui/SectionHeader';
 import { listAgendaWeeks } from './agenda-weeks';
-import { type CalendarDay, type CalendarSource, listCalendarDays } from './calendar-day';
+import { type CalendarSource, listCalendarDays } from './calendar-day';
 import { capitalizeClause, formatRotationWeek, listDayRemarks } from './calendar-texts';
 
 const WEEKS_PER_PAGE = 12;
