@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { captureScreen } from '../support/capture-screen';
-import { addNewTag, addNote, addPhotos, openDay } from '../support/day-records';
+import { addImageFiles, addNewTag, addNote, addPhotos, openDay } from '../support/day-records';
 import { expect, test } from '../support/fixtures';
 import { launchSignedIn, restartApp } from '../support/phone';
 import { translate } from '../support/translate';
@@ -48,6 +48,13 @@ test('photo permission', async ({ page }) => {
   await captureScreen(page, 'photo-add');
   await getButton(page, translate('records:photos.sources.camera')).click();
   await captureScreen(page, 'photo-denied');
+});
+
+test('damaged photo file', async ({ page }) => {
+  await addImageFiles(page, [{ name: 'damaged.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('no image data') }]);
+  await reopenDay(page);
+  await getButton(page, translate('records:photos.position', { position: 1, total: 1 })).click();
+  await captureScreen(page, 'photo-unreadable');
 });
 
 test('tags', async ({ page }) => {

@@ -47,11 +47,15 @@ export async function addNote(page: Page, text: string, kind: 'note' | 'observat
 
 export async function addPhotos(page: Page, count = 1) {
   const images = await Promise.all(Array.from({ length: count }, (_, index) => drawImage(page, 205 + index * 85)));
+  await addImageFiles(page, images);
+}
+
+export async function addImageFiles(page: Page, images: { name: string; mimeType: string; buffer: Buffer }[]) {
   await clickButton(page, translate('records:photos.add'));
   const fileChooser = page.waitForEvent('filechooser');
   await clickButton(page, translate('records:photos.sources.gallery'));
   await (await fileChooser).setFiles(images);
-  await page.getByText(translate('records:photos.added', { count })).waitFor();
+  await page.getByText(translate('records:photos.added', { count: images.length })).waitFor();
 }
 
 export async function addNewTag(page: Page, name: string) {
