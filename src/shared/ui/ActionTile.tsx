@@ -44,11 +44,11 @@ export function ActionTileRow({ children }: { children: ReactNode }): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   tile: {
     flexGrow: 1,
-    // Makes five tiles almost equal in width.
-    minWidth: '17%',
+    // Makes five tiles almost equal in width, and fits their Portuguese labels on one line at 320 pt.
+    minWidth: '15.5%',
     minHeight: 60,
     alignItems: 'center',
     justifyContent: 'center',

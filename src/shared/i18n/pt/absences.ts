@@ -10,7 +10,7 @@ export const absences: typeof english = {
   rowSubtitle: 'Ausência · {{code}}',
   extent: 'Duração',
   extents: { day: 'Dia inteiro', hours: 'Horas', range: 'Vários dias' },
-  code: 'Código de ausência',
+  code: 'Código',
   date: 'Data',
   firstDay: 'Primeiro dia',
   lastDay: 'Último dia',
