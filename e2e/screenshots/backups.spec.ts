@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { createOverride } from '../../test/factories/calendar';
-import { backUpNow, openBackups, signInOnNewPhone } from '../support/backups';
+import { openBackups, signInOnNewPhone } from '../support/backups';
 import { captureScreen } from '../support/capture-screen';
 import { addNewTag, addNote, addPhotos, openDay } from '../support/day-records';
 import { expect, test } from '../support/fixtures';
@@ -17,7 +17,7 @@ function pressButton(page: Page, name: string | RegExp) {
 /** Ends on Backups, with the automatic backups of yesterday and today. */
 async function launchWithBackups(page: Page) {
   const overrides = ['2026-03-10', '2026-03-11'].map((date) => createOverride({ date }));
-  const account = await launchSignedIn(page, { overrides, now: '2026-03-03T06:10:00Z' });
+  const account = await launchSignedIn(page, { overrides, now: '2026-03-03T18:10:00Z' });
   await openDay(page, '2026-03-10');
   await addPhotos(page, 3);
   await addNote(page, 'Held 95 min at North Junction.');
@@ -42,7 +42,7 @@ test('backups', async ({ page }) => {
   await launchWithBackups(page);
   await captureScreen(page, 'backups');
 
-  await pressButton(page, /06:10,/);
+  await pressButton(page, /18:10,/);
   await pressButton(page, translate('backups:detail.delete'));
   await captureScreen(page, 'backup-delete');
   await pressButton(page, translate('common:actions.cancel'));
@@ -64,12 +64,13 @@ test('backups', async ({ page }) => {
 
 test('failures', async ({ page }) => {
   await launchSignedIn(page);
-  await openBackups(page);
-  await backUpNow(page);
+  await openDay(page, '2026-03-10');
+  await addNote(page, 'Held 95 min at North Junction.');
   await setOnline(page, false);
+  await restartApp(page);
+  await openBackups(page);
   await pressButton(page, translate('backups:backUpNow'));
   await page.getByText(translate('backups:problems.offline')).waitFor();
-  await setClockTime(page, '2026-03-07T09:41:00Z');
   await captureScreen(page, 'backups-offline');
 
   const fileChooser = page.waitForEvent('filechooser');
@@ -78,6 +79,7 @@ test('failures', async ({ page }) => {
   await expect(page.getByText(translate('backups:restore.failed'))).toBeVisible();
   await captureScreen(page, 'backups-refused');
 
+  await setClockTime(page, '2026-03-07T09:41:00Z');
   await restartApp(page);
   await page.getByText(translate('backups:overdue.title', { count: 3 })).waitFor();
   await captureScreen(page, 'backups-overdue');

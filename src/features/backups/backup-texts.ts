@@ -6,6 +6,9 @@ import { formatByteCount } from '../../shared/i18n/format-number';
 import type { IconName } from '../../shared/ui/Icon';
 import type { BackupProblem } from '../../storage/backup-records';
 
+/** Keeps a count on the same line as its noun. */
+const NO_BREAK_SPACE = '\u00a0';
+
 export const CONTENT_KINDS = [
   { name: 'overrides', icon: 'edit' },
   { name: 'notes', icon: 'sticky_note_2' },
@@ -20,7 +23,7 @@ export const CONTENT_KINDS = [
 export function describeContents(contentCounts: Backup['contentCounts']): string {
   const parts = CONTENT_KINDS.flatMap(({ name }) => {
     const count = contentCounts[name] ?? 0;
-    return count === 0 ? [] : [t(`backups:counts.${name}`, { count })];
+    return count === 0 ? [] : [t(`backups:counts.${name}`, { count }).replace(' ', NO_BREAK_SPACE)];
   });
   return parts.length === 0 ? t('backups:list.settingsOnly') : parts.join(', ');
 }

@@ -1,5 +1,6 @@
 import type { Account } from '../../state/account';
-import { getNewestDeviceBackup, saveBackupDueSince, selectIsInstallationEmpty } from '../../state/backup-state';
+import { saveBackupDueSince, selectIsInstallationEmpty } from '../../state/backup-state';
+import type { DeviceBackup } from '../../storage/backup-records';
 import type { Settings } from '../../storage/settings';
 import { coalesceRuns } from '../coalesce-runs';
 import { computeFingerprint } from './fingerprint';
@@ -17,16 +18,14 @@ export function hasChangesNotInAccountBackup(account: Account): Promise<boolean>
 }
 
 /** Data that cannot be compared, as on a full disk, counts as changed. */
-export async function hasChangesSinceNewestBackup(account: Account): Promise<boolean> {
-  const backup = getNewestDeviceBackup(account);
-  if (backup === null) return true;
-  const { settings } = account.store.getState();
-  const fingerprint = await computeFingerprint(account, account.personalDatabase, settings).catch(() => null);
+export async function hasChangesSince(account: Account, backup: DeviceBackup | null): Promise<boolean> {
+  const state = account.store.getState();
+  if (backup === null) return !selectIsInstallationEmpty(state);
+  const fingerprint = await computeFingerprint(account, account.personalDatabase, state.settings).catch(() => null);
   return fingerprint !== backup.fingerprint;
 }
 
-async function hasChangesNotAtTarget(account: Account, target: Settings['backupTarget']): Promise<boolean> {
-  const backup = getNewestDeviceBackup(account);
-  if (backup === null) return !selectIsInstallationEmpty(account.store.getState());
-  return (target === 'account' && !backup.isUploaded) || hasChangesSinceNewestBackup(account);
+function hasChangesNotAtTarget(account: Account, target: Settings['backupTarget']): Promise<boolean> {
+  const { deviceBackups } = account.backupStore.getState();
+  return hasChangesSince(account, deviceBackups.find(({ isUploaded }) => isUploaded || target === 'device') ?? null);
 }

@@ -7,7 +7,7 @@ import type { BackupProblem, DeviceBackup } from '../../storage/backup-records';
 import type { Settings } from '../../storage/settings';
 import { reportError } from '../report-error';
 import { uploadDeviceBackup } from './account-backup';
-import { hasChangesSinceNewestBackup, markBackupDue } from './backup-due';
+import { hasChangesSince, markBackupDue } from './backup-due';
 import { BackupError, getBackupProblem } from './backup-errors';
 import { runExclusively, runWithProgress } from './backup-operation';
 import { createDeviceBackup } from './device-backup';
@@ -28,7 +28,9 @@ export async function backUpIfDue(account: Account): Promise<void> {
     const newestBackup = getNewestDeviceBackup(account);
     const hasBackupToday = newestBackup !== null && isToday(account, newestBackup.createdAt);
     if (hasBackupToday && findPendingUpload(account) === null) return;
-    await runBackup(account, { shouldCreateArchive: !hasBackupToday && (await hasChangesSinceNewestBackup(account)) });
+    await runBackup(account, {
+      shouldCreateArchive: !hasBackupToday && (await hasChangesSince(account, newestBackup)),
+    });
   });
 }
 
@@ -41,7 +43,7 @@ export async function changeBackupTarget(account: Account, backupTarget: Setting
 
 function isAttemptAllowed(account: Account): boolean {
   const { dueSince, failure } = account.backupStore.getState();
-  if (dueSince === null) return false;
+  if (dueSince === null && findPendingUpload(account) === null) return false;
   return (
     failure === null || TRANSIENT_REASONS.includes(failure.problem.reason) || !isToday(account, failure.occurredAt)
   );

@@ -185,6 +185,15 @@ describe('a failed backup', () => {
     expect(listAccountBackupIds(phone)).toEqual([backup?.id]);
   });
 
+  test('a failed upload of unchanged data is retried too', async () => {
+    const phone = await openBackedUpAccount();
+    phone.platform.network.setOnline(false);
+    await backUpNow(phone.account);
+    phone.platform.network.setOnline(true);
+    await backUpIfDue(phone.account);
+    expect(listAccountBackupIds(phone)).toHaveLength(2);
+  });
+
   test('an upload that the server refused is retried on the next day and not before', async () => {
     const phone = await openTestAccount();
     phone.platform.server.backups.limits.quotaBytes = 1;
@@ -242,6 +251,13 @@ test("a second account on the same phone sees and sends none of the first one's 
 describe('hasChangesNotInAccountBackup', () => {
   test('is false after an upload', async () => {
     const { account } = await openBackedUpAccount();
+    expect(await hasChangesNotInAccountBackup(account)).toBe(false);
+  });
+
+  test('is false when only a repeated backup of the same data failed to upload', async () => {
+    const { account, platform } = await openBackedUpAccount();
+    platform.network.setOnline(false);
+    await backUpNow(account);
     expect(await hasChangesNotInAccountBackup(account)).toBe(false);
   });
 
