@@ -6,7 +6,7 @@ import { launchSignedIn, setOnline } from '../support/phone';
 import { sendApiRequest } from '../support/server';
 import { translate } from '../support/translate';
 
-function pressButton(page: Page, name: string) {
+function pressButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name }).last().click();
 }
 
@@ -20,7 +20,7 @@ test('settings', async ({ page }) => {
   await openMore(page);
   await captureScreen(page, 'more');
 
-  await pressButton(page, translate('settings:theme.title'));
+  await pressButton(page, new RegExp(`^${translate('settings:theme.title')}`));
   await captureScreen(page, 'settings-theme');
   await pressButton(page, translate('actions.close'));
 

@@ -1,17 +1,17 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { SignedOutScreenProps } from '../../shared/navigation/routes';
 import { spacing } from '../../shared/theme/tokens';
 import { Button } from '../../shared/ui/Button';
 import { FormFooter } from '../../shared/ui/FormFooter';
-import { Logo } from '../../shared/ui/Logo';
 import { Screen } from '../../shared/ui/Screen';
 import { SegmentedControl } from '../../shared/ui/SegmentedControl';
 import { Text } from '../../shared/ui/Text';
 import { useSession } from '../../state/context';
 import { ActivationFields } from './ActivationFields';
+import { ActivationHeader } from './ActivationHeader';
 import { ExpiredSessionBanner } from './ExpiredSessionBanner';
 import { type ActivationMode, useActivationForm } from './use-activation-form';
 
@@ -35,13 +35,7 @@ export function ActivationScreen({ navigation }: SignedOutScreenProps<'Activatio
       footer={<FormFooter form={form} submitLabel={t(`${mode}.label`)} />}
       contentStyle={styles.content}
     >
-      <Logo />
-      <View style={styles.introduction}>
-        <Text role="heading" variant="title" style={styles.title}>
-          {t(expiredUser === null ? 'title' : 'expired.title')}
-        </Text>
-        <Text color="secondary">{t('subtitle')}</Text>
-      </View>
+      <ActivationHeader title={t(expiredUser === null ? 'title' : 'expired.title')} />
       {expiredUser !== null && <ExpiredSessionBanner />}
       <SegmentedControl
         label={t('modeLabel')}
@@ -65,8 +59,6 @@ export function ActivationScreen({ navigation }: SignedOutScreenProps<'Activatio
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: spacing.xl, paddingBottom: spacing.sm },
-  introduction: { gap: spacing.xs },
-  title: { fontSize: 28, lineHeight: 34 },
+  content: { paddingBottom: spacing.sm },
   disclaimer: { marginTop: 'auto' },
 });

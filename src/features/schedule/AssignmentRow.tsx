@@ -9,8 +9,8 @@ import { useRootNavigation } from '../../shared/navigation/routes';
 import { Badge } from '../../shared/ui/Badge';
 import { ListRow } from '../../shared/ui/ListRow';
 import { type Option, OptionSheet } from '../../shared/ui/OptionSheet';
-import { useToast } from '../../shared/ui/Toast';
 import { useRunWrite } from '../../shared/ui/use-run-write';
+import { useUndoToast } from '../../shared/ui/use-undo-toast';
 import { useAccount } from '../../state/context';
 import { deleteAssignment, restoreAssignment } from '../../state/schedule-actions';
 
@@ -27,7 +27,7 @@ export function AssignmentRow({ assignment, isFirst, isCurrent, nextValidFrom }:
   const account = useAccount();
   const navigation = useRootNavigation();
   const runWrite = useRunWrite();
-  const showToast = useToast();
+  const showUndoToast = useUndoToast();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   const isOnlyAssignment = isFirst && nextValidFrom === null;
@@ -53,10 +53,7 @@ export function AssignmentRow({ assignment, isFirst, isCurrent, nextValidFrom }:
 
   async function removeWithUndo(): Promise<void> {
     await deleteAssignment(account, assignment);
-    showToast(t('history.removed'), {
-      label: t('common:actions.undo'),
-      onPress: () => runWrite(() => restoreAssignment(account, assignment)),
-    });
+    showUndoToast(t('history.removed'), () => restoreAssignment(account, assignment));
   }
 
   return (

@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getLaterDate } from '../../domain/dates';
 import type { ScheduleAssignment, ScheduleVersion } from '../../domain/schedule';
 import { useRootNavigation } from '../../shared/navigation/routes';
 import { Button } from '../../shared/ui/Button';
@@ -32,6 +31,7 @@ export function SetupFooter({ mode, assignment, versions, isDirty, isDisabled }:
   const showToast = useToast();
   const leaveScreen = useDiscardGuard(isDirty);
   const today = useToday();
+  const assignments = useAccountState((state) => state.assignments);
   const backupTarget = useAccountState((state) => state.settings.backupTarget);
   const [isSaving, setIsSaving] = useState(false);
 
@@ -62,9 +62,7 @@ export function SetupFooter({ mode, assignment, versions, isDirty, isDisabled }:
         role="status"
         aria-live="polite"
       >
-        {assignment === null
-          ? t('setup.weekHint')
-          : summarizeAssignment(assignment, versions, { date: getLaterDate(assignment.validFrom, today), today })}
+        {assignment === null ? t('setup.weekHint') : summarizeAssignment(assignment, versions, { assignments, today })}
       </Text>
       <Button
         label={t(mode === 'anchor' ? 'setup.confirmWeek' : 'setup.submit')}

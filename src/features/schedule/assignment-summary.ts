@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 
-import type { IsoDate } from '../../domain/dates';
+import { getLaterDate, type IsoDate } from '../../domain/dates';
 import { createPlanLookup } from '../../domain/planned-days';
 import { isTimedRotation, type Rotation } from '../../domain/rotation';
 import type { ScheduleAssignment, ScheduleVersion } from '../../domain/schedule';
@@ -10,8 +10,9 @@ import { formatDate } from '../../shared/i18n/format-date';
 export function summarizeAssignment(
   assignment: ScheduleAssignment,
   scheduleVersions: readonly ScheduleVersion[],
-  { date, today }: { date: IsoDate; today: IsoDate },
+  { assignments, today }: { assignments: readonly ScheduleAssignment[]; today: IsoDate },
 ): string {
+  const date = getSummaryDate(assignment, assignments, today);
   const plannedDay = createPlanLookup({ assignments: [assignment], scheduleVersions })(date);
   if (plannedDay === null) return '';
   const { rotation, weekIndex } = plannedDay;
@@ -21,6 +22,18 @@ export function summarizeAssignment(
     code: rotation.code,
     time: rotation.startTime ?? '',
   });
+}
+
+/** The first day from `today` on that `assignment` covers, or its anchor date when a later change has ended it. */
+function getSummaryDate(
+  assignment: ScheduleAssignment,
+  assignments: readonly ScheduleAssignment[],
+  today: IsoDate,
+): IsoDate {
+  const hasEnded = assignments
+    .slice(1)
+    .some(({ id, validFrom }) => id !== assignment.id && assignment.validFrom < validFrom && validFrom <= today);
+  return hasEnded ? assignment.anchorDate : getLaterDate(assignment.validFrom, today);
 }
 
 function getRotationKind(rotation: Rotation): 'rest' | 'shift' | 'spare' {

@@ -70,7 +70,7 @@ export const schedule = {
     changeCount_one: '{{count}} upcoming day changed.',
     changeCount_other: '{{count}} upcoming days changed.',
     anchorTitle: 'Confirm your week',
-    anchorMessage: 'Your schedule changes on {{date}}. Days and alarms from then on are unconfirmed.',
+    anchorMessage: 'New rotation from {{date}}: days and alarms are unconfirmed.',
     review: 'Review',
     applied: 'Your calendar and alarms already follow the new version.',
     newCycle: '{{name}} has a new rotation of {{weekCount}} from {{date}}',
