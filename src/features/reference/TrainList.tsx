@@ -11,10 +11,14 @@ import { useResolvedDay } from '../../state/calendar-hooks';
 import { useToday } from '../../state/clock-hooks';
 import { pickEntries } from './list-rows';
 import { PinButton } from './PinButton';
+import { useRecordRecentEntry } from './recent-entries';
 import { ReferenceList } from './ReferenceList';
 import { useTimetableStatus } from './table-status';
 import { getTrainEntryId, type TimetableItem, useTimetableEntries } from './timetable-hooks';
 import { TrainTimetable } from './TrainTimetable';
+
+/** Typing 4412 passes through train 44, which must not become a recent entry. */
+const RECENT_ENTRY_DELAY_MS = 1_500;
 
 export function TrainList({ query }: { query: string }): ReactElement {
   const { t } = useTranslation('reference');
@@ -44,6 +48,7 @@ export function TrainList({ query }: { query: string }): ReactElement {
           ),
         }
       : undefined;
+  useRecordRecentEntry(expandedResult?.entryId ?? null, RECENT_ENTRY_DELAY_MS);
 
   function renderEntry({ id, item }: ReferenceEntry<TimetableItem>): ReactElement {
     if (item.kind === 'station') {

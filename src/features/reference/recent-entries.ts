@@ -30,9 +30,12 @@ export function useRecentEntryIds(): string[] | undefined {
   return useQuery({ ...TRANSIENT_QUERY_OPTIONS, queryKey: QUERY_KEY, queryFn: () => readRecentIds(account) }).data;
 }
 
-export function useRecordRecentEntry(entryId: string): void {
+/** Records `entryId` once it has been on screen for `delayMs`. */
+export function useRecordRecentEntry(entryId: string | null, delayMs = 0): void {
   const account = useAccount();
   useEffect(() => {
-    recordRecentEntry(account, entryId).catch(reportError);
-  }, [account, entryId]);
+    if (entryId === null) return;
+    const timeout = setTimeout(() => void recordRecentEntry(account, entryId).catch(reportError), delayMs);
+    return () => clearTimeout(timeout);
+  }, [account, entryId, delayMs]);
 }
