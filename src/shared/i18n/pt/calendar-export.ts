@@ -43,9 +43,9 @@ export const calendarExport: typeof english = {
   result: {
     title_one: '{{count}} evento em {{calendar}}.',
     title_other: '{{count}} eventos em {{calendar}}.',
-    addedCount: 'Novos: {{count}}.',
-    updatedCount: 'Atualizados: {{count}}.',
-    removedCount: 'Removidos: {{count}}.',
+    addedCount: 'Novos:\u00A0{{count}}.',
+    updatedCount: 'Atualizados:\u00A0{{count}}.',
+    removedCount: 'Removidos:\u00A0{{count}}.',
     noChanges: 'Já estava tudo atualizado.',
   },
   lastExport: 'Última atualização: {{time}}.',
