@@ -60,7 +60,8 @@ function createTabOptions({ colors }: Theme, name: keyof TabParamList): BottomTa
     tabBarInactiveTintColor: colors.text.secondary,
     tabBarBadgeStyle: { end: -14, backgroundColor: colors.accent.default, color: colors.accent.foreground },
     tabBarLabelPosition: 'below-icon',
-    tabBarLabelStyle: { fontSize: 11, fontWeight: fontWeights.medium },
+    // The label extends into the tab's padding, so that "Calendário" fits five tabs at 320 pt.
+    tabBarLabelStyle: { fontSize: 11, fontWeight: fontWeights.medium, maxWidth: '115%', marginHorizontal: -spacing.xs },
     tabBarIcon: ({ focused, color }) => <Icon name={focused ? `${icon}-fill` : icon} fill={color} />,
   };
 }
