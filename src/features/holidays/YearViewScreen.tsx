@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { getYear, type IsoMonth, listMonths } from '../../domain/dates';
+import { type IsoMonth, listMonths } from '../../domain/dates';
 import { type RootScreenProps, useRootNavigation } from '../../shared/navigation/routes';
 import { spacing } from '../../shared/theme/tokens';
 import { Card } from '../../shared/ui/Card';
