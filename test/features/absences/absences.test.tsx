@@ -2,7 +2,7 @@ import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-nat
 
 import type { Absence } from '../../../src/domain/absence';
 import { saveAbsence } from '../../../src/state/absence-actions';
-import { refreshCodes } from '../../../src/state/reference-actions';
+import { refreshReferenceTables } from '../../../src/services/reference-sync';
 import { createAbsence } from '../../factories/calendar';
 import { createFakePlatform, type FakePlatform } from '../../fakes/create-fake-platform';
 import { pressButton } from '../../shared/ui/press-button';
@@ -132,7 +132,7 @@ test('offline, the cached absence codes are offered without the due-date codes',
   await openCodeSheet({
     platform: createPlatformWithCodes(),
     async arrange({ account, platform }) {
-      await refreshCodes(account);
+      await refreshReferenceTables(account);
       // The query cache is written to storage in a later task.
       await waitFor(async () => expect((await platform.keyValueStore.getAllKeys()).join()).toContain('codes'));
       platform.network.setOnline(false);
