@@ -1,11 +1,13 @@
 import type { Page } from '@playwright/test';
 
 import { formatMonth } from '../../src/shared/i18n/format-date';
-import { createAbsence, createHoliday, createOverride, parseRotation } from '../../test/factories/calendar';
+import { createAbsence, createOverride, parseRotation } from '../../test/factories/calendar';
 import { getDayCell, setTimeField } from '../support/calendar';
 import { captureScreen } from '../support/capture-screen';
 import { test } from '../support/fixtures';
+import { putHoliday } from '../support/holidays';
 import { launchSignedIn, openUrl, type SignedInOptions } from '../support/phone';
+import { createAccount } from '../support/server';
 import { translate } from '../support/translate';
 
 const PLACES = { startPlace: 'Central', endPlace: 'Harbour', description: 'Trains 4412, 4427' };
@@ -23,25 +25,28 @@ const OVERRIDES = [
   }),
 ];
 
-const RECORDS = {
-  absences: [
-    createAbsence({ startDate: '2026-03-19', code: 'SK', label: 'Sick' }),
-    createAbsence({ id: 'absence-2', startDate: '2026-03-13', code: 'MED', label: 'Medical', minutes: 120 }),
-  ],
-  holidays: [
-    createHoliday({ startDate: '2026-03-23', endDate: '2026-03-27' }),
-    createHoliday({ id: 'holiday-2', startDate: '2026-03-30', endDate: '2026-04-01', status: 'planned' }),
-  ],
-};
+const ABSENCES = [
+  createAbsence({ startDate: '2026-03-19', code: 'SK', label: 'Sick' }),
+  createAbsence({ id: 'absence-2', startDate: '2026-03-13', code: 'MED', label: 'Medical', minutes: 120 }),
+];
 
 async function launchWithRecords(page: Page, options: SignedInOptions = {}) {
-  await launchSignedIn(page, { overrides: OVERRIDES, ...options });
-  await page.waitForLoadState('networkidle');
-  await page.evaluate((records) => {
-    const { account } = window.preview.runtime.sessionStore.getState();
+  const account = await createAccount();
+  await putHoliday(account, { startDate: '2026-03-23', endDate: '2026-03-27', sharedWithDepot: false });
+  await putHoliday(account, {
+    startDate: '2026-03-30',
+    endDate: '2026-04-01',
+    sharedWithDepot: false,
+    status: 'planned',
+  });
+  await launchSignedIn(page, { account, overrides: OVERRIDES, ...options });
+  await getDayCell(page, '2026-03-23').getByText(translate('common:rotation.leave')).waitFor();
+  await page.evaluate((absences) => {
     const noteDates = new Set(['2026-03-10', '2026-03-14']);
-    account?.store.setState({ ...records, noteDates, photoDates: new Set(['2026-03-14']) });
-  }, RECORDS);
+    const store = window.preview.runtime.sessionStore.getState().account?.store;
+    store?.setState({ absences, noteDates, photoDates: new Set(['2026-03-14']) });
+  }, ABSENCES);
+  await getDayCell(page, '2026-03-19').getByText('Sick').waitFor();
 }
 
 function pressButton(page: Page, name: string) {
@@ -62,15 +67,37 @@ test('month and agenda', async ({ page }) => {
 test('largest text in another time zone', async ({ page }) => {
   await launchWithRecords(page, { settings: { textScale: 1.6 }, timeZone: 'Europe/Madrid' });
   await pressButton(page, translate('calendar:chooseMonth', { month: '' }));
-  await page.getByRole('radio', { name: formatMonth('2026-12', 'withYear') }).press('Enter');
+  await page.getByRole('radio', { name: formatMonth('2026-12', 'withYear') }).click();
   await captureScreen(page, 'calendar-large-text');
 });
 
 test('no schedule', async ({ page }) => {
   await launchSignedIn(page, { schedule: null });
+  await page.getByRole('heading').first().waitFor();
   await openUrl(page, 'turnout://calendar');
   await page.getByText(translate('calendar:empty.title')).waitFor();
   await captureScreen(page, 'calendar-empty');
+  await openUrl(page, 'turnout://day/2026-03-04');
+  await captureScreen(page, 'day-unscheduled');
+});
+
+test('unconfirmed days', async ({ page }) => {
+  await launchWithRecords(page);
+  await page.evaluate(() => {
+    window.preview.runtime.sessionStore.getState().account?.store.setState(({ scheduleVersions }) => ({
+      scheduleVersions: scheduleVersions.flatMap((version) => [
+        version,
+        { ...version, version: 2, validFrom: '2026-03-09', weekCount: 8 },
+      ]),
+    }));
+  });
+  await page
+    .getByRole('button', { name: translate('calendar:hints.unconfirmed') })
+    .first()
+    .waitFor();
+  await captureScreen(page, 'calendar-unconfirmed');
+  await getDayCell(page, '2026-03-12').click();
+  await captureScreen(page, 'day-unconfirmed');
 });
 
 test('day detail', async ({ page }) => {

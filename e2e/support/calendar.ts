@@ -12,8 +12,7 @@ export function getDayCell(page: Page, date: string) {
 export async function setTimeField(page: Page, label: string, time: string) {
   await page.getByRole('button', { name: new RegExp(`^${label},`) }).click();
   await page.getByLabel('Time picker').fill(time);
-  // A key press cannot miss the button while the sheet is still sliding in.
-  await page.getByRole('button', { name: translate('common:actions.done') }).press('Enter');
+  await page.getByRole('button', { name: translate('common:actions.done') }).click();
 }
 
 /** Records a new end time for an unchanged day, from the calendar. It leaves Day Detail open. */
@@ -26,8 +25,5 @@ export async function recordEndTime(page: Page, date: string, endTime: string) {
 }
 
 export function pressBack(page: Page) {
-  return page
-    .getByRole('link', { name: /back$/i })
-    .or(page.getByRole('button', { name: /back$/i }))
-    .click();
+  return page.getByRole('link', { name: /back$/i }).click();
 }

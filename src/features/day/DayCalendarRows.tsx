@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { IsoDate } from '../../domain/dates';
 import { findEffectiveOrFirst } from '../../domain/planned-days';
+import { useRootNavigation } from '../../shared/navigation/routes';
 import { ListRow } from '../../shared/ui/ListRow';
 import { useResolvedDay } from '../../state/calendar-hooks';
 import { useAccountState } from '../../state/context';
@@ -16,9 +17,12 @@ export function PublicHolidayRow({ date }: { date: IsoDate }): ReactElement | nu
 
 export function RotationWeekRow({ date }: { date: IsoDate }): ReactElement {
   const { t } = useTranslation('calendar');
+  const navigation = useRootNavigation();
   const { planned } = useResolvedDay(date);
   const scheduleName = useAccountState((state) => findEffectiveOrFirst(state.assignments, date)?.scheduleName);
-  if (planned === null) return <ListRow icon="route" title={t('empty.title')} />;
+  if (planned === null) {
+    return <ListRow icon="route" title={t('empty.action')} onPress={() => navigation.navigate('ScheduleSetup')} />;
+  }
   return (
     <ListRow
       icon="route"

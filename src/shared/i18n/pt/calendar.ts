@@ -36,5 +36,5 @@ export const calendar: typeof english = {
     },
   },
   todayCard: { now: 'Em serviço', next: 'A seguir: {{date}}, {{code}} às {{time}}' },
-  timeZoneNotice: 'As horas são as do depósito, onde são agora {{time}}.',
+  timeZoneNotice: 'Horas do depósito, onde são {{time}}.',
 };

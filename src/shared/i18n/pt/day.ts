@@ -30,7 +30,7 @@ export const day: typeof english = {
   form: {
     title: 'Alteração',
     work: 'Trabalho',
-    pickRotation: 'Escolher outra rotação',
+    pickRotation: 'Outra rotação',
     finishLater: 'Terminar {{duration}} mais tarde',
     code: 'Código',
     start: 'Entrada',

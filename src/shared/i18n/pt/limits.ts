@@ -48,7 +48,7 @@ export const limits: typeof english = {
     minAwayRestMinutes: 'Fora da sede',
     maxShiftMinutes: 'Serviço mais longo',
     maxMinutesInSevenDays: 'Horas em 7 dias',
-    maxConsecutiveWorkDays: 'Dias de trabalho seguidos',
+    maxConsecutiveWorkDays: 'Dias seguidos',
     maxConsecutiveNights: 'Noites seguidas',
     minWeeklyRestMinutes: 'Descanso semanal',
   },
