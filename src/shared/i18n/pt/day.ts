@@ -17,7 +17,7 @@ export const day: typeof english = {
   hiddenByAbsence: 'Este dia tem uma alteração registada ({{service}}). Aplica-se se remover a ausência.',
   discardSwap: {
     title: 'Repor o serviço previsto?',
-    message: 'Este dia resulta de uma troca. O calendário do seu colega continua trocado, por isso avise-o.',
+    message: 'Este dia resulta de uma troca. O calendário do seu colega continua trocado.',
   },
   publicHoliday: 'Feriado',
   rest: {
