@@ -50,3 +50,13 @@ test('deleting a photo shows the one after it', async ({ page }) => {
 
   await expect(getPhoto(page, 'Photo 2 of 2')).toBeInViewport({ ratio: 0.9 });
 });
+
+test('saving a caption returns to the same photo', async ({ page }) => {
+  await openSecondOfThreePhotos(page);
+  await page.getByRole('button', { name: 'Add caption' }).click();
+  await page.getByRole('textbox', { name: 'Caption' }).fill('Damaged step');
+
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(getPhoto(page, 'Photo 2 of 3, Damaged step')).toBeInViewport({ ratio: 0.9 });
+});

@@ -73,7 +73,6 @@ export function AbsenceFormScreen({ navigation, route }: RootScreenProps<'Absenc
         <Banner
           variant="danger"
           title={describeViolation(violation)}
-          message={t('errors.overlapAdvice')}
           action={{
             label: t('editOverlapping'),
             onPress: () => navigation.push('AbsenceForm', { date, absence: violation.absence }),

@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, type NativeScrollEvent, StyleSheet, View } from 'react-native';
 
 import type { Photo } from '../../domain/day-records';
 import { useAccount } from '../../state/context';
@@ -36,8 +36,10 @@ function PageList({ photos, index, onIndexChange, viewport }: PhotoPagerProps & 
     if (visibleIndexRef.current !== index) listRef.current?.scrollToIndex({ index, animated: false });
   }, [index]);
 
-  function handleScroll(offset: number): void {
-    const visibleIndex = Math.round(offset / viewport.width);
+  function handleScroll({ contentOffset, layoutMeasurement }: NativeScrollEvent): void {
+    // A list that another screen has hidden reports offset 0, which is no change of page.
+    if (layoutMeasurement.width === 0) return;
+    const visibleIndex = Math.round(contentOffset.x / layoutMeasurement.width);
     if (visibleIndex === visibleIndexRef.current || photos[visibleIndex] === undefined) return;
     visibleIndexRef.current = visibleIndex;
     setZoom(INITIAL_ZOOM);
@@ -61,7 +63,7 @@ function PageList({ photos, index, onIndexChange, viewport }: PhotoPagerProps & 
         length: viewport.width,
         offset: itemIndex * viewport.width,
       })}
-      onScroll={({ nativeEvent }) => handleScroll(nativeEvent.contentOffset.x)}
+      onScroll={({ nativeEvent }) => handleScroll(nativeEvent)}
       scrollEventThrottle={16}
       renderItem={({ item, index: itemIndex }) => (
         <ZoomablePhoto

@@ -36,7 +36,8 @@ export function useRecordForm<Values extends FormikValues>({
     onSubmit: async (values) => writeAndClose(() => saveRecord(values)),
   });
   const leaveScreen = useDiscardGuard(form.dirty);
-  useFormHeader({ title, onSave: () => void form.submitForm(), isSaving: form.isSubmitting });
+  // Save stays enabled: a local write is brief, and each header update renders the navigator again.
+  useFormHeader({ title, onSave: () => void form.submitForm(), isSaving: false });
 
   function writeAndClose(write: () => Promise<void>): void {
     if (hasWriteStartedRef.current) return;

@@ -13,7 +13,7 @@ export const absences = {
   firstDay: 'First day',
   lastDay: 'Last day',
   duration: 'Time absent',
-  editOverlapping: 'Edit that absence',
+  editOverlapping: 'Edit it',
   effect: {
     fullTitle_one: '{{count}} working day.',
     fullTitle_other: '{{count}} working days.',
@@ -37,7 +37,6 @@ export const absences = {
     endBeforeStart: 'The last day cannot be before the first day',
     rangeTooLong: 'An absence can cover at most {{limit}} days',
     overlap: 'Overlaps {{label}} ({{period}}).',
-    overlapAdvice: 'Change these dates or edit that absence.',
     notWorkingDay: 'You have no shift on this day',
     exceedsShift: 'This shift has only {{duration}} left to deduct',
   },

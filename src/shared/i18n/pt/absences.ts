@@ -15,7 +15,7 @@ export const absences: typeof english = {
   firstDay: 'Primeiro dia',
   lastDay: 'Último dia',
   duration: 'Tempo de ausência',
-  editOverlapping: 'Editar essa ausência',
+  editOverlapping: 'Editar',
   effect: {
     fullTitle_one: '{{count}} dia de trabalho.',
     fullTitle_other: '{{count}} dias de trabalho.',
@@ -39,7 +39,6 @@ export const absences: typeof english = {
     endBeforeStart: 'O último dia não pode ser anterior ao primeiro',
     rangeTooLong: 'Uma ausência pode abranger no máximo {{limit}} dias',
     overlap: 'Sobrepõe-se a {{label}} ({{period}}).',
-    overlapAdvice: 'Altere estas datas ou edite essa ausência.',
     notWorkingDay: 'Não tem turno neste dia',
     exceedsShift: 'Este turno só tem {{duration}} por descontar',
   },
