@@ -90,6 +90,14 @@ test('depot', async ({ page }) => {
   await captureScreen(page, 'holidays-depot');
 });
 
+test('depot while loading', async ({ page }) => {
+  await launchSignedIn(page);
+  await openMoreRow(page, translate('holidays:title'));
+  await page.route('**/api/depots/*/holidays?*', () => undefined);
+  await showDepotHolidays(page);
+  await captureScreen(page, 'holidays-depot-loading');
+});
+
 test('year view and leave planner', async ({ page }) => {
   const { account } = await createAccountWithPlan();
   await launchSignedIn(page, { account, settings: SETTINGS });

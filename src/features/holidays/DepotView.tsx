@@ -1,7 +1,7 @@
 import { useMutation, type UseQueryResult } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { BusiestPeriod } from '../../domain/date-runs';
 import { getYear, intersectRanges } from '../../domain/dates';
@@ -24,6 +24,9 @@ import { type MonthProps, MonthSwitcher } from './MonthSwitcher';
 import { TIMELINE_ROW_HEIGHT, TimelineAxis, TimelineRow } from './TimelineRow';
 import { useDepotTimeline } from './use-depot-timeline';
 
+/** With larger text, a summary pinned under the timeline would leave it no room, so it scrolls with the rows. */
+const MAX_PINNED_SUMMARY_FONT_SCALE = 1.3;
+
 export function DepotView({ month, onChangeMonth }: MonthProps): ReactElement {
   const isOnline = useIsOnline();
   const timeZone = useAccountState(selectTimeZone);
@@ -35,6 +38,19 @@ export function DepotView({ month, onChangeMonth }: MonthProps): ReactElement {
   const visiblePeople = isFiltered
     ? people.filter(({ holidays }) => holidays.some((holiday) => intersectRanges(holiday, busiestPeriod)))
     : people;
+  const isSummaryPinned = useWindowDimensions().fontScale <= MAX_PINNED_SUMMARY_FONT_SCALE;
+  const summary = (
+    <RowGroup>
+      <BalanceRow year={getYear(month)} />
+      {busiestPeriod && (
+        <BusiestPeriodRow
+          period={busiestPeriod}
+          isFiltered={isFiltered}
+          onPress={() => setFilteredMonth(isFiltered ? null : month)}
+        />
+      )}
+    </RowGroup>
+  );
 
   return (
     <View style={styles.container}>
@@ -53,19 +69,15 @@ export function DepotView({ month, onChangeMonth }: MonthProps): ReactElement {
           windowSize={5}
           refreshing={refresh.isPending}
           onRefresh={() => refresh.mutate()}
-          ListFooterComponent={<TimelineFooter query={query} year={getYear(month)} hasColleagues={people.length > 1} />}
+          ListFooterComponent={
+            <>
+              <TimelineFooter query={query} year={getYear(month)} hasColleagues={people.length > 1} />
+              {!isSummaryPinned && summary}
+            </>
+          }
         />
       </Card>
-      <RowGroup>
-        <BalanceRow year={getYear(month)} />
-        {busiestPeriod && (
-          <BusiestPeriodRow
-            period={busiestPeriod}
-            isFiltered={isFiltered}
-            onPress={() => setFilteredMonth(isFiltered ? null : month)}
-          />
-        )}
-      </RowGroup>
+      {isSummaryPinned && summary}
     </View>
   );
 }

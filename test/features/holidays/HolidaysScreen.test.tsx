@@ -94,6 +94,16 @@ test('a change from another phone during an edit is explained, not overwritten',
   expect(await screen.findByText('16 Mar, confirmed, private')).toBeOnTheScreen();
 });
 
+test('a deletion made offline shows as unsent', async () => {
+  const { platform } = await openHolidays([HOLIDAY]);
+  await pressControl('9–13 Mar');
+  await act(async () => platform.network.setOnline(false));
+
+  await pressControl('Delete holiday');
+
+  expect(await screen.findByText('1 deletion is not sent yet.')).toBeOnTheScreen();
+});
+
 test('setting the entitlement shows the balance', async () => {
   await openHolidays([HOLIDAY], { settings: {} });
   await pressControl('Set your leave days for 2026');

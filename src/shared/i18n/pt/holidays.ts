@@ -85,7 +85,7 @@ export const holidays: typeof english = {
     empty: 'Nenhum colega partilhou férias neste mês.',
     offlineTitle: 'Está sem ligação',
     offlineMessage: 'Ligue-se uma vez para carregar as férias do depósito de {{year}}.',
-    busiest: 'Mais procurado: {{range}}',
+    busiest: 'Pico: {{range}}',
     peopleAway_one: '{{count}} pessoa de férias',
     peopleAway_other: '{{count}} pessoas de férias',
     showOnlyAway: 'Ver só estas pessoas',
