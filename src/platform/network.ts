@@ -21,7 +21,7 @@ export type FileTransferResponse = { status: number; body: string };
 
 /** Both methods resolve for any HTTP status, and reject on a network failure or inactivity. */
 export type FileTransfer = {
-  /** Sends a multipart PUT without holding the file in memory. */
+  /** Sends a multipart PUT. Android streams the file, and iOS holds it in memory. */
   upload(request: FileUploadRequest): Promise<FileTransferResponse>;
   download(request: FileTransferRequest): Promise<FileTransferResponse>;
 };

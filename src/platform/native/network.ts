@@ -3,6 +3,7 @@ import NetInfo from '@react-native-community/netinfo';
 import type { Network, Socket, SocketHandlers } from '../network';
 import { resolveApiUrl } from './api-url';
 import { fileTransfer } from './file-transfer';
+import { sendRequest } from './send-request';
 
 const ABNORMAL_CLOSURE_CODE = 1006;
 
@@ -21,7 +22,7 @@ export function createNetwork(): Network {
 
   return {
     apiUrl: resolveApiUrl(),
-    fetch: (url, init) => fetch(url, init),
+    fetch: sendRequest,
     openSocket,
     // An unknown state (null) counts as online, so that the request itself decides.
     status: { subscribe: (listener) => NetInfo.addEventListener((state) => listener(state.isConnected !== false)) },

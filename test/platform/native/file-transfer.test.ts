@@ -1,6 +1,7 @@
 import { fileTransfer } from '../../../src/platform/native/file-transfer';
 import { DATA_DIRECTORY } from './support/platform';
 import RNFS from './support/react-native-fs-mock';
+import { mockXmlHttpRequest } from './support/xml-http-request-mock';
 
 jest.mock('react-native-fs', () => jest.requireActual('./support/react-native-fs-mock'));
 
@@ -12,29 +13,17 @@ const REQUEST = {
 };
 const UPLOAD_REQUEST = { ...REQUEST, fileFieldName: 'file', fields: { metadata: '{}' } };
 
-function mockXmlHttpRequest() {
-  const xhr = {
-    status: 409,
-    responseText: 'quota',
-    upload: { onprogress: jest.fn() },
-    onload: jest.fn(),
-    onerror: jest.fn(),
-    onabort: jest.fn(),
-    open: jest.fn(),
-    setRequestHeader: jest.fn(),
-    send: jest.fn(),
-    abort: jest.fn((): void => xhr.onabort()),
-  };
+function mockUpload() {
   const formData = { append: jest.fn() };
-  Object.assign(globalThis, { XMLHttpRequest: jest.fn(() => xhr), FormData: jest.fn(() => formData) });
-  return { xhr, formData };
+  Object.assign(globalThis, { FormData: jest.fn(() => formData) });
+  return { xhr: mockXmlHttpRequest({ status: 409, responseText: 'quota' }), formData };
 }
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 test('an upload is a multipart PUT that names the file by URI', () => {
-  const { xhr, formData } = mockXmlHttpRequest();
+  const { xhr, formData } = mockUpload();
 
   void fileTransfer.upload(UPLOAD_REQUEST);
 
@@ -47,7 +36,7 @@ test('an upload is a multipart PUT that names the file by URI', () => {
 });
 
 test('an upload resolves for an error status', async () => {
-  const { xhr } = mockXmlHttpRequest();
+  const { xhr } = mockUpload();
 
   const response = fileTransfer.upload(UPLOAD_REQUEST);
   xhr.onload();
@@ -56,7 +45,7 @@ test('an upload resolves for an error status', async () => {
 });
 
 test('an upload without activity is aborted', async () => {
-  mockXmlHttpRequest();
+  mockUpload();
 
   const response = fileTransfer.upload(UPLOAD_REQUEST);
   jest.advanceTimersByTime(30_000);
@@ -65,7 +54,7 @@ test('an upload without activity is aborted', async () => {
 });
 
 test('upload progress restarts the inactivity timeout', () => {
-  const { xhr } = mockXmlHttpRequest();
+  const { xhr } = mockUpload();
   void fileTransfer.upload(UPLOAD_REQUEST);
 
   jest.advanceTimersByTime(20_000);
