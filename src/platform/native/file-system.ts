@@ -3,6 +3,9 @@ import RNFS from 'react-native-fs';
 import type { FileEntry, FileSystem } from '../file-system';
 import { createParentDirectory, removeIfPresent, toAbsolutePath, toFileUri } from './data-directory';
 
+// Hermes defines it, but React Native's types omit it.
+declare function btoa(binaryText: string): string;
+
 const FILE_SCHEME = 'file://';
 
 async function listDirectory(path: string): Promise<FileEntry[]> {
@@ -11,9 +14,14 @@ async function listDirectory(path: string): Promise<FileEntry[]> {
   return items.map((item) => ({ name: item.name, isDirectory: item.isDirectory(), byteCount: item.size }));
 }
 
+/** react-native-fs would encode one character at a time in JavaScript, which freezes the screen for a large text. */
+function encodeUtf8AsBase64(text: string): string {
+  return btoa(unescape(encodeURIComponent(text)));
+}
+
 async function writeText(path: string, text: string): Promise<void> {
   await createParentDirectory(path);
-  await RNFS.writeFile(toAbsolutePath(path), text, 'utf8');
+  await RNFS.writeFile(toAbsolutePath(path), encodeUtf8AsBase64(text), 'base64');
 }
 
 /** A file replaces its destination atomically. On iOS that relies on the patch of react-native-fs. */

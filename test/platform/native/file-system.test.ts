@@ -10,7 +10,15 @@ test('writeText creates the parent directory inside the private data directory',
   await fileSystem.writeText('staging/manifest.json', '{}');
 
   expect(RNFS.mkdir).toHaveBeenCalledWith(`${DATA_DIRECTORY}/staging`);
-  expect(RNFS.writeFile).toHaveBeenCalledWith(`${DATA_DIRECTORY}/staging/manifest.json`, '{}', 'utf8');
+});
+
+test('writeText stores UTF-8', async () => {
+  const text = '\uFEFFRotação 100% 🚆';
+
+  await fileSystem.writeText('export.csv', text);
+
+  const expectedBase64 = Buffer.from(text, 'utf8').toString('base64');
+  expect(RNFS.writeFile).toHaveBeenCalledWith(`${DATA_DIRECTORY}/export.csv`, expectedBase64, 'base64');
 });
 
 test('a missing directory lists as empty', async () => {
