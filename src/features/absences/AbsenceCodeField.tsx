@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Code } from '../../api/generated/types.gen';
 import { createCodesQuery } from '../../api/reference';
@@ -10,7 +10,7 @@ import { getErrorMessage } from '../../services/error-message';
 import { useTheme } from '../../shared/theme/ThemeProvider';
 import { radius, spacing } from '../../shared/theme/tokens';
 import { Badge } from '../../shared/ui/Badge';
-import { BottomSheet, type SheetProps } from '../../shared/ui/BottomSheet';
+import type { SheetProps } from '../../shared/ui/BottomSheet';
 import { EmptyState } from '../../shared/ui/EmptyState';
 import { ErrorState } from '../../shared/ui/ErrorState';
 import { OfflineBanner } from '../../shared/ui/OfflineBanner';
@@ -83,8 +83,6 @@ function CodeSheet({ value, onChange, ...sheetProps }: CodeSheetProps): ReactEle
     if (selected) onChange({ code: selected.code, label: selected.label });
   }
 
-  if (codes.length === 0) return <BottomSheet {...sheetProps}>{renderStatus()}</BottomSheet>;
-
   const terms = toSearchTerms(query);
   const options = codes
     .filter(({ code, label }) => matchesSearchTerms(normalizeSearchText(`${code} ${label}`), terms))
@@ -93,6 +91,7 @@ function CodeSheet({ value, onChange, ...sheetProps }: CodeSheetProps): ReactEle
       label,
       leading: <Badge label={code} colors={colors.rotation.absence} style={styles.badge} />,
     }));
+  // One sheet serves every state, because iOS cannot present a modal while another is being dismissed.
   return (
     <OptionSheet
       {...sheetProps}
@@ -100,9 +99,12 @@ function CodeSheet({ value, onChange, ...sheetProps }: CodeSheetProps): ReactEle
       value={value}
       onSelect={selectCode}
       emptyMessage={t('codes.noMatch')}
+      emptyContent={codes.length === 0 ? <View style={styles.status}>{renderStatus()}</View> : undefined}
       header={
         <>
-          {!isOnline && <OfflineBanner updatedAt={dataUpdatedAt} timeZone={timeZone} style={styles.headerItem} />}
+          {!isOnline && codes.length > 0 && (
+            <OfflineBanner updatedAt={dataUpdatedAt} timeZone={timeZone} style={styles.headerItem} />
+          )}
           {codes.length >= MIN_SEARCHABLE_CODE_COUNT && (
             <SearchField label={t('codes.search')} value={query} onChangeText={setQuery} style={styles.headerItem} />
           )}
@@ -114,5 +116,6 @@ function CodeSheet({ value, onChange, ...sheetProps }: CodeSheetProps): ReactEle
 
 const styles = StyleSheet.create({
   badge: { minWidth: 76, maxWidth: '45%', borderRadius: radius.cell },
+  status: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   headerItem: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
 });

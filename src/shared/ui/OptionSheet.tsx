@@ -22,6 +22,8 @@ type OptionSheetProps<Value> = SheetProps & {
   /** Fixed content above the list, such as a SearchField. */
   header?: ReactNode;
   emptyMessage?: string;
+  /** Replaces `emptyMessage`, for a loading or error state. */
+  emptyContent?: ReactElement;
 };
 
 export function OptionSheet<Value extends string | number>({
@@ -30,6 +32,7 @@ export function OptionSheet<Value extends string | number>({
   onSelect,
   header,
   emptyMessage,
+  emptyContent,
   ...sheetProps
 }: OptionSheetProps<Value>): ReactElement {
   function renderOption({ value: optionValue, label, ...rowProps }: Option<Value>): ReactElement {
@@ -60,9 +63,11 @@ export function OptionSheet<Value extends string | number>({
         keyboardShouldPersistTaps="handled"
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={
-          <Text color="secondary" align="center" style={styles.empty}>
-            {emptyMessage}
-          </Text>
+          emptyContent ?? (
+            <Text color="secondary" align="center" style={styles.empty}>
+              {emptyMessage}
+            </Text>
+          )
         }
       />
     </BottomSheet>
