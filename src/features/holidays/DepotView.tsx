@@ -15,6 +15,7 @@ import { ListRow } from '../../shared/ui/ListRow';
 import { OfflineBanner } from '../../shared/ui/OfflineBanner';
 import { RowGroup } from '../../shared/ui/RowGroup';
 import { SkeletonList } from '../../shared/ui/Skeleton';
+import { SurfaceContext } from '../../shared/ui/surface';
 import { Text } from '../../shared/ui/Text';
 import { useAccountState } from '../../state/context';
 import { useIsOnline } from '../../state/network-hooks';
@@ -87,7 +88,14 @@ type TimelineFooterProps = { query: UseQueryResult; year: number; hasColleagues:
 function TimelineFooter({ query, year, hasColleagues }: TimelineFooterProps): ReactElement {
   const { t } = useTranslation('holidays');
   const isOnline = useIsOnline();
-  if (query.isPending) return <SkeletonList />;
+  if (query.isPending) {
+    // On this surface the list takes the colour of the enclosing card.
+    return (
+      <SurfaceContext value="grouped">
+        <SkeletonList />
+      </SurfaceContext>
+    );
+  }
   if (query.data === undefined) {
     const texts = isOnline
       ? { message: getErrorMessage(query.error) }

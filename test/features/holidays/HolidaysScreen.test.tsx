@@ -124,6 +124,6 @@ test('a depot of 300 colleagues renders only the first rows and counts everyone'
 
   await fireEventAsync.press(screen.getByRole('radio', { name: 'Depot' }));
 
-  expect(await screen.findByText(/^300 people away/)).toBeOnTheScreen();
-  expect(screen.getAllByLabelText(/^C\d+: 9–13 Mar, confirmed$/).length).toBeLessThan(30);
+  expect(await screen.findByText('300 people away')).toBeOnTheScreen();
+  expect((await screen.findAllByLabelText(/^C\d+: 9–13 Mar, confirmed$/)).length).toBeLessThan(30);
 });
