@@ -11,6 +11,7 @@ import pytest
 from fastapi.testclient import TestClient
 from sqlalchemy import NullPool, create_engine, text
 
+from tests.collaboration.workers import Worker
 from turnout.accounts.auth_sessions import create_auth_session
 from turnout.accounts.models import User
 from turnout.accounts.passwords import hash_password
@@ -144,3 +145,22 @@ def create_client(app, create_user_token):
 @pytest.fixture
 def user_client(create_client, user):
     return create_client(user)
+
+
+@pytest.fixture
+def create_worker(create_user, create_client):
+    def create(name, **fields):
+        user = create_user(name=name, **fields)
+        return Worker(user, create_client(user))
+
+    return create
+
+
+@pytest.fixture
+def sender(create_worker):
+    return create_worker("Ana Silva")
+
+
+@pytest.fixture
+def recipient(create_worker):
+    return create_worker("Bruno Costa")

@@ -2,8 +2,6 @@ from datetime import UTC, datetime
 
 import pytest
 
-from tests.collaboration.workers import Worker
-
 
 @pytest.fixture(autouse=True)
 def set_depot_time(monkeypatch):
@@ -14,25 +12,6 @@ def set_depot_time(monkeypatch):
 
     set_time(datetime(2026, 3, 2, 12, tzinfo=UTC))
     return set_time
-
-
-@pytest.fixture
-def create_worker(create_user, create_client):
-    def create(name, **fields):
-        user = create_user(name=name, **fields)
-        return Worker(user, create_client(user))
-
-    return create
-
-
-@pytest.fixture
-def sender(create_worker):
-    return create_worker("Ana Silva")
-
-
-@pytest.fixture
-def recipient(create_worker):
-    return create_worker("Bruno Costa")
 
 
 @pytest.fixture

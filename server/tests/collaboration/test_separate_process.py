@@ -1,9 +1,6 @@
 """Tests against a uvicorn process. The workers' HTTP requests run in the test process, on the same database."""
 
 import json
-import socket
-import subprocess
-import sys
 from contextlib import contextmanager
 from pathlib import PurePosixPath
 
@@ -11,7 +8,7 @@ import httpx
 import pytest
 from websockets.sync.client import connect
 
-TIMEOUT_SECONDS = 60
+from tests.processes import TIMEOUT_SECONDS, run_api
 
 
 @pytest.fixture(scope="module")
@@ -21,17 +18,8 @@ def log_path(tmp_path_factory):
 
 @pytest.fixture(scope="module")
 def server_address(database, log_path):
-    # The socket is bound here, so connections wait in its backlog until uvicorn has started.
-    with socket.create_server(("127.0.0.1", 0)) as listener, log_path.open("w") as log_file:
-        arguments = ["turnout.main:create_app", "--factory", "--fd", str(listener.fileno())]
-        with subprocess.Popen(
-            [sys.executable, "-m", "uvicorn", *arguments],
-            pass_fds=[listener.fileno()],
-            stdout=log_file,
-            stderr=log_file,
-        ) as process:
-            yield f"127.0.0.1:{listener.getsockname()[1]}"
-            process.terminate()
+    with run_api(log_path) as api:
+        yield api.address
 
 
 @contextmanager

@@ -1,42 +1,21 @@
-import socket
 from datetime import timedelta
-from email import message_from_bytes, policy
 
 import pytest
-from aiosmtpd.controller import Controller
 from sqlalchemy import select, update
 
+from tests.mail.smtp import RecordingHandler, run_smtp_server
 from turnout.clock import get_current_time
 from turnout.mail.delivery import send_pending_emails
 from turnout.mail.models import PendingEmail
 from turnout.mail.service import queue_email
 
 
-class RecordingHandler:
-    def __init__(self):
-        self.messages = []
-        self.refused_recipients = set()
-
-    async def handle_DATA(self, _server, _session, envelope):  # noqa: N802
-        if self.refused_recipients.intersection(envelope.rcpt_tos):
-            return "451 Try again later"
-        self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
-        return "250 OK"
-
-    def list_recipients(self):
-        return [message["To"].addresses[0].addr_spec for message in self.messages]
-
-
 @pytest.fixture
 def mailbox(override_settings):
-    with socket.create_server(("127.0.0.1", 0)) as free_socket:
-        port = free_socket.getsockname()[1]
     handler = RecordingHandler()
-    controller = Controller(handler, hostname="127.0.0.1", port=port, ready_timeout=30)
-    controller.start()
-    override_settings(mail_server="127.0.0.1", mail_port=port, mail_security="none", mail_from="turnout@example.com")
-    yield handler
-    controller.stop()
+    with run_smtp_server(handler) as mail_settings:
+        override_settings(**mail_settings)
+        yield handler
 
 
 @pytest.fixture
