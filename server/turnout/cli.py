@@ -1,29 +1,25 @@
-"""The `turnout` command. Commands import FastAPI and Alembic only when they run, which keeps start-up fast."""
+"""The `turnout` command. A command's modules are imported only when it runs, which keeps start-up fast."""
 
+import pkgutil
 import sys
 
 import typer
 from pydantic import ValidationError
-from sqlalchemy.exc import OperationalError
 
-from turnout.accounts.cli import codes_app, workers_app
-from turnout.admin.cli import administrators_app
-from turnout.depots.cli import depots_app, public_holidays_app
-from turnout.errors import ApiError, format_field_errors
-from turnout.importers.cli import reference_app, schedules_app, timetables_app
+from turnout.errors import ApiError, DatabaseUnavailableError, format_field_errors
 
-app = typer.Typer(help="Administer a Turnout server.", no_args_is_help=True, pretty_exceptions_enable=False)
-app.add_typer(administrators_app, name="administrators")
-app.add_typer(depots_app, name="depots")
-app.add_typer(public_holidays_app, name="public-holidays")
-app.add_typer(codes_app, name="codes")
-app.add_typer(workers_app, name="workers")
-app.add_typer(schedules_app, name="schedules")
-app.add_typer(timetables_app, name="timetables")
-app.add_typer(reference_app, name="reference")
+SUBCOMMAND_APPS = {
+    "administrators": "turnout.admin.cli:administrators_app",
+    "depots": "turnout.depots.cli:depots_app",
+    "public-holidays": "turnout.depots.cli:public_holidays_app",
+    "codes": "turnout.accounts.cli:codes_app",
+    "workers": "turnout.accounts.cli:workers_app",
+    "schedules": "turnout.importers.cli:schedules_app",
+    "timetables": "turnout.importers.cli:timetables_app",
+    "reference": "turnout.importers.cli:reference_app",
+}
 
 
-@app.command("migrate")
 def run_migrations() -> None:
     """Upgrade the database to the newest revision."""
     from turnout.migration import migrate_database
@@ -31,7 +27,6 @@ def run_migrations() -> None:
     migrate_database()
 
 
-@app.command("openapi")
 def write_openapi_document() -> None:
     """Write the API contract to openapi.json."""
     from turnout.openapi import OPENAPI_PATH, render_openapi_document
@@ -39,13 +34,25 @@ def write_openapi_document() -> None:
     OPENAPI_PATH.write_text(render_openapi_document(), encoding="utf-8")
 
 
+def create_cli(command_name: str | None = None) -> typer.Typer:
+    """Load only the subcommands of `command_name`. Any other name loads all, for the help text."""
+    app = typer.Typer(help="Administer a Turnout server.", no_args_is_help=True, pretty_exceptions_enable=False)
+    app.command("migrate")(run_migrations)
+    app.command("openapi")(write_openapi_document)
+    for name, import_path in SUBCOMMAND_APPS.items():
+        if name == command_name or command_name not in SUBCOMMAND_APPS:
+            app.add_typer(pkgutil.resolve_name(import_path), name=name)
+    return app
+
+
 def main() -> None:
     """Run a command, and report an expected failure on standard error with exit status 1."""
+    app = create_cli(*sys.argv[1:2])
     try:
         app()
+    except DatabaseUnavailableError as error:
+        sys.exit(f"PostgreSQL is unavailable: {str(error.__cause__).splitlines()[0]}")
     except ApiError as error:
         sys.exit(error.detail)
     except ValidationError as error:
         sys.exit(f"Invalid {error.title}: {format_field_errors(error.errors())}")
-    except OperationalError as error:
-        sys.exit(f"PostgreSQL is unavailable: {str(error.orig).splitlines()[0]}")

@@ -8,8 +8,8 @@ from pydantic import EmailStr, Field, PositiveInt, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import URL, make_url
 
-MEGABYTE = 1024**2
-GIGABYTE = 1024**3
+from turnout.units import GIGABYTE
+
 MIN_SECRET_KEY_BYTES = 32
 
 

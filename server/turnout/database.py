@@ -9,11 +9,12 @@ from pathlib import Path
 from typing import Annotated, Any, ClassVar
 from uuid import UUID, uuid4
 
-from sqlalchemy import DateTime, Engine, MetaData, Text, create_engine
+from sqlalchemy import DateTime, Engine, MetaData, Text, create_engine, exc
 from sqlalchemy.orm import DeclarativeBase, Session, mapped_column
 
 from turnout.clock import get_current_time
 from turnout.config import get_settings
+from turnout.errors import DatabaseUnavailableError
 
 CONNECT_TIMEOUT_SECONDS = 5
 
@@ -60,11 +61,22 @@ def create_session() -> Session:
 
 
 @contextmanager
+def translate_connection_errors() -> Iterator[None]:
+    """Raise DatabaseUnavailableError for a failure that a retry can resolve, with the driver's error as its cause."""
+    try:
+        yield
+    except exc.OperationalError as error:
+        raise DatabaseUnavailableError from error.orig
+    except exc.TimeoutError as error:
+        raise DatabaseUnavailableError from error
+
+
+@contextmanager
 def open_session() -> Iterator[Session]:
     """Yield a session that commits on success and rolls back on an exception.
 
     Service functions flush and leave the commit to this context manager or to `DatabaseSession`.
     """
-    with create_session() as session:
+    with translate_connection_errors(), create_session() as session:
         yield session
         session.commit()

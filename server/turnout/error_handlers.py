@@ -6,7 +6,6 @@ import structlog
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy import exc
 from starlette.exceptions import HTTPException
 
 from turnout.errors import (
@@ -38,11 +37,10 @@ def register_error_handlers(app: FastAPI) -> None:
         code = HTTPStatus(error.status_code).name.lower()
         return JSONResponse({"code": code, "detail": error.detail}, error.status_code, error.headers)
 
-    @app.exception_handler(exc.OperationalError)
-    @app.exception_handler(exc.TimeoutError)
-    async def handle_database_error(_request: Request, error: Exception) -> JSONResponse:
-        logger.error("database_unavailable", error=str(error))
-        return create_error_response(DatabaseUnavailableError())
+    @app.exception_handler(DatabaseUnavailableError)
+    async def handle_database_error(_request: Request, error: DatabaseUnavailableError) -> JSONResponse:
+        logger.error("database_unavailable", error=str(error.__cause__))
+        return create_error_response(error)
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:

@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import select
@@ -6,9 +7,11 @@ from sqlalchemy.orm import Session
 from turnout.accounts.models import User
 
 
-def lock_users(session: Session, *user_ids: UUID) -> None:
-    """Serialise changes to these users' holidays, offers and shared days until the transaction ends.
+def lock_users(session: Session, *user_ids: UUID) -> Sequence[UUID]:
+    """Serialise changes to these users' holidays, offers, shared days and backups until the transaction ends.
 
     Rows are locked in id order, and before any offer row, so that two transactions cannot deadlock.
+    Return the ids of the users that still exist.
     """
-    session.execute(select(User.id).where(User.id.in_(user_ids)).order_by(User.id).with_for_update(key_share=True))
+    query = select(User.id).where(User.id.in_(user_ids)).order_by(User.id)
+    return session.scalars(query.with_for_update(key_share=True)).all()

@@ -14,7 +14,7 @@ from turnout.accounts.router import router as accounts_router
 from turnout.admin.application import mount_back_office
 from turnout.backups.router import router as backups_router
 from turnout.colleagues.router import router as colleagues_router
-from turnout.config import GIGABYTE, MEGABYTE, get_settings
+from turnout.config import get_settings
 from turnout.depots.router import router as depots_router
 from turnout.error_handlers import register_error_handlers
 from turnout.errors import (
@@ -32,6 +32,7 @@ from turnout.schedules.router import router as schedules_router
 from turnout.sharing.router import feed_router
 from turnout.sharing.router import router as sharing_router
 from turnout.swaps.router import router as swaps_router
+from turnout.units import GIGABYTE, MEGABYTE
 from turnout.websocket.hub import EventHub, run_event_hub
 from turnout.websocket.router import router as websocket_router
 

@@ -5,9 +5,9 @@ import structlog
 from starlette.middleware.body_limit import MAX_BODY_SIZE_SCOPE_KEY, RequestBodyLimitMiddleware
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
-from turnout.config import MEGABYTE
 from turnout.error_handlers import create_error_response
 from turnout.errors import RequestTooLargeError
+from turnout.units import MEGABYTE
 
 logger = structlog.get_logger()
 

@@ -1,11 +1,13 @@
-"""The base class and field types of request and response bodies."""
+"""The base classes of request and response bodies."""
 
 from pydantic import BaseModel, ConfigDict, field_validator
 from pydantic.alias_generators import to_camel
 
+MAX_INT32 = 2**31 - 1  # The range of a PostgreSQL integer.
+
 
 def check_storable_text(value: object) -> None:
-    """Raise ValueError for a string, or a list or dict of strings, that PostgreSQL cannot store."""
+    """Raise ValueError when `value` is or contains a string that PostgreSQL cannot store."""
     if isinstance(value, str):
         if "\x00" in value:
             raise ValueError("text must not contain NUL characters")
@@ -13,6 +15,8 @@ def check_storable_text(value: object) -> None:
         value.encode()
     elif isinstance(value, dict):
         check_storable_text([*value, *value.values()])
+    elif isinstance(value, BaseModel):
+        check_storable_text([field_value for _, field_value in value])
     elif isinstance(value, list):
         for item in value:
             check_storable_text(item)
@@ -24,6 +28,10 @@ class Schema(BaseModel):
     model_config = ConfigDict(
         alias_generator=to_camel, validate_by_name=True, serialize_by_alias=True, from_attributes=True
     )
+
+
+class InputSchema(Schema):
+    """A request body or form with free text. The check covers nested models, and is too slow for responses."""
 
     @field_validator("*")
     @classmethod

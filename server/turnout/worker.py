@@ -14,7 +14,7 @@ from sqlalchemy.orm import Session
 
 from turnout.accounts.service import purge_expired_credentials
 from turnout.admin.administrators import purge_expired_back_office_rows
-from turnout.backups.storage import purge_staged_files
+from turnout.backups.service import purge_orphaned_files
 from turnout.config import get_settings
 from turnout.database import open_session
 from turnout.idempotency.service import purge_idempotency_keys
@@ -30,15 +30,11 @@ def purge_consumed_messages(session: Session) -> None:
         session.execute(text("DELETE FROM kombu_message WHERE NOT visible"))
 
 
-def purge_interrupted_uploads(_session: Session) -> None:
-    purge_staged_files()
-
-
 PERIODIC_TASKS: dict[Callable[[Session], object], timedelta] = {
     send_pending_emails: timedelta(seconds=5),
     purge_expired_credentials: timedelta(hours=1),
     purge_expired_back_office_rows: timedelta(hours=1),
-    purge_interrupted_uploads: timedelta(hours=1),
+    purge_orphaned_files: timedelta(hours=1),
     expire_offers: timedelta(minutes=1),
     purge_offers: timedelta(hours=1),
     purge_shared_days: timedelta(hours=1),

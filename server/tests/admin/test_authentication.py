@@ -3,7 +3,7 @@ from fastapi.testclient import TestClient
 from typer.testing import CliRunner
 
 from turnout.accounts.rate_limits import MAX_ATTEMPTS_PER_EMAIL
-from turnout.cli import app as cli
+from turnout.cli import create_cli
 
 PRIVATE_PATHS = [
     "/admin/",
@@ -25,7 +25,9 @@ def test_a_page_redirects_an_anonymous_browser_to_sign_in(browser, path):
 
 
 def test_the_cli_creates_an_administrator_who_can_sign_in(browser, credentials):
-    CliRunner().invoke(cli, ["administrators", "create", credentials["email"], "--password", credentials["password"]])
+    CliRunner().invoke(
+        create_cli(), ["administrators", "create", credentials["email"], "--password", credentials["password"]]
+    )
 
     browser.post("/admin/login", data=credentials)
 
@@ -33,7 +35,9 @@ def test_the_cli_creates_an_administrator_who_can_sign_in(browser, credentials):
 
 
 def test_a_password_set_by_the_cli_ends_existing_sessions(admin_client, administrator):
-    CliRunner().invoke(cli, ["administrators", "set-password", administrator.email, "--password", "another passphrase"])
+    CliRunner().invoke(
+        create_cli(), ["administrators", "set-password", administrator.email, "--password", "another passphrase"]
+    )
 
     assert not is_signed_in(admin_client)
 

@@ -9,7 +9,7 @@ import anyio
 import pytest
 
 from tests.backups.factories import FILE_PART_HEADER, create_metadata, create_scope
-from turnout.config import MEGABYTE
+from turnout.units import MEGABYTE
 
 CHUNK = bytes(MEGABYTE)
 CHUNK_COUNT = 500

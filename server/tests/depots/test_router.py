@@ -9,8 +9,9 @@ from turnout.depots.public_holidays import save_public_holiday
 
 @pytest.fixture
 def get_holidays_of_2026(user_client):
-    def get(depot):
-        response = user_client.get(f"/depots/{depot.id}/public-holidays?fromYear=2026&toYear=2026")
+    def get(depot, language="en"):
+        params = {"fromYear": 2026, "toYear": 2026, "language": language}
+        response = user_client.get(f"/depots/{depot.id}/public-holidays", params=params)
         return {holiday["date"]: holiday["name"] for holiday in response.json()["holidays"]}
 
     return get
@@ -28,6 +29,13 @@ def test_depot_list_needs_a_token(client):
 
 def test_public_holidays_follow_the_country(get_holidays_of_2026, depot):
     assert get_holidays_of_2026(depot)["2026-04-25"] == "Freedom Day"
+
+
+@pytest.mark.parametrize(
+    ("country", "expected"), [("PT", "Dia de Natal"), ("BR", "Natal"), ("DE", "Christmas Day"), ("GB", "Christmas Day")]
+)
+def test_names_are_portuguese_on_request_or_else_english(get_holidays_of_2026, create_depot, country, expected):
+    assert get_holidays_of_2026(create_depot(country=country), "pt")["2026-12-25"] == expected
 
 
 def test_public_holidays_follow_the_subdivision(get_holidays_of_2026, create_depot):

@@ -5,7 +5,7 @@ import sys
 from typer.testing import CliRunner
 
 from tests.importers.files import GTFS_FILES, build_csv, build_grid, build_zip
-from turnout.cli import app
+from turnout.cli import create_cli
 
 CODES_FILE = build_csv("kind,code,label", "absence,SL,Sick leave")
 
@@ -16,13 +16,13 @@ def write_file(directory, name, content):
     return str(path)
 
 
-def run_without_settings(*arguments):
-    command = [sys.executable, "-c", "from turnout.cli import main; main()", *arguments]
+def run_without_settings(*arguments, python_options=()):
+    command = [sys.executable, *python_options, "-c", "from turnout.cli import main; main()", *arguments]
     return subprocess.run(command, env={}, capture_output=True, text=True, check=False)
 
 
 def run_command(*arguments):
-    return CliRunner().invoke(app, arguments, catch_exceptions=False).stdout
+    return CliRunner().invoke(create_cli(), arguments, catch_exceptions=False).stdout
 
 
 def test_schedules_validate_prints_json_without_settings(tmp_path):
@@ -30,6 +30,15 @@ def test_schedules_validate_prints_json_without_settings(tmp_path):
 
     roster = json.loads(result.stdout)
     assert (roster["weekCount"], roster["weekStartsOn"], len(roster["templates"])) == (2, "monday", 14)
+
+
+def test_schedules_validate_does_not_load_the_database_library(tmp_path):
+    path = write_file(tmp_path, "a.csv", build_grid())
+
+    result = run_without_settings("schedules", "validate", path, python_options=["-X", "importtime"])
+
+    assert result.returncode == 0
+    assert "sqlalchemy" not in result.stderr
 
 
 def test_schedules_validate_exits_with_the_errors(tmp_path):

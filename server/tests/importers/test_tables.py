@@ -22,6 +22,15 @@ def test_encodings_give_the_same_cells(encoding):
     assert read_cells(TEXT.encode(encoding)) == EXPECTED_CELLS
 
 
+@pytest.mark.parametrize("encoding", ["utf-8", "cp1252"])
+@pytest.mark.parametrize("row_count", [1, 150_000])
+@pytest.mark.parametrize("text", ["€5", "Évora"])
+def test_one_non_ascii_cell_in_the_last_row_is_decoded(encoding, row_count, text):
+    content = "code,start_place\n" + f"1,{'x' * 70}\n" * row_count + f"2,{text}\n"
+
+    assert read_table(content.encode(encoding), "table.csv", LAYOUT).rows[-1].get_text("start_place") == text
+
+
 def test_big_endian_utf_16_gives_the_same_cells():
     assert read_cells(codecs.BOM_UTF16_BE + TEXT.encode("utf-16-be")) == EXPECTED_CELLS
 

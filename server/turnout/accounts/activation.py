@@ -46,16 +46,14 @@ def revoke_activation_code(activation_code: ActivationCode) -> None:
 
 def activate_account(session: Session, *, code: str, name: str, email: str, password: str) -> User:
     """Create an account in the code's depot and consume the code. `email` is in lower case."""
-    now = get_current_time()
     activation_code = lock_unused_code(session, code)
-    is_expired = activation_code.expires_at is not None and activation_code.expires_at <= now
-    if is_expired or activation_code.revoked_at is not None:
+    if activation_code.is_expired or activation_code.revoked_at is not None:
         raise InvalidCodeError
 
     user = User(depot=activation_code.depot, name=name, email=email, password_hash=hash_password(password))
     session.add(user)
     activation_code.used_by = user
-    activation_code.used_at = now
+    activation_code.used_at = get_current_time()
     try:
         session.flush()
     except IntegrityError as error:

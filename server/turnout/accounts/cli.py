@@ -4,9 +4,9 @@ from typing import Annotated
 import typer
 
 from turnout.accounts import activation, password_reset, service
+from turnout.cli_options import DepotOption
 from turnout.clock import get_current_time
 from turnout.database import open_session
-from turnout.depots.cli import DepotOption
 from turnout.depots.service import find_depot
 from turnout.errors import NotFoundError
 

@@ -4,6 +4,8 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from turnout.clock import get_current_time
+from turnout.colleagues.initials import format_initials
 from turnout.database import Base, CreatedAt, UuidPrimaryKey
 from turnout.depots.models import Depot
 
@@ -24,8 +26,7 @@ class User(Base):
     @property
     def initials(self) -> str:
         """The first letters of the first and last word of the name, e.g. AM for Alex J. Morgan."""
-        words = self.name.split()
-        return "".join(word[0] for word in words[:1] + words[1:][-1:]).upper()
+        return format_initials(self.name, surname_length=1)
 
     def __str__(self) -> str:
         return self.name
@@ -63,6 +64,10 @@ class ActivationCode(Base):
 
     depot: Mapped[Depot] = relationship()
     used_by: Mapped[User | None] = relationship()
+
+    @property
+    def is_expired(self) -> bool:
+        return self.expires_at is not None and self.expires_at <= get_current_time()
 
 
 class PasswordResetCode(Base):

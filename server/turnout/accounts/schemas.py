@@ -4,7 +4,7 @@ from uuid import UUID
 from pydantic import AfterValidator, AwareDatetime, EmailStr, Field, StringConstraints
 
 from turnout.depots.schemas import DepotResponse, Name
-from turnout.schemas import Schema
+from turnout.schemas import InputSchema, Schema
 
 Email = Annotated[EmailStr, AfterValidator(str.lower)]
 Code = Annotated[str, Field(max_length=100, description="Case, spaces and hyphens are ignored.")]
@@ -13,7 +13,7 @@ NewPassword = Annotated[str, Field(min_length=8, max_length=256)]
 DeviceName = Annotated[str, StringConstraints(strip_whitespace=True, max_length=200)]
 
 
-class Device(Schema):
+class Device(InputSchema):
     device_id: str = Field(min_length=1, max_length=200)
     device_name: DeviceName | None = None
 
@@ -30,7 +30,7 @@ class LoginRequest(Device):
     password: Password
 
 
-class PasswordResetRequest(Schema):
+class PasswordResetRequest(InputSchema):
     email: Email
 
 
@@ -40,12 +40,12 @@ class ConfirmPasswordResetRequest(Device):
     new_password: NewPassword
 
 
-class ChangePasswordRequest(Schema):
+class ChangePasswordRequest(InputSchema):
     current_password: Password
     new_password: NewPassword
 
 
-class DeleteAccountRequest(Schema):
+class DeleteAccountRequest(InputSchema):
     password: Password
 
 

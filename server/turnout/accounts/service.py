@@ -10,6 +10,7 @@ from turnout.accounts.passwords import hash_password, verify_password
 from turnout.backups.storage import delete_user_directory
 from turnout.clock import get_current_time
 from turnout.depots.models import Depot
+from turnout.swaps.lifecycle import cancel_offers_of_leaving_user
 from turnout.websocket.publisher import revalidate_sockets
 
 
@@ -43,16 +44,21 @@ def set_password(session: Session, user: User, password: str, *, current_auth_se
 def deactivate_user(session: Session, user: User) -> None:
     """Refuse sign-in and revoke all tokens. The account's data is kept, and `is_active = True` restores access."""
     user.is_active = False
+    cancel_offers_of_leaving_user(session, user.id)
     revoke_all_auth_sessions(session, user)
 
 
 def move_user(session: Session, user: User, depot: Depot) -> None:
+    if depot.id == user.depot_id:
+        return
     user.depot = depot
+    cancel_offers_of_leaving_user(session, user.id)
     revalidate_sockets(session, user.id)
 
 
 def delete_user(session: Session, user: User) -> None:
     """Delete the account with all its rows and backup files. Commits, because files are deleted only after that."""
+    cancel_offers_of_leaving_user(session, user.id)
     session.execute(delete(User).where(User.id == user.id))
     revalidate_sockets(session, user.id)
     session.commit()

@@ -15,13 +15,13 @@ from turnout.accounts.schemas import Email
 from turnout.admin.models import Administrator, AdministratorSession, PendingImport
 from turnout.clock import get_current_time
 from turnout.errors import InvalidInputError, NotFoundError
-from turnout.schemas import Schema
+from turnout.schemas import InputSchema
 
 SESSION_LIFETIME = timedelta(hours=12)
 MIN_PASSWORD_LENGTH = 12
 
 
-class AdministratorInput(Schema):
+class AdministratorInput(InputSchema):
     email: Email
     password: Annotated[str, Field(min_length=MIN_PASSWORD_LENGTH, max_length=256)]
 

@@ -13,7 +13,6 @@ from turnout.admin.authentication import AdministratorAuthentication
 from turnout.admin.formatting import TEMPLATE_FILTERS
 from turnout.admin.middleware import BrowserProtectionMiddleware, UploadLimitMiddleware
 from turnout.admin.overview import get_overview
-from turnout.admin.transactions import run_in_transaction
 from turnout.admin.views.activation_codes import ActivationCodeView
 from turnout.admin.views.administrators import AdministratorView
 from turnout.admin.views.depots import DepotView, PublicHolidayView
@@ -23,6 +22,7 @@ from turnout.admin.views.schedules import ScheduleView
 from turnout.admin.views.workers import WorkerView
 from turnout.database import get_engine
 from turnout.importers.limits import MAX_UNCOMPRESSED_BYTES
+from turnout.transactions import run_in_transaction
 
 BASE_PATH = "/admin"
 PACKAGE_DIRECTORY = Path(__file__).parent

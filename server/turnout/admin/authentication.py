@@ -7,10 +7,11 @@ from starlette.requests import Request
 from starlette.responses import RedirectResponse, Response
 
 from turnout.accounts.codes import hash_with_secret_key
+from turnout.accounts.dependencies import get_client_address
 from turnout.accounts.errors import InvalidCredentialsError, TooManyAttemptsError
 from turnout.admin import administrators
 from turnout.admin.forms import SignInForm
-from turnout.admin.transactions import run_in_transaction
+from turnout.transactions import run_in_transaction
 
 SESSION_ID_KEY = "session_id"
 SIGN_IN_EMAIL_KEY = "sign_in_email"
@@ -19,10 +20,6 @@ SIGN_IN_MESSAGES = {
     InvalidCredentialsError: "Incorrect e-mail address or password.",
     TooManyAttemptsError: "Too many attempts. Wait 15 minutes and try again.",
 }
-
-
-def get_client_address(request: Request) -> str:
-    return request.client.host if request.client else ""
 
 
 class AdministratorAuthentication(AuthenticationBackend):
@@ -46,7 +43,7 @@ class AdministratorAuthentication(AuthenticationBackend):
                 administrators.authenticate_administrator,
                 form.data["email"],
                 form.data["password"],
-                get_client_address(request),
+                await get_client_address(request),
             )
         except (InvalidCredentialsError, TooManyAttemptsError) as error:
             request.session[SIGN_IN_EMAIL_KEY] = form.data["email"]

@@ -16,9 +16,9 @@ from turnout.errors import NotFoundError
 from turnout.importers.reference_tables import parse_reference_table
 from turnout.importers.rosters import parse_roster
 from turnout.importers.timetables import parse_timetable
-from turnout.reference.schemas import ReferenceTable
+from turnout.reference.schemas import ReferenceTable, count_timetable
 from turnout.reference.service import preview_table, publish_table
-from turnout.reference.timetables import count_timetable, preview_timetable, publish_timetable
+from turnout.reference.timetables import preview_timetable, publish_timetable
 from turnout.schedules.publishing import preview_roster, publish_roster
 from turnout.schedules.schemas import WeekStart
 from turnout.schemas import Schema

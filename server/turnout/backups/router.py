@@ -77,6 +77,8 @@ async def upload_backup(
 def download_backup(backup_id: UUID, user: CurrentUser, session: DatabaseSession) -> FileResponse:
     backup = service.get_backup(session, user.id, backup_id)
     path = storage.get_backup_path(user.id, backup.id)
+    if not path.is_file():
+        raise NotFoundError(f"The archive of backup {backup.id} is missing from the server's storage")
     return FileResponse(path, media_type=ZIP_MEDIA_TYPE, filename=path.name, headers={"Cache-Control": "no-store"})
 
 

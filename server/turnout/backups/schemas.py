@@ -5,9 +5,8 @@ from uuid import UUID
 from pydantic import AwareDatetime, Field, field_validator
 
 from turnout.accounts.schemas import DeviceName
-from turnout.schemas import Schema
+from turnout.schemas import MAX_INT32, InputSchema, Schema
 
-MAX_INT32 = 2**31 - 1
 # A wider range would admit values that overflow `datetime` when the driver converts them to another time zone.
 MIN_CREATED_AT = datetime(1970, 1, 1, tzinfo=UTC)
 MAX_CREATED_AT = datetime(3000, 1, 1, tzinfo=UTC)
@@ -16,7 +15,7 @@ ContentName = Annotated[str, Field(max_length=50)]
 ContentCount = Annotated[int, Field(ge=0, le=MAX_INT32)]
 
 
-class BackupMetadata(Schema):
+class BackupMetadata(InputSchema):
     """What the phone states about an archive. The server does not open the archive."""
 
     created_at: AwareDatetime

@@ -4,13 +4,14 @@ from uuid import UUID
 from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
-from turnout.accounts.models import User
 from turnout.backups import storage
 from turnout.backups.errors import BackupConflictError, ChecksumMismatchError, QuotaExceededError
 from turnout.backups.models import Backup
 from turnout.backups.schemas import BackupMetadata
-from turnout.config import MEGABYTE, get_settings
+from turnout.config import get_settings
 from turnout.errors import NotFoundError, UnauthorizedError
+from turnout.locking import lock_users
+from turnout.units import MEGABYTE
 
 BACKUPS_PER_INSTALLATION = 7
 
@@ -34,12 +35,6 @@ def delete_backups(session: Session, backups: Sequence[Backup]) -> None:
     session.commit()
     for path in paths:
         path.unlink(missing_ok=True)
-
-
-def _lock_user(session: Session, user_id: UUID) -> None:
-    """Make one account's uploads run in turn, so that together they cannot exceed the quota."""
-    if session.scalar(select(User.id).where(User.id == user_id).with_for_update(key_share=True)) is None:
-        raise UnauthorizedError  # the account was deleted during the upload
 
 
 def _select_obsolete_backups(backups: Sequence[Backup], installation_id: str) -> list[Backup]:
@@ -70,11 +65,14 @@ def store_backup(
     """Verify and publish an upload, apply retention and commit. Repeating an upload changes nothing."""
     if staged_file.sha256 != metadata.sha256:
         raise ChecksumMismatchError
-    _lock_user(session, user_id)
+    # One account's uploads run in turn, so that together they cannot exceed the quota.
+    if not lock_users(session, user_id):
+        raise UnauthorizedError  # the account was deleted during the upload
     if session.get(Backup, backup_id) is not None:
         existing_backup = get_backup(session, user_id, backup_id)
         if existing_backup.sha256 != metadata.sha256:
             raise BackupConflictError
+        storage.publish_file(staged_file, user_id, backup_id)  # replaces a file that the storage has lost
         return existing_backup
 
     backups = list_backups(session, user_id)
@@ -89,3 +87,11 @@ def store_backup(
     storage.publish_file(staged_file, user_id, backup_id)
     delete_backups(session, obsolete_backups)
     return backup
+
+
+def purge_orphaned_files(session: Session) -> None:
+    """Delete the files without a row, which a process leaves when it is killed during an upload or a deletion."""
+    old_paths = storage.list_old_files()
+    keys = session.execute(select(Backup.user_id, Backup.id))
+    for path in old_paths - {storage.get_backup_path(user_id, backup_id) for user_id, backup_id in keys}:
+        path.unlink(missing_ok=True)

@@ -13,10 +13,12 @@ from uuid import UUID, uuid4
 import aiofiles
 import aiofiles.os
 
-from turnout.config import MEGABYTE, get_settings
+from turnout.config import get_settings
+from turnout.units import MEGABYTE
 
 CHUNK_BYTES = MEGABYTE
-MAX_STAGED_FILE_AGE_SECONDS = 24 * 60 * 60
+MAX_UPLOAD_SECONDS = 24 * 60 * 60
+UUID_PATTERN = "????????-????-????-????-????????????"
 
 _fsync = aiofiles.os.wrap(os.fsync)
 
@@ -67,6 +69,16 @@ async def stage_file(read_chunk: Callable[[int], Awaitable[bytes]]) -> AsyncIter
 def publish_file(staged_file: StagedFile, user_id: UUID, backup_id: UUID) -> None:
     _get_user_directory(user_id).mkdir(mode=0o700, exist_ok=True)
     staged_file.path.replace(get_backup_path(user_id, backup_id))
+    _sync_directory(_get_user_directory(user_id))
+
+
+def _sync_directory(directory: Path) -> None:
+    """Make a rename into `directory` survive a power failure."""
+    descriptor = os.open(directory, os.O_RDONLY)
+    try:
+        os.fsync(descriptor)
+    finally:
+        os.close(descriptor)
 
 
 def delete_user_directory(user_id: UUID) -> None:
@@ -74,9 +86,12 @@ def delete_user_directory(user_id: UUID) -> None:
         shutil.rmtree(_get_user_directory(user_id))
 
 
-def purge_staged_files() -> None:
-    """Delete the files that a killed process left in the staging directory."""
-    for path in _get_staging_directory().glob("*"):
+def list_old_files() -> set[Path]:
+    """Return the archives and staged files that are too old to belong to an upload in progress."""
+    archives = get_settings().backup_directory.glob(f"{UUID_PATTERN}/{UUID_PATTERN}.zip")
+    old_paths = set()
+    for path in [*archives, *_get_staging_directory().glob("*")]:
         with suppress(FileNotFoundError):
-            if time.time() - path.stat().st_mtime > MAX_STAGED_FILE_AGE_SECONDS:
-                path.unlink()
+            if time.time() - path.stat().st_mtime > MAX_UPLOAD_SECONDS:
+                old_paths.add(path)
+    return old_paths

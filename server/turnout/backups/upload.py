@@ -8,7 +8,6 @@ from uuid import UUID
 
 import structlog
 from fastapi import Request
-from fastapi.concurrency import run_in_threadpool
 from fastapi.exceptions import RequestValidationError
 from pydantic import ValidationError
 from starlette.datastructures import FormData, UploadFile
@@ -22,6 +21,7 @@ from turnout.backups.models import Backup
 from turnout.backups.schemas import BackupMetadata
 from turnout.database import open_session
 from turnout.errors import BadRequestError, InvalidInputError
+from turnout.transactions import run_in_transaction
 
 OPENAPI_REQUEST_BODY = {
     "required": True,
@@ -60,15 +60,13 @@ def _parse_form(form: FormData) -> tuple[BackupMetadata, UploadFile]:
 
 
 async def receive_backup(request: Request, user_id: UUID, backup_id: UUID, *, should_prune: bool) -> Backup:
-    def store_backup(metadata: BackupMetadata, staged_file: storage.StagedFile) -> Backup:
-        with open_session() as session:
-            return service.store_backup(session, user_id, backup_id, metadata, staged_file, should_prune=should_prune)
-
     try:
         async with request.form(max_files=1, max_fields=1) as form:
             metadata, file = _parse_form(form)
             async with storage.stage_file(file.read) as staged_file:
-                return await run_in_threadpool(store_backup, metadata, staged_file)
+                return await run_in_transaction(
+                    service.store_backup, user_id, backup_id, metadata, staged_file, should_prune=should_prune
+                )
     except ClientDisconnect as error:
         raise BadRequestError("The client disconnected during the upload") from error
     except OSError as error:

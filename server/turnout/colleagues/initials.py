@@ -13,17 +13,17 @@ def assign_initials(names: Mapping[Key, str]) -> dict[Key, str]:
     Equal initials gain a second letter of the surname (Ana Silva, Artur Sousa: "ASi", "ASo"). Those that are still
     equal are numbered in the order of `names` (Ana Silva, Alice Simões: "ASi1", "ASi2").
     """
-    labels = {key: _format_initials(name, surname_length=1) for key, name in names.items()}
+    labels = {key: format_initials(name, surname_length=1) for key, name in names.items()}
     label_counts = Counter(labels.values())
     for key, label in labels.items():
         if label_counts[label] > 1:
-            labels[key] = _format_initials(names[key], surname_length=2)
+            labels[key] = format_initials(names[key], surname_length=2)
     return _number_duplicates(labels)
 
 
 # Most requests for offers and holidays format every name of a depot.
 @lru_cache(maxsize=2**15)
-def _format_initials(name: str, surname_length: int) -> str:
+def format_initials(name: str, surname_length: int) -> str:
     letter_groups = ("".join(filter(str.isalpha, word)) for word in unicodedata.normalize("NFC", name).split())
     *given_names, surname = [letters for letters in letter_groups if letters] or ["?"]
     given_initial = given_names[0][0].upper() if given_names else ""

@@ -21,5 +21,6 @@ def get_depot_members(session: Session, depot_id: UUID) -> dict[UUID, Colleague]
 
 def list_colleagues(session: Session, user: User) -> ColleagueList:
     members = get_depot_members(session, user.depot_id)
-    own_initials = members.pop(user.id).initials
-    return ColleagueList(own_initials=own_initials, colleagues=list(members.values()))
+    # The entry is missing when the user was moved or deactivated after this request was authenticated.
+    own_entry = members.pop(user.id, user)
+    return ColleagueList(own_initials=own_entry.initials, colleagues=list(members.values()))

@@ -3,11 +3,11 @@ from typing import Annotated
 
 import typer
 
+from turnout.cli_options import DepotOption
 from turnout.database import open_session
 from turnout.depots import public_holidays, service
 from turnout.depots.schemas import DepotInput
 
-DepotOption = Annotated[str, typer.Option("--depot", help="The depot's name or id.")]
 DateArgument = Annotated[datetime, typer.Argument(formats=["%Y-%m-%d"], metavar="DATE")]
 
 depots_app = typer.Typer(help="Create and list depots.", no_args_is_help=True)

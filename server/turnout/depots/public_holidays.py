@@ -8,18 +8,26 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from turnout.depots.models import Depot, DepotPublicHoliday
-from turnout.depots.schemas import PublicHoliday
+from turnout.depots.schemas import Language, PublicHoliday
 from turnout.errors import InvalidInputError, NotFoundError
 
 MAX_YEAR_COUNT = 50
+# In order of preference. For a country with none of them, the library uses the country's own language.
+LOCALES: dict[Language, tuple[str, ...]] = {"en": ("en_US",), "pt": ("pt_PT", "pt_BR", "en_US")}
 
 
 @lru_cache(maxsize=256)
-def _get_regional_holidays(country: str, subdivision: str | None, years: range) -> Mapping[date, str]:
-    return dict(holidays.country_holidays(country, subdiv=subdivision, years=years, language="en_US"))
+def _get_regional_holidays(
+    country: str, subdivision: str | None, years: range, language: Language
+) -> Mapping[date, str]:
+    supported_locales = holidays.country_holidays(country).supported_languages
+    locale = next((locale for locale in LOCALES[language] if locale in supported_locales), None)
+    return dict(holidays.country_holidays(country, subdiv=subdivision, years=years, language=locale))
 
 
-def list_public_holidays(session: Session, depot: Depot, from_year: int, to_year: int) -> list[PublicHoliday]:
+def list_public_holidays(
+    session: Session, depot: Depot, from_year: int, to_year: int, language: Language = "en"
+) -> list[PublicHoliday]:
     """Merge the region's holidays with the depot's own dates. On a shared date the depot's name is used."""
     years = range(from_year, to_year + 1)
     if not 1 <= len(years) <= MAX_YEAR_COUNT:
@@ -31,7 +39,7 @@ def list_public_holidays(session: Session, depot: Depot, from_year: int, to_year
         )
     )
     names_by_date = {
-        **_get_regional_holidays(depot.country, depot.subdivision, years),
+        **_get_regional_holidays(depot.country, depot.subdivision, years, language),
         **{holiday.date: holiday.name for holiday in depot_holidays},
     }
     return [PublicHoliday(date=day, name=name) for day, name in sorted(names_by_date.items())]

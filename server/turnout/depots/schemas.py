@@ -1,15 +1,18 @@
 import datetime
-from typing import Annotated, Self
+from typing import Annotated, Literal, Self
 from uuid import UUID
 from zoneinfo import available_timezones
 
 import holidays
 from pydantic import StringConstraints, field_validator, model_validator
 
-from turnout.schemas import Schema
+from turnout.schemas import InputSchema, Schema
 
 UpperCaseCode = Annotated[str, StringConstraints(strip_whitespace=True, to_upper=True)]
 Name = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=100)]
+
+
+Language = Literal["en", "pt"]
 
 
 class DepotResponse(Schema):
@@ -20,7 +23,7 @@ class DepotResponse(Schema):
     currency: str
 
 
-class DepotInput(Schema):
+class DepotInput(InputSchema):
     """The fields that an administrator supplies for a depot."""
 
     name: Name

@@ -1,4 +1,8 @@
-"""The `schedules`, `timetables` and `reference` commands. `validate` needs no database or settings."""
+"""The `schedules`, `timetables` and `reference` commands.
+
+`validate` needs no database or settings. The other commands import the database modules when they run, because
+loading SQLAlchemy takes longer than validating a roster.
+"""
 
 import json
 from datetime import datetime
@@ -7,19 +11,13 @@ from typing import Annotated
 
 import typer
 
-from turnout.database import open_session
-from turnout.depots.cli import DepotOption
-from turnout.depots.service import find_depot, list_depots
+from turnout.cli_options import DepotOption
 from turnout.importers.limits import read_limited_file
 from turnout.importers.reference_tables import parse_reference_table
 from turnout.importers.rosters import parse_roster
 from turnout.importers.timetables import read_timetable
-from turnout.reference.schemas import ReferenceTable
-from turnout.reference.service import preview_table, publish_table
-from turnout.reference.timetables import count_timetable, preview_timetable, publish_timetable
-from turnout.schedules.publishing import preview_roster, publish_roster
+from turnout.reference.schemas import ReferenceTable, count_timetable
 from turnout.schedules.schemas import WeekStart
-from turnout.schedules.service import list_schedules
 
 schedules_app = typer.Typer(help="Check, import and list schedules.", no_args_is_help=True)
 timetables_app = typer.Typer(help="Check and import the timetable.", no_args_is_help=True)
@@ -51,6 +49,10 @@ def import_roster(
     is_dry_run: DryRunOption = False,
 ) -> None:
     """Publish a roster as a schedule's next version."""
+    from turnout.database import open_session
+    from turnout.depots.service import find_depot
+    from turnout.schedules.publishing import preview_roster, publish_roster
+
     roster = parse_roster(read_limited_file(file), file.name, week_starts_on)
     with open_session() as session:
         target_depot = find_depot(session, depot)
@@ -64,6 +66,10 @@ def import_roster(
 @schedules_app.command("list")
 def print_schedules() -> None:
     """Print the id, depot, name, length and newest version of each schedule."""
+    from turnout.database import open_session
+    from turnout.depots.service import list_depots
+    from turnout.schedules.service import list_schedules
+
     with open_session() as session:
         depot_names = {depot.id: depot.name for depot in list_depots(session)}
         for schedule in list_schedules(session):
@@ -87,6 +93,9 @@ def validate_timetable(
 @timetables_app.command("import")
 def import_timetable(path: TimetablePath, is_dry_run: DryRunOption = False) -> None:
     """Replace the timetable."""
+    from turnout.database import open_session
+    from turnout.reference.timetables import preview_timetable, publish_timetable
+
     trips = read_timetable(path)
     with open_session() as session:
         changes = preview_timetable(session, trips)
@@ -105,6 +114,9 @@ def validate_table(table: ReferenceTable, file: TableFile) -> None:
 @reference_app.command("import")
 def import_table(table: ReferenceTable, file: TableFile, is_dry_run: DryRunOption = False) -> None:
     """Replace all rows of a reference table."""
+    from turnout.database import open_session
+    from turnout.reference.service import preview_table, publish_table
+
     items = parse_reference_table(table, read_limited_file(file), file.name)
     with open_session() as session:
         changes = preview_table(session, table, items)

@@ -1,7 +1,7 @@
 from pathlib import Path
 
-from turnout.config import MEGABYTE
 from turnout.importers.issues import ImportIssue, InvalidFileError
+from turnout.units import MEGABYTE
 
 MAX_TABLE_BYTES = 20 * MEGABYTE
 MAX_UNCOMPRESSED_BYTES = 500 * MEGABYTE

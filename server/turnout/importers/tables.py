@@ -5,7 +5,6 @@ import io
 from collections.abc import Iterable, Iterator, Mapping, Sequence
 from dataclasses import dataclass
 from itertools import islice
-from math import inf
 from pathlib import PurePath
 
 import charset_normalizer
@@ -52,9 +51,10 @@ def stream_csv_rows(content: bytes, layout: Layout) -> Iterator[Row]:
 
 
 def _decode_text(content: bytes) -> str:
-    # The library's ranking by plausibility can put Windows-1252 before valid UTF-8, so ENCODINGS gives the order.
-    matches = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS, threshold=inf, preemptive_behaviour=False)
-    match = min(matches, key=lambda candidate: ENCODINGS.index(candidate.encoding), default=None)
+    # A one-byte sample turns off the ranking by plausibility, which reads the UTF-8 "€5" as Windows-1252.
+    match = charset_normalizer.from_bytes(
+        content, cp_isolation=ENCODINGS, steps=1, chunk_size=1, preemptive_behaviour=False
+    ).best()
     if match is None:
         raise InvalidFileError(ImportIssue("The file is not text in UTF-8, UTF-16 or Windows-1252, nor a workbook."))
     return str(match)

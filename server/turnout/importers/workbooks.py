@@ -6,7 +6,6 @@ import zipfile
 from contextlib import closing
 from datetime import date, datetime, time, timedelta
 
-import openpyxl
 from python_calamine import CalamineSheet, CalamineWorkbook, CellError, SheetTypeEnum, SheetVisibleEnum
 
 from turnout.importers.issues import ImportIssue, InvalidFileError
@@ -64,6 +63,8 @@ def _has_zero_padded_format(content: bytes) -> bool:
 
 def _restore_leading_zeros(content: bytes, sheets: dict[str, Cells]) -> None:
     """Writes the number 7 in the format 000 as "007". Only openpyxl, which is much slower, reads number formats."""
+    import openpyxl  # Imported here, because it loads slowly and few files need it.
+
     with closing(openpyxl.load_workbook(io.BytesIO(content), read_only=True, data_only=True)) as workbook:
         for name, cells in sheets.items():
             for row, styled_row in zip(cells, workbook[name].iter_rows(), strict=False):

@@ -1,4 +1,5 @@
 import re
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date, datetime
 from enum import StrEnum
@@ -8,7 +9,7 @@ from uuid import UUID
 from pydantic import Field, field_validator
 
 from turnout.schedules.schemas import Weekday
-from turnout.schemas import Schema
+from turnout.schemas import InputSchema, Schema
 
 
 class ReferenceTable(StrEnum):
@@ -23,7 +24,7 @@ class CodeKind(StrEnum):
     DUE = "due"
 
 
-class ReferenceItem(Schema):
+class ReferenceItem(InputSchema):
     """A row of a reference table. `key_fields` identify it across imports."""
 
     key_fields: ClassVar[tuple[str, ...]]
@@ -128,6 +129,14 @@ class TimetableCounts(Schema):
     train_count: int
     trip_count: int
     stop_time_count: int
+
+
+def count_timetable(trips: Sequence[Trip]) -> TimetableCounts:
+    return TimetableCounts(
+        train_count=len({trip.train_number for trip in trips}),
+        trip_count=len(trips),
+        stop_time_count=sum(len(trip.stops) for trip in trips),
+    )
 
 
 class TimetablePage(TimetableCounts):

@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from datetime import datetime
 
 from sqlalchemy import delete, insert, select, text
 from sqlalchemy.orm import Session
@@ -26,12 +27,13 @@ TABLE_TYPES = {
 }
 
 
-def get_table(session: Session, table: ReferenceTable) -> ReferenceList:
-    types = TABLE_TYPES[table]
-    update_query = select(models.ReferenceUpdate.updated_at).filter_by(table_name=types.row.__tablename__)
-    return types.response.model_validate(
-        {"updated_at": session.scalar(update_query), "items": list_items(session, table)}
-    )
+def get_update_time(session: Session, table: ReferenceTable) -> datetime | None:
+    table_name = TABLE_TYPES[table].row.__tablename__
+    return session.scalar(select(models.ReferenceUpdate.updated_at).filter_by(table_name=table_name))
+
+
+def get_table(session: Session, table: ReferenceTable, updated_at: datetime | None) -> ReferenceList:
+    return TABLE_TYPES[table].response.model_validate({"updated_at": updated_at, "items": list_items(session, table)})
 
 
 def list_items(session: Session, table: ReferenceTable) -> list[ReferenceItem]:

@@ -13,7 +13,7 @@ from turnout.errors import NotFoundError
 from turnout.importers.changes import Changes, compare_items
 from turnout.reference.errors import TimetableChangedError
 from turnout.reference.models import TimetablePageRow, TimetablePublication
-from turnout.reference.schemas import TimetableCounts, TimetablePage, Trip
+from turnout.reference.schemas import TimetablePage, Trip, count_timetable
 
 # Stop times and exception dates in a page: about 300 KB of JSON and 30 KB compressed.
 PAGE_ENTRY_COUNT = 8000
@@ -29,12 +29,8 @@ class Train:
     trips: list[Trip]
 
 
-def count_timetable(trips: Sequence[Trip]) -> TimetableCounts:
-    return TimetableCounts(
-        train_count=len({trip.train_number for trip in trips}),
-        trip_count=len(trips),
-        stop_time_count=sum(len(trip.stops) for trip in trips),
-    )
+def get_publication_id(session: Session) -> UUID | None:
+    return session.scalar(select(TimetablePublication.id))
 
 
 def get_timetable_page(session: Session, page: int, publication_id: UUID | None) -> TimetablePage:

@@ -31,4 +31,5 @@ def list_schedules(
     responses=NOT_MODIFIED_RESPONSE | describe_errors(NotFoundError),
 )
 def get_schedule_templates(session: DatabaseSession, schedule_id: UUID, if_none_match: IfNoneMatch = None) -> Response:
-    return create_conditional_response(service.get_templates(session, schedule_id), if_none_match)
+    revision = (schedule_id, service.get_newest_version_number(session, schedule_id))
+    return create_conditional_response(revision, if_none_match, lambda: service.get_templates(session, schedule_id))

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import select, true
+from sqlalchemy import func, select, true
 from sqlalchemy.orm import Session
 
 from turnout.errors import NotFoundError
@@ -24,6 +24,10 @@ def list_schedules(session: Session, depot_id: UUID | None = None) -> list[Sched
     if depot_id is not None:
         query = query.where(Schedule.depot_id == depot_id)
     return [ScheduleSummary.model_validate(row) for row in session.execute(query)]
+
+
+def get_newest_version_number(session: Session, schedule_id: UUID) -> int | None:
+    return session.scalar(select(func.max(PublishedVersion.version)).where(PublishedVersion.schedule_id == schedule_id))
 
 
 def get_templates(session: Session, schedule_id: UUID) -> ScheduleTemplates:

@@ -6,7 +6,7 @@ from pydantic import AwareDatetime, Field, model_validator
 from turnout.colleagues.schemas import Colleague
 from turnout.holidays.schemas import DateRange
 from turnout.schedules.schemas import Rotation
-from turnout.schemas import Schema
+from turnout.schemas import InputSchema, Schema
 
 MAX_UPLOAD_DAYS = 500
 
@@ -22,7 +22,7 @@ class SharedDay(Schema):
     rotation: SharedRotation | None = Field(description="Null means unavailable: an absence or a confirmed holiday.")
 
 
-class SharedDaysUpload(Schema):
+class SharedDaysUpload(InputSchema):
     days: list[SharedDay] = Field(max_length=MAX_UPLOAD_DAYS)
 
     @model_validator(mode="after")

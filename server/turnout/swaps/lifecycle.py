@@ -9,6 +9,7 @@ from sqlalchemy.orm import Session
 
 from turnout.clock import get_current_time
 from turnout.depots.models import Depot
+from turnout.locking import lock_users
 from turnout.swaps.models import SwapOfferRecord, SwapStatus
 from turnout.websocket.publisher import Notification, publish_notifications
 from turnout.websocket.schemas import SwapChangedEvent
@@ -38,7 +39,18 @@ def close_offers(session: Session, offers: Sequence[SwapOfferRecord], status: Sw
 
 
 def cancel_open_offers(session: Session, sender_id: UUID, condition: ColumnElement[bool]) -> None:
-    query = select(SwapOfferRecord).filter_by(sender_id=sender_id, status=SwapStatus.OPEN).where(condition)
+    """Cancel the offers of `sender_id` that match `condition`."""
+    _cancel_matching_offers(session, (SwapOfferRecord.sender_id == sender_id) & condition)
+
+
+def cancel_offers_of_leaving_user(session: Session, user_id: UUID) -> None:
+    """Cancel the offers from and to a user who is moved, deactivated or deleted, since nobody can accept them."""
+    lock_users(session, user_id)
+    _cancel_matching_offers(session, (SwapOfferRecord.sender_id == user_id) | (SwapOfferRecord.recipient_id == user_id))
+
+
+def _cancel_matching_offers(session: Session, condition: ColumnElement[bool]) -> None:
+    query = select(SwapOfferRecord).filter_by(status=SwapStatus.OPEN).where(condition).order_by(SwapOfferRecord.id)
     close_offers(session, session.scalars(query.with_for_update()).all(), SwapStatus.CANCELLED)
 
 

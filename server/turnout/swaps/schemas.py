@@ -6,18 +6,17 @@ from pydantic import AwareDatetime, Field
 
 from turnout.colleagues.schemas import Colleague
 from turnout.schedules.schemas import Rotation
-from turnout.schemas import Schema
+from turnout.schemas import MAX_INT32, InputSchema, Schema
 from turnout.swaps.models import SwapKind, SwapRole, SwapStatus
 
 MAX_DAYS_AHEAD = 730
 
-# Range of a PostgreSQL integer.
-SequenceNumber = Annotated[int, Field(ge=0, le=2**31 - 1)]
+SequenceNumber = Annotated[int, Field(ge=0, le=MAX_INT32)]
 SwapScope = Literal["sent", "received", "depot"]
 PageSize = Annotated[int, Field(ge=1, le=200)]
 
 
-class SwapSide(Schema):
+class SwapSide(InputSchema):
     """What the user gives when offering or accepting."""
 
     rotation: Rotation = Field(description="The user's actual rotation on the offer's date.")

@@ -7,11 +7,10 @@ from uuid import UUID
 
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect, WebSocketException, status
 from pydantic import ValidationError
-from sqlalchemy import exc
 
 from turnout.accounts.tokens import authenticate_token
 from turnout.database import open_session
-from turnout.errors import UnauthorizedError
+from turnout.errors import DatabaseUnavailableError, UnauthorizedError
 from turnout.schemas import Schema
 from turnout.websocket.hub import Command, EventHub, Subscription
 from turnout.websocket.schemas import AuthenticateMessage, PingMessage, PongMessage, ReadyMessage
@@ -66,7 +65,7 @@ def _authenticate(token: str) -> tuple[UUID, UUID]:
             return user.id, user.depot_id
     except UnauthorizedError:
         raise WebSocketException(UNAUTHORIZED_CLOSE_CODE, "unauthorized") from None
-    except (exc.OperationalError, exc.TimeoutError):
+    except DatabaseUnavailableError:
         raise WebSocketException(status.WS_1013_TRY_AGAIN_LATER, "database_unavailable") from None
 
 

@@ -3,10 +3,10 @@ from uuid import UUID
 
 from pydantic import Field, RootModel
 
-from turnout.schemas import Schema
+from turnout.schemas import InputSchema, Schema
 
 
-class AuthenticateMessage(Schema):
+class AuthenticateMessage(InputSchema):
     """First client message on a connection."""
 
     type: Literal["authenticate"]

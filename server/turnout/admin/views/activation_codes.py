@@ -9,10 +9,9 @@ from starlette.responses import Response
 from turnout.accounts.models import ActivationCode
 from turnout.admin import code_batches
 from turnout.admin.forms import IssueCodesForm, list_depot_choices
-from turnout.admin.transactions import run_in_transaction
 from turnout.admin.views.base import ListView, get_form_status, redirect_to
-from turnout.clock import get_current_time
 from turnout.errors import InvalidInputError
+from turnout.transactions import run_in_transaction
 
 
 def describe_status(code: ActivationCode) -> str:
@@ -20,7 +19,7 @@ def describe_status(code: ActivationCode) -> str:
         return "Used"
     if code.revoked_at is not None:
         return "Revoked"
-    return "Expired" if code.expires_at is not None and code.expires_at <= get_current_time() else "Unused"
+    return "Expired" if code.is_expired else "Unused"
 
 
 class ActivationCodeView(ListView, model=ActivationCode):

@@ -6,15 +6,16 @@ from sqladmin.flash import Flash
 from starlette.requests import Request
 from starlette.responses import Response
 
+from turnout.accounts.dependencies import get_client_address
 from turnout.accounts.errors import InvalidCredentialsError, TooManyAttemptsError
 from turnout.admin import administrators
 from turnout.admin.administrators import AdministratorInput
-from turnout.admin.authentication import SIGN_IN_MESSAGES, get_client_address
+from turnout.admin.authentication import SIGN_IN_MESSAGES
 from turnout.admin.forms import AdministratorForm, ChangePasswordForm
 from turnout.admin.models import Administrator
-from turnout.admin.transactions import run_in_transaction
 from turnout.admin.views.base import ListView, get_form_status, redirect_to, validate_fields
 from turnout.errors import InvalidInputError
+from turnout.transactions import run_in_transaction
 
 
 class AdministratorView(ListView, model=Administrator):
@@ -56,7 +57,7 @@ class AdministratorView(ListView, model=Administrator):
     async def _replace_password(self, request: Request, current_password: str, new_password: str) -> Response:
         email = request.state.administrator.email
         await run_in_transaction(
-            administrators.authenticate_administrator, email, current_password, get_client_address(request)
+            administrators.authenticate_administrator, email, current_password, await get_client_address(request)
         )
         await run_in_transaction(
             administrators.set_administrator_password, AdministratorInput(email=email, password=new_password)

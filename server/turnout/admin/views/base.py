@@ -17,7 +17,7 @@ from starlette.requests import Request
 from starlette.responses import RedirectResponse, Response
 
 from turnout.admin.formatting import format_date, format_timestamp
-from turnout.schemas import Schema
+from turnout.schemas import InputSchema
 
 FIELD_ERROR_MESSAGES = {
     "string_pattern_mismatch": "This does not have the form described below.",
@@ -42,7 +42,7 @@ def describe_error(error: ErrorDetails) -> str:
     return error["msg"].removeprefix("Value error, ")
 
 
-def validate_fields(schema: type[Schema], data: dict[str, Any]) -> dict[str, Any]:
+def validate_fields(schema: type[InputSchema], data: dict[str, Any]) -> dict[str, Any]:
     """Return `data` as `schema` normalises it, or raise its errors in the form that SQLAdmin shows beside fields."""
     try:
         return schema.model_validate(data).model_dump(by_alias=False)
@@ -84,7 +84,7 @@ class ListView(ModelView):
 class EditableView(ListView):
     """A list whose rows `form` creates and edits, and `input_schema` validates."""
 
-    input_schema: ClassVar[type[Schema]]
+    input_schema: ClassVar[type[InputSchema]]
     duplicate_message: ClassVar[str]
 
     can_create = True

@@ -8,11 +8,11 @@ from starlette.requests import Request
 from wtforms import DateField, Form
 
 from turnout.admin.forms import REQUIRED, DepotForm, create_depot_field, create_text_field, list_depot_choices
-from turnout.admin.transactions import run_in_transaction
 from turnout.admin.views.base import EditableView
 from turnout.depots.models import Depot, DepotPublicHoliday
 from turnout.depots.schemas import DepotInput, Name
-from turnout.schemas import Schema
+from turnout.schemas import InputSchema
+from turnout.transactions import run_in_transaction
 
 
 class DepotView(EditableView, model=Depot):
@@ -40,7 +40,7 @@ class DepotView(EditableView, model=Depot):
             Flash.error(request, "This depot still has workers or schedules, so it cannot be deleted.")
 
 
-class PublicHolidayInput(Schema):
+class PublicHolidayInput(InputSchema):
     depot_id: UUID
     date: datetime.date
     name: Name

@@ -15,11 +15,11 @@ from wtforms import Form
 
 from turnout.admin import forms
 from turnout.admin.imports import ImportKind, RosterOptions, preview_import, publish_import
-from turnout.admin.transactions import run_in_transaction
 from turnout.admin.views.base import get_form_status, redirect_to
 from turnout.errors import ApiError
 from turnout.importers.example_files import ExampleName, read_example_file
 from turnout.importers.issues import ImportIssue, InvalidFileError
+from turnout.transactions import run_in_transaction
 
 
 @dataclass(frozen=True)

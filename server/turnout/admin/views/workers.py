@@ -13,9 +13,9 @@ from turnout.accounts.auth_sessions import list_auth_sessions, revoke_all_auth_s
 from turnout.accounts.models import User
 from turnout.accounts.password_reset import issue_reset_code
 from turnout.admin.forms import MoveWorkerForm, list_depot_choices
-from turnout.admin.transactions import run_in_transaction
 from turnout.admin.views.base import ListView, redirect_to
 from turnout.depots.service import get_depot
+from turnout.transactions import run_in_transaction
 
 
 def get_worker(session: Session, worker_id: UUID) -> User:
