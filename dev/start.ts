@@ -14,10 +14,16 @@ const {
   RCT_METRO_PORT: metroPort = '8081',
 } = process.env;
 
+const packageCheck = spawnSync(`${POETRY_RUN} python -c "import sqlalchemy"`, { shell: true, stdio: 'ignore' });
+if (packageCheck.status !== 0) {
+  console.error("The server's packages are missing. Install Poetry 2, then run: poetry -C server install");
+  process.exit(1);
+}
+
 const env = createServerEnvironment(DATA_DIRECTORY);
 mkdirSync(DATA_DIRECTORY, { recursive: true });
 
-const preparation = spawnSync(`${POETRY_RUN} python ../dev/server/prepare_database.py`, {
+const preparation = spawnSync(`${POETRY_RUN} python ../dev/server/prepare_database.py --with-activity`, {
   env,
   shell: true,
   stdio: 'inherit',

@@ -9,6 +9,7 @@ from sqlalchemy.exc import DBAPIError
 from sqlalchemy.orm import Session
 
 from seed import Seed, load_seed, read_seed
+from seed_activity import load_activity
 from turnout.accounts.activation import issue_activation_codes
 from turnout.accounts.models import User
 from turnout.config import get_settings
@@ -55,7 +56,10 @@ def describe_logins(session: Session, seed: Seed) -> str:
     return "\n".join(lines)
 
 
-def prepare_database(recreate: Annotated[bool, typer.Option(help="Drop the database first.")] = False) -> None:
+def prepare_database(
+    recreate: Annotated[bool, typer.Option(help="Drop the database first.")] = False,
+    with_activity: Annotated[bool, typer.Option(help="Also seed the workers' holidays and offers.")] = False,
+) -> None:
     url = get_settings().sqlalchemy_url
     try:
         create_database(url, should_drop=recreate)
@@ -67,6 +71,8 @@ def prepare_database(recreate: Annotated[bool, typer.Option(help="Drop the datab
     with open_session() as session:
         if not list_depots(session):
             load_seed(session, seed)
+            if with_activity:
+                load_activity(session)
         logins = describe_logins(session, seed)
     typer.echo(logins)
 
