@@ -1,3 +1,4 @@
+import { openMoreRow } from '../support/controls';
 import type { Page } from '@playwright/test';
 import ICAL from 'ical.js';
 
@@ -5,7 +6,6 @@ import { getDateAt, toInstant } from '../../src/domain/time-zone';
 import { createOverride, TIME_ZONE } from '../../test/factories/calendar';
 import { setTimeField } from '../support/calendar';
 import { expect, test } from '../support/fixtures';
-import { openMoreRow } from '../support/holidays';
 import { launchSignedIn, openUrl } from '../support/phone';
 
 // The server takes the feed's dates from its own clock, so the phone's clock has to be the real one.

@@ -1,8 +1,9 @@
+import { openMoreRow } from '../support/controls';
 import type { Page } from '@playwright/test';
 
 import { getDayCell } from '../support/calendar';
 import { expect, test } from '../support/fixtures';
-import { openMoreRow, putHoliday, showDepotHolidays } from '../support/holidays';
+import { putHoliday, showDepotHolidays } from '../support/holidays';
 import { launchSignedIn, restartApp, setOnline } from '../support/phone';
 import { createAccount, createDepot } from '../support/server';
 

@@ -1,10 +1,11 @@
+import { openMoreRow } from '../support/controls';
 import type { Page } from '@playwright/test';
 
 import { formatDate, formatDateRange, formatMonth } from '../../src/shared/i18n/format-date';
 import { getDayCell } from '../support/calendar';
 import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
-import { openMoreRow, putHoliday, showDepotHolidays } from '../support/holidays';
+import { putHoliday, showDepotHolidays } from '../support/holidays';
 import { launchSignedIn, setOnline } from '../support/phone';
 import { createAccount, createDepot } from '../support/server';
 import { translate } from '../support/translate';

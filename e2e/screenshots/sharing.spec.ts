@@ -1,6 +1,6 @@
+import { openMoreRow } from '../support/controls';
 import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
-import { openMoreRow } from '../support/holidays';
 import { launchSignedIn, setOnline } from '../support/phone';
 import { createAccount, sendApiRequest } from '../support/server';
 import { translate } from '../support/translate';

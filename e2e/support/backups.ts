@@ -1,3 +1,4 @@
+import { openMoreRow } from './controls';
 import type { Page } from '@playwright/test';
 
 import { launchApp } from './phone';
@@ -5,9 +6,8 @@ import type { StaffAccount } from './server';
 import { translate } from './translate';
 
 /** Starts on any tab. */
-export async function openBackups(page: Page) {
-  await page.getByRole('tab', { name: translate('common:tabs.more') }).click();
-  await page.getByRole('button', { name: new RegExp(`^${translate('backups:title')}`) }).click();
+export function openBackups(page: Page) {
+  return openMoreRow(page, translate('backups:title'));
 }
 
 export async function backUpNow(page: Page) {

@@ -1,11 +1,8 @@
+import { pressButton } from './controls';
 import type { Page } from '@playwright/test';
 
 import { openUrl } from './phone';
 import { translate } from './translate';
-
-function clickButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 /** A 1200 x 900 JPEG of a track under a sky whose colour has `hue`, from 0 to 360. */
 async function drawImage(page: Page, hue: number) {
@@ -39,10 +36,10 @@ export async function openDay(page: Page, date: string) {
 // Each function below starts and ends on Day Detail.
 
 export async function addNote(page: Page, text: string, kind: 'note' | 'observation' = 'note') {
-  await clickButton(page, translate('records:notes.add'));
+  await pressButton(page, translate('records:notes.add'));
   await page.getByRole('radio', { name: translate(`records:notes.kinds.${kind}`) }).click();
   await page.getByRole('textbox', { name: translate('records:notes.text') }).fill(text);
-  await clickButton(page, translate('common:actions.save'));
+  await pressButton(page, translate('common:actions.save'));
 }
 
 export async function addPhotos(page: Page, count = 1) {
@@ -51,17 +48,17 @@ export async function addPhotos(page: Page, count = 1) {
 }
 
 export async function addImageFiles(page: Page, images: { name: string; mimeType: string; buffer: Buffer }[]) {
-  await clickButton(page, translate('records:photos.add'));
+  await pressButton(page, translate('records:photos.add'));
   const fileChooser = page.waitForEvent('filechooser');
-  await clickButton(page, translate('records:photos.sources.gallery'));
+  await pressButton(page, translate('records:photos.sources.gallery'));
   await (await fileChooser).setFiles(images);
   await page.getByText(translate('records:photos.added', { count: images.length })).waitFor();
 }
 
 export async function addNewTag(page: Page, name: string) {
-  await clickButton(page, translate('records:tags.editDay'));
-  await clickButton(page, translate('records:tags.new'));
+  await pressButton(page, translate('records:tags.editDay'));
+  await pressButton(page, translate('records:tags.new'));
   await page.getByRole('textbox', { name: translate('records:tags.name') }).fill(name);
-  await clickButton(page, translate('common:actions.save'));
+  await pressButton(page, translate('common:actions.save'));
   await page.getByRole('button', { name }).waitFor();
 }

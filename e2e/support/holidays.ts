@@ -1,3 +1,4 @@
+import { selectOption } from './controls';
 import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
@@ -22,11 +23,6 @@ export async function putHoliday({ token }: StaffAccount, fields: HolidayFields)
   return holiday;
 }
 
-export async function openMoreRow(page: Page, title: string) {
-  await page.getByRole('tab', { name: translate('common:tabs.more') }).click();
-  await page.getByRole('button', { name: new RegExp(`^${title}`) }).click();
-}
-
 export function showDepotHolidays(page: Page) {
-  return page.getByRole('radio', { name: translate('holidays:views.depot') }).click();
+  return selectOption(page, translate('holidays:views.depot'));
 }

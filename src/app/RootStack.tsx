@@ -93,19 +93,27 @@ export function RootStack(): ReactElement {
       />
       <Stack.Screen name="About" component={AboutScreen} options={{ title: t('about.title', { ns: 'settings' }) }} />
 
-      <Stack.Screen name="Search" component={SearchScreen} />
-      <Stack.Screen name="Tags" component={TagsScreen} />
+      <Stack.Screen name="Search" component={SearchScreen} options={{ title: t('actions.search') }} />
+      <Stack.Screen name="Tags" component={TagsScreen} options={{ title: t('tags.title', { ns: 'records' }) }} />
       <Stack.Screen
         name="PhotoViewer"
         component={PhotoViewerScreen}
         options={{ headerShown: false, animation: 'fade' }}
       />
 
-      <Stack.Screen name="Holidays" component={HolidaysScreen} />
-      <Stack.Screen name="YearView" component={YearViewScreen} />
-      <Stack.Screen name="LeavePlanner" component={LeavePlannerScreen} />
-      <Stack.Screen name="Swaps" component={SwapsScreen} />
-      <Stack.Screen name="Sharing" component={SharingScreen} />
+      <Stack.Screen name="Holidays" component={HolidaysScreen} options={{ title: t('title', { ns: 'holidays' }) }} />
+      <Stack.Screen
+        name="YearView"
+        component={YearViewScreen}
+        options={{ title: t('year.title', { ns: 'holidays' }) }}
+      />
+      <Stack.Screen
+        name="LeavePlanner"
+        component={LeavePlannerScreen}
+        options={{ title: t('planner.title', { ns: 'holidays' }) }}
+      />
+      <Stack.Screen name="Swaps" component={SwapsScreen} options={{ title: t('screenTitle', { ns: 'swaps' }) }} />
+      <Stack.Screen name="Sharing" component={SharingScreen} options={{ title: t('title', { ns: 'sharing' }) }} />
 
       <Stack.Screen name="Backups" component={BackupsScreen} options={{ title: t('title', { ns: 'backups' }) }} />
       <Stack.Screen

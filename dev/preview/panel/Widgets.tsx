@@ -1,3 +1,4 @@
+import { fitFontSize } from '../../../src/shared/theme/fit-font-size';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
@@ -5,6 +6,10 @@ import type { WidgetContent } from '../../../src/platform/widget-updater';
 import type { Preview } from '../preview';
 import { useClockTime } from '../use-clock-time';
 import { Section } from './fields';
+
+// Pixels. As on a phone, a long headline shrinks to stay on one line.
+const CONTENT_WIDTH = 130;
+const HEADLINE_FONT_SIZE = 32;
 
 function Widget({ content, onOpen }: { content: WidgetContent; onOpen(url: string): void }): ReactElement {
   const { light, dark } = content;
@@ -23,7 +28,12 @@ function Widget({ content, onOpen }: { content: WidgetContent; onOpen(url: strin
         <span>{content.code}</span>
       </span>
       <span className="widget-date">{content.dateText}</span>
-      <span className="widget-headline">{content.headline}</span>
+      <span
+        className="widget-headline"
+        style={{ fontSize: fitFontSize(content.headline, CONTENT_WIDTH, HEADLINE_FONT_SIZE) }}
+      >
+        {content.headline}
+      </span>
       <strong>{content.place}</strong>
       <span>{content.footer}</span>
     </button>

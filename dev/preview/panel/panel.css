@@ -119,6 +119,5 @@ body {
 }
 
 .widget-headline {
-  font-size: 32px;
   font-weight: 700;
 }

@@ -1,12 +1,11 @@
+import { IconCircle } from '../../shared/ui/IconCircle';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { formatDate } from '../../shared/i18n/format-date';
 import { useRootNavigation } from '../../shared/navigation/routes';
-import { useTheme } from '../../shared/theme/ThemeProvider';
-import { radius, spacing } from '../../shared/theme/tokens';
-import { getBadgeColors } from '../../shared/ui/Badge';
+import { spacing } from '../../shared/theme/tokens';
 import { Icon, type IconName } from '../../shared/ui/Icon';
 import { ListRow } from '../../shared/ui/ListRow';
 import { Text } from '../../shared/ui/Text';
@@ -54,13 +53,10 @@ export function ReadinessRow(): ReactElement {
 
 export function ReadinessHeader(): ReactElement {
   const { icon, color, title, subtitle } = useReadinessSummary();
-  const { background, text } = getBadgeColors(useTheme().colors, color);
   return (
     <View style={styles.header}>
-      <View style={[styles.circle, { backgroundColor: background }]}>
-        <Icon name={icon} size={32} fill={text} />
-      </View>
-      <Text role="heading" variant="subtitle" align="center">
+      <IconCircle icon={icon} size="large" variant={color} />
+      <Text role="heading" variant="subtitle" align="center" style={styles.title}>
         {title}
       </Text>
       <Text color="secondary" align="center">
@@ -71,6 +67,6 @@ export function ReadinessHeader(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.xs, paddingVertical: spacing.sm },
-  circle: { alignSelf: 'center', marginBottom: spacing.xs, padding: spacing.lg, borderRadius: radius.pill },
+  header: { alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.sm },
+  title: { marginTop: spacing.xs },
 });

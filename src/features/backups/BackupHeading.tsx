@@ -1,10 +1,9 @@
+import { IconCircle } from '../../shared/ui/IconCircle';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useTheme } from '../../shared/theme/ThemeProvider';
-import { radius, spacing } from '../../shared/theme/tokens';
-import { getBadgeColors } from '../../shared/ui/Badge';
-import { Icon, type IconName } from '../../shared/ui/Icon';
+import { spacing } from '../../shared/theme/tokens';
+import { type IconName } from '../../shared/ui/Icon';
 import { Text } from '../../shared/ui/Text';
 
 export type BackupHeadingProps = {
@@ -14,13 +13,10 @@ export type BackupHeadingProps = {
   variant?: 'accent' | 'warning' | 'danger';
 };
 
-export function BackupHeading({ icon, title, subtitle, variant = 'accent' }: BackupHeadingProps): ReactElement {
-  const { background, text } = getBadgeColors(useTheme().colors, variant);
+export function BackupHeading({ icon, title, subtitle, variant }: BackupHeadingProps): ReactElement {
   return (
     <View style={styles.row}>
-      <View style={[styles.circle, { backgroundColor: background }]}>
-        <Icon name={icon} size={26} fill={text} />
-      </View>
+      <IconCircle icon={icon} size="medium" variant={variant} />
       <View style={styles.texts}>
         <Text variant="heading">{title}</Text>
         {subtitle ? (
@@ -35,6 +31,5 @@ export function BackupHeading({ icon, title, subtitle, variant = 'accent' }: Bac
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  circle: { width: 48, height: 48, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
   texts: { flex: 1 },
 });

@@ -1,3 +1,4 @@
+import { RowChevron } from '../../shared/ui/RowChevron';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -88,9 +89,7 @@ function BackupRow({ backup }: { backup: Backup }): ReactElement {
           {contents}
         </Text>
       </View>
-      <View style={styles.chevron}>
-        <Icon name="chevron_right" size={20} color="secondary" />
-      </View>
+      <RowChevron />
     </RowContainer>
   );
 }
@@ -100,5 +99,4 @@ const styles = StyleSheet.create({
   footnote: { paddingHorizontal: spacing.xs },
   texts: { flex: 1 },
   title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  chevron: { marginHorizontal: -spacing.xs },
 });

@@ -1,3 +1,4 @@
+import { RowChevron } from '../../shared/ui/RowChevron';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -24,7 +25,7 @@ export function HolidayRow({ holiday }: { holiday: Holiday }): ReactElement {
   const cost = useMemo(() => calculateLeaveCost(inputs, holiday), [inputs, holiday]);
 
   return (
-    <RowContainer onPress={() => navigation.navigate('HolidayForm', { holidayId: holiday.id })} style={styles.row}>
+    <RowContainer onPress={() => navigation.navigate('HolidayForm', { holidayId: holiday.id })}>
       <View style={styles.content}>
         <View style={styles.titleLine}>
           <Text weight="semibold">{formatDateRange(holiday)}</Text>
@@ -39,7 +40,7 @@ export function HolidayRow({ holiday }: { holiday: Holiday }): ReactElement {
         </Text>
         <RequestStatus holidayId={holiday.id} />
       </View>
-      <Icon name="chevron_right" size={20} color="secondary" />
+      <RowChevron />
     </RowContainer>
   );
 }
@@ -60,7 +61,6 @@ function RequestStatus({ holidayId }: { holidayId: string }): ReactElement | nul
 }
 
 const styles = StyleSheet.create({
-  row: { gap: spacing.sm, paddingRight: spacing.md },
   content: { flex: 1 },
   titleLine: {
     flexDirection: 'row',

@@ -1,11 +1,11 @@
-import { type ReactElement, useLayoutEffect, useState } from 'react';
+import { useHeaderAction } from '../../shared/navigation/use-header-action';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getMonth } from '../../domain/dates';
 import type { RootScreenProps } from '../../shared/navigation/routes';
 import { spacing } from '../../shared/theme/tokens';
-import { IconButton } from '../../shared/ui/IconButton';
 import { Screen } from '../../shared/ui/Screen';
 import { SegmentedControl } from '../../shared/ui/SegmentedControl';
 import { useToday } from '../../state/clock-hooks';
@@ -19,19 +19,7 @@ export function HolidaysScreen({ navigation }: RootScreenProps<'Holidays'>): Rea
   const [viewName, setViewName] = useState<(typeof VIEW_NAMES)[number]>('plan');
   const [month, setMonth] = useState(getMonth(useToday()));
 
-  useLayoutEffect(() => {
-    navigation.setOptions({
-      title: t('title'),
-      headerRight: () => (
-        <IconButton
-          icon="add"
-          color="accent"
-          label={t('add')}
-          onPress={() => navigation.navigate('HolidayForm', { month })}
-        />
-      ),
-    });
-  }, [navigation, t, month]);
+  useHeaderAction({ icon: 'add', label: t('add'), onPress: () => navigation.navigate('HolidayForm', { month }) });
 
   return (
     <Screen variant="fixed">

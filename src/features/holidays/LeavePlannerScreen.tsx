@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue, useLayoutEffect, useMemo, useState } from 'react';
+import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -25,16 +25,12 @@ const DEFAULT_LEAVE_DAY_COUNT = 5;
 const MAX_LEAVE_DAY_COUNT = 30;
 const MAX_OPTION_COUNT = 20;
 
-export function LeavePlannerScreen({ navigation, route }: RootScreenProps<'LeavePlanner'>): ReactElement {
+export function LeavePlannerScreen({ route }: RootScreenProps<'LeavePlanner'>): ReactElement {
   const { t } = useTranslation('holidays');
   const hasSchedule = useAccountState((state) => state.assignments.length > 0);
   const currentYear = getYear(useToday());
   const [year, setYear] = useState(Math.max(route.params.year, currentYear));
   const [leaveDayCount, setLeaveDayCount] = useState(DEFAULT_LEAVE_DAY_COUNT);
-
-  useLayoutEffect(() => {
-    navigation.setOptions({ title: t('planner.title') });
-  }, [navigation, t]);
 
   if (!hasSchedule) return <NoScheduleScreen />;
   const firstYear = Math.max(currentYear, Math.min(route.params.year, year) - 1);

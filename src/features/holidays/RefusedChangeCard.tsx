@@ -1,3 +1,4 @@
+import { ButtonRow } from '../../shared/ui/ButtonRow';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -28,21 +29,19 @@ export function RefusedChangeCard({ request }: { request: QueuedRequest }): Reac
       <Banner variant="danger" icon="sync_problem" message={getFailureMessage(request) ?? undefined} />
       <HolidayVersion label={t('sync.refusedVersion')} holiday={getRequestedHoliday(request)} />
       <HolidayVersion label={t('sync.currentVersion')} holiday={currentHoliday ?? null} />
-      <View style={styles.buttons}>
+      <ButtonRow>
         <Button
           variant="secondary"
           size="small"
           label={t('sync.discard')}
           onPress={() => runWrite(() => discardRefusedChanges(account, request.subjectId))}
-          style={styles.button}
         />
         <Button
           size="small"
           label={t('sync.repeat')}
           onPress={() => runWrite(() => repeatRefusedChange(account, request))}
-          style={styles.button}
         />
-      </View>
+      </ButtonRow>
     </Card>
   );
 }
@@ -63,6 +62,4 @@ function HolidayVersion({ label, holiday }: { label: string; holiday: Holiday | 
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
-  buttons: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1 },
 });

@@ -1,4 +1,5 @@
-import { type ReactElement, useCallback, useLayoutEffect, useState } from 'react';
+import { useHeaderAction } from '../../shared/navigation/use-header-action';
+import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,7 +8,6 @@ import { type IsoMonth, listMonths } from '../../domain/dates';
 import { type RootScreenProps, useRootNavigation } from '../../shared/navigation/routes';
 import { spacing } from '../../shared/theme/tokens';
 import { Card } from '../../shared/ui/Card';
-import { IconButton } from '../../shared/ui/IconButton';
 import { RowGroup } from '../../shared/ui/RowGroup';
 import { Screen, screenStyles } from '../../shared/ui/Screen';
 import { useToday } from '../../state/clock-hooks';
@@ -30,19 +30,11 @@ export function YearViewScreen({ navigation, route }: RootScreenProps<'YearView'
   const hasSchedule = useAccountState((state) => state.assignments.length > 0);
   const [year, setYear] = useState(route.params.year);
 
-  useLayoutEffect(() => {
-    navigation.setOptions({
-      title: t('year.title'),
-      headerRight: () => (
-        <IconButton
-          icon="event_available"
-          color="accent"
-          label={t('planner.title')}
-          onPress={() => navigation.navigate('LeavePlanner', { year })}
-        />
-      ),
-    });
-  }, [navigation, t, year]);
+  useHeaderAction({
+    icon: 'event_available',
+    label: t('planner.title'),
+    onPress: () => navigation.navigate('LeavePlanner', { year }),
+  });
 
   if (!hasSchedule) return <NoScheduleScreen />;
   return (

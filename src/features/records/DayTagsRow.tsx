@@ -1,3 +1,4 @@
+import { RowChevron } from '../../shared/ui/RowChevron';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -28,9 +29,7 @@ export function DayTagsRow({ date }: { date: IsoDate }): ReactElement {
               <Badge key={id} label={name} colors={getTagColors(colors, color)} />
             ))}
           </View>
-          <View style={styles.chevron}>
-            <Icon name="chevron_right" size={20} color="secondary" />
-          </View>
+          <RowChevron />
         </RowContainer>
       )}
       {isOpen && <DayTagsSheet date={date} onClose={() => setIsOpen(false)} />}
@@ -40,5 +39,4 @@ export function DayTagsRow({ date }: { date: IsoDate }): ReactElement {
 
 const styles = StyleSheet.create({
   badges: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, paddingVertical: spacing.xs },
-  chevron: { marginHorizontal: -spacing.xs },
 });

@@ -1,6 +1,7 @@
+import { ButtonRow } from '../../shared/ui/ButtonRow';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import type { IsoDate } from '../../domain/dates';
 import type { Tag } from '../../domain/day-records';
@@ -78,18 +79,15 @@ export function DayTagsSheet({ date, onClose }: { date: IsoDate; onClose: () => 
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={<EmptyState icon="sell" title={t('tags.emptyTitle')} message={t('tags.emptyMessage')} />}
       />
-      <View style={styles.buttons}>
-        {tags.length > 0 && (
-          <Button variant="secondary" label={t('tags.manage')} onPress={openTagList} style={styles.button} />
-        )}
-        <Button icon="add" label={t('tags.new')} onPress={openTagForm} style={styles.button} />
-      </View>
+      <ButtonRow style={styles.buttons}>
+        {tags.length > 0 && <Button variant="secondary" label={t('tags.manage')} onPress={openTagList} />}
+        <Button label={t('tags.new')} onPress={openTagForm} />
+      </ButtonRow>
     </BottomSheet>
   );
 }
 
 const styles = StyleSheet.create({
   banner: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
-  buttons: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-  button: { flexGrow: 1, flexShrink: 1 },
+  buttons: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 });

@@ -1,11 +1,11 @@
-import { type ReactElement, useLayoutEffect } from 'react';
+import { useHeaderAction } from '../../shared/navigation/use-header-action';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
 import type { Tag } from '../../domain/day-records';
 import type { RootScreenProps } from '../../shared/navigation/routes';
 import { EmptyState } from '../../shared/ui/EmptyState';
-import { IconButton } from '../../shared/ui/IconButton';
 import { ListRow } from '../../shared/ui/ListRow';
 import { RowGroupItem } from '../../shared/ui/RowGroup';
 import { Screen, screenStyles } from '../../shared/ui/Screen';
@@ -18,19 +18,11 @@ export function TagsScreen({ navigation }: RootScreenProps<'Tags'>): ReactElemen
   const tags = useAccountState((state) => state.tags);
   const dayCountsByTagId = useDayCountsByTagId();
 
-  useLayoutEffect(() => {
-    navigation.setOptions({
-      title: t('tags.title'),
-      headerRight: () => (
-        <IconButton
-          icon="add"
-          color="accent"
-          label={t('tags.new')}
-          onPress={() => navigation.navigate('TagForm', {})}
-        />
-      ),
-    });
-  }, [navigation, t]);
+  useHeaderAction({ icon: 'add', label: t('tags.new'), onPress: openNewTagForm });
+
+  function openNewTagForm(): void {
+    navigation.navigate('TagForm', {});
+  }
 
   function renderTag(tag: Tag, index: number): ReactElement {
     const count = dayCountsByTagId.get(tag.id);
@@ -58,7 +50,7 @@ export function TagsScreen({ navigation }: RootScreenProps<'Tags'>): ReactElemen
             icon="sell"
             title={t('tags.emptyTitle')}
             message={t('tags.emptyMessage')}
-            action={{ label: t('tags.createFirst'), onPress: () => navigation.navigate('TagForm', {}) }}
+            action={{ label: t('tags.createFirst'), onPress: openNewTagForm }}
           />
         }
       />

@@ -1,3 +1,5 @@
+import { IconCircle } from '../../shared/ui/IconCircle';
+import { RowChevron } from '../../shared/ui/RowChevron';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,9 +9,7 @@ import { formatRelativeDate } from '../../shared/i18n/format-date';
 import { useRootNavigation } from '../../shared/navigation/routes';
 import { getDayTitle } from '../../shared/rotation/day-texts';
 import { RotationBadge } from '../../shared/rotation/RotationBadge';
-import { useTheme } from '../../shared/theme/ThemeProvider';
-import { radius, spacing } from '../../shared/theme/tokens';
-import { Icon } from '../../shared/ui/Icon';
+import { radius } from '../../shared/theme/tokens';
 import { RowContainer } from '../../shared/ui/RowContainer';
 import { TagIcon } from '../../shared/ui/TagIcon';
 import { Text } from '../../shared/ui/Text';
@@ -18,8 +18,6 @@ import { useAccount } from '../../state/context';
 import { getPhotoUri } from '../../state/photo-actions';
 import { createExcerpt } from './excerpt';
 import type { SearchEntry } from './search-index';
-
-const LEADING_SIZE = 36;
 
 type SearchResultRowProps = { entry: SearchEntry; terms: readonly string[]; today: IsoDate };
 
@@ -43,9 +41,7 @@ export function SearchResultRow({ entry, terms, today }: SearchResultRowProps): 
           {getSubtitle()}
         </Text>
       </View>
-      <View style={styles.chevron}>
-        <Icon name="chevron_right" size={20} color="secondary" />
-      </View>
+      <RowChevron />
     </RowContainer>
   );
 }
@@ -59,15 +55,10 @@ function Excerpt({ entry, terms }: Pick<SearchResultRowProps, 'entry' | 'terms'>
 }
 
 function EntryGraphic({ entry }: { entry: SearchEntry }): ReactElement {
-  const { colors } = useTheme();
   const account = useAccount();
   switch (entry.category) {
     case 'note':
-      return (
-        <View style={[styles.noteIcon, { backgroundColor: colors.accent.subtle }]}>
-          <Icon name="sticky_note_2" size={20} color="accent" />
-        </View>
-      );
+      return <IconCircle icon="sticky_note_2" />;
     case 'photo':
       return <Thumbnail uri={getPhotoUri(account, entry.photo)} style={styles.thumbnail} />;
     case 'tag':
@@ -79,13 +70,5 @@ function EntryGraphic({ entry }: { entry: SearchEntry }): ReactElement {
 
 const styles = StyleSheet.create({
   texts: { flex: 1, paddingVertical: 2 },
-  chevron: { marginHorizontal: -spacing.xs },
-  thumbnail: { width: LEADING_SIZE, borderRadius: radius.cell },
-  noteIcon: {
-    width: LEADING_SIZE,
-    height: LEADING_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
-  },
+  thumbnail: { width: 36, borderRadius: radius.cell },
 });

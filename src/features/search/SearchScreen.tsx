@@ -1,8 +1,7 @@
-import { type ReactElement, useDeferredValue, useLayoutEffect, useState } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import type { RootScreenProps } from '../../shared/navigation/routes';
 import { spacing } from '../../shared/theme/tokens';
 import { Chip, ChipRow } from '../../shared/ui/Chip';
 import { EmptyState } from '../../shared/ui/EmptyState';
@@ -16,17 +15,13 @@ import { SearchResults } from './SearchResults';
 import { TagSuggestions } from './TagSuggestions';
 import { useSearchIndex } from './use-search-index';
 
-export function SearchScreen({ navigation }: RootScreenProps<'Search'>): ReactElement {
-  const { t } = useTranslation(['records', 'common']);
+export function SearchScreen(): ReactElement {
+  const { t } = useTranslation('records');
   const today = useToday();
   const { index, isError, retry } = useSearchIndex(today);
   const [text, setText] = useState('');
   const [category, setCategory] = useState<SearchCategory | null>(null);
   const query = useDeferredValue(text.trim());
-
-  useLayoutEffect(() => {
-    navigation.setOptions({ title: t('common:actions.search') });
-  }, [navigation, t]);
 
   function searchTag(name: string): void {
     setText(name);

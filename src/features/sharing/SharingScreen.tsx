@@ -1,5 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { type ReactElement, useLayoutEffect } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SharingStatus } from '../../api/generated/types.gen';
@@ -7,7 +7,6 @@ import { createSharingQuery } from '../../api/sharing';
 import { getErrorMessage } from '../../services/error-message';
 import { synchronizeSharing } from '../../services/shared-days';
 import { formatTimestamp } from '../../shared/i18n/format-date';
-import type { RootScreenProps } from '../../shared/navigation/routes';
 import { Banner } from '../../shared/ui/Banner';
 import { ErrorState } from '../../shared/ui/ErrorState';
 import { OfflineBanner } from '../../shared/ui/OfflineBanner';
@@ -21,17 +20,13 @@ import { selectTimeZone } from '../../state/selectors';
 import { CalendarFeedSection } from './CalendarFeedSection';
 import { SwapFinderSection } from './SwapFinderSection';
 
-export function SharingScreen({ navigation }: RootScreenProps<'Sharing'>): ReactElement {
+export function SharingScreen(): ReactElement {
   const { t } = useTranslation('sharing');
   const account = useAccount();
   const isOnline = useIsOnline();
   const timeZone = useAccountState(selectTimeZone);
   const { data: status, dataUpdatedAt, error, isPending, isError } = useQuery(createSharingQuery(account.api));
   const refresh = useMutation({ mutationFn: () => synchronizeSharing(account) });
-
-  useLayoutEffect(() => {
-    navigation.setOptions({ title: t('title') });
-  }, [navigation, t]);
 
   if (status === undefined) {
     const errorTexts = isOnline

@@ -1,11 +1,10 @@
+import { ButtonRow } from '../../shared/ui/ButtonRow';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { findAcceptanceRestriction } from '../../domain/swaps';
 import { describeOutcome } from '../../services/swap-texts';
 import { formatDate } from '../../shared/i18n/format-date';
-import { spacing } from '../../shared/theme/tokens';
 import { Banner } from '../../shared/ui/Banner';
 import { Button } from '../../shared/ui/Button';
 import { type ConfirmOptions, useConfirm } from '../../shared/ui/ConfirmDialog';
@@ -64,10 +63,10 @@ export function AnswerActions({ offer }: { offer: Offer }): ReactElement {
       ) : (
         <Banner icon="block" message={t(`restriction.${restriction}`)} />
       )}
-      <View style={styles.buttons}>
-        <Button variant="secondary" label={t('decline.label')} onPress={decline} style={styles.button} />
-        <Button label={t('accept.label')} isDisabled={restriction !== null} onPress={accept} style={styles.button} />
-      </View>
+      <ButtonRow>
+        <Button variant="secondary" label={t('decline.label')} onPress={decline} />
+        <Button label={t('accept.label')} isDisabled={restriction !== null} onPress={accept} />
+      </ButtonRow>
     </>
   );
 }
@@ -105,8 +104,3 @@ function useRunOfferAction(offerId: string): (action: OfferAction) => void {
       await reportDelivery(offerId, sentMessage);
     });
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1 },
-});

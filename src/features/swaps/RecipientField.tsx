@@ -1,3 +1,4 @@
+import { IconCircle } from '../../shared/ui/IconCircle';
 import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +13,6 @@ import { SearchField } from '../../shared/ui/SearchField';
 import { SelectField } from '../../shared/ui/SelectField';
 import { useAccount } from '../../state/context';
 import { getColleaguesQuery } from '../../state/swap-offers';
-import { IconAvatar } from './OfferAvatar';
 
 const DEPOT_OPTION_VALUE = 'depot';
 
@@ -48,11 +48,11 @@ function RecipientSheet({ value, onChange, onClose }: RecipientFieldProps & { on
     value: DEPOT_OPTION_VALUE,
     label: t('colleague.depot'),
     subtitle: t('form.depotHint'),
-    leading: <IconAvatar icon="group" />,
+    leading: <IconCircle icon="group" />,
   };
   const colleagueOptions = colleagues
     .filter(({ initials }) => matchesSearchTerms(normalizeSearchText(initials), terms))
-    .map(({ id, initials }) => ({ value: id, label: initials, leading: <IconAvatar icon="person" /> }));
+    .map(({ id, initials }) => ({ value: id, label: initials, leading: <IconCircle icon="person" /> }));
 
   return (
     <OptionSheet

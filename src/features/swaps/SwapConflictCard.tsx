@@ -1,6 +1,8 @@
+import { ButtonRow } from '../../shared/ui/ButtonRow';
+import { IconCircle } from '../../shared/ui/IconCircle';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { IsoDate } from '../../domain/dates';
 import type { DayOverride } from '../../domain/rotation';
@@ -17,7 +19,6 @@ import { useAccount, useAccountState } from '../../state/context';
 import { resolveSwapConflict } from '../../state/swap-actions';
 import { CardHeader } from './CardHeader';
 import { Exchange } from './Exchange';
-import { IconAvatar } from './OfferAvatar';
 import { SwapCheck } from './SwapCheck';
 
 /** Renders nothing unless an accepted swap of `date` waits for the user's choice. */
@@ -54,7 +55,7 @@ function ConflictChoice({ conflict }: { conflict: DayOverride }): ReactElement {
 
   return (
     <Card role="group" aria-label={reason} variant="outlined" style={styles.card}>
-      <CardHeader avatar={<IconAvatar icon="sync_problem" />} title={reason} subtitle={t('conflict.message')} />
+      <CardHeader avatar={<IconCircle icon="sync_problem" />} title={reason} subtitle={t('conflict.message')} />
       <Exchange
         date={date}
         givenDay={actual}
@@ -68,21 +69,14 @@ function ConflictChoice({ conflict }: { conflict: DayOverride }): ReactElement {
       ) : (
         <SwapCheck date={date} rotation={rotation} />
       )}
-      <View style={styles.buttons}>
-        <Button
-          variant="secondary"
-          label={t('conflict.keepEdit')}
-          onPress={() => runWrite(keepEdit)}
-          style={styles.button}
-        />
-        <Button label={t('conflict.useSwap')} onPress={() => runWrite(applySwap)} style={styles.button} />
-      </View>
+      <ButtonRow>
+        <Button variant="secondary" label={t('conflict.keepEdit')} onPress={() => runWrite(keepEdit)} />
+        <Button label={t('conflict.useSwap')} onPress={() => runWrite(applySwap)} />
+      </ButtonRow>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
-  buttons: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1 },
 });

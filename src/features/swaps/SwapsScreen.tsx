@@ -1,5 +1,6 @@
+import { useHeaderAction } from '../../shared/navigation/use-header-action';
 import { useQuery } from '@tanstack/react-query';
-import { type ReactElement, useEffect, useLayoutEffect, useMemo, useState } from 'react';
+import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
 
@@ -12,7 +13,6 @@ import { useTheme } from '../../shared/theme/ThemeProvider';
 import { spacing } from '../../shared/theme/tokens';
 import { EmptyState } from '../../shared/ui/EmptyState';
 import { ErrorState } from '../../shared/ui/ErrorState';
-import { IconButton } from '../../shared/ui/IconButton';
 import { RowGroupItem } from '../../shared/ui/RowGroup';
 import { Screen, screenStyles } from '../../shared/ui/Screen';
 import { SectionHeader } from '../../shared/ui/SectionHeader';
@@ -41,14 +41,11 @@ export function SwapsScreen({ navigation, route }: RootScreenProps<'Swaps'>): Re
     synchronizeSwaps(account).catch(reportError);
   }, [account]);
 
-  useLayoutEffect(() => {
-    navigation.setOptions({
-      title: t('screenTitle'),
-      headerRight: () => (
-        <IconButton icon="add" color="accent" label={t('offerDay')} onPress={() => navigation.navigate('OfferSwap')} />
-      ),
-    });
-  }, [navigation, t]);
+  useHeaderAction({ icon: 'add', label: t('offerDay'), onPress: openOfferForm });
+
+  function openOfferForm(): void {
+    navigation.navigate('OfferSwap');
+  }
 
   function refresh(): void {
     setIsRefreshing(true);
@@ -71,9 +68,7 @@ export function SwapsScreen({ navigation, route }: RootScreenProps<'Swaps'>): Re
         ListHeaderComponent={
           <SwapsHeader offers={offers} scope={scope} onScopeChange={(scope) => navigation.setParams({ scope })} />
         }
-        ListEmptyComponent={
-          <EmptyOfferList scope={scope} onRetry={refresh} onOffer={() => navigation.navigate('OfferSwap')} />
-        }
+        ListEmptyComponent={<EmptyOfferList scope={scope} onRetry={refresh} onOffer={openOfferForm} />}
       />
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { useSurfaceColors } from '../ui/surface';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
@@ -14,7 +15,10 @@ type RotationBadgeProps = { day: DisplayDay; style?: StyleProp<ViewStyle> };
 export function RotationBadge({ day, style }: RotationBadgeProps): ReactElement {
   // Subscribes to language changes, which getDayCode follows.
   useTranslation();
-  const { background, text, border } = getDayColors(useTheme().colors, day);
+  const { text, border, ...dayColors } = getDayColors(useTheme().colors, day);
+  const { raised } = useSurfaceColors();
+  // The grey of a rest day would vanish on a grey card.
+  const background = day.kind === 'rest' ? raised : dayColors.background;
   return (
     <View style={[styles.badge, { backgroundColor: background, borderColor: border ?? background }, style]}>
       <Text

@@ -1,3 +1,4 @@
+import { type IconName } from './Icon';
 import { type ReactElement, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
@@ -12,6 +13,8 @@ type PickerFieldProps = FieldProps & {
   onChange: (value: string) => void;
   /** "row" is a ListRow for a RowGroup, with the error or hint as its subtitle. */
   variant?: 'field' | 'row';
+  /** Leads a row, to align it with the other rows of its group. */
+  rowIcon?: IconName;
 };
 
 export function DateField({ value, ...fieldProps }: PickerFieldProps & { value: IsoDate }): ReactElement {
@@ -36,6 +39,7 @@ function DateTimeField({
   text,
   onChange,
   variant = 'field',
+  rowIcon,
   style,
   ...fieldProps
 }: DateTimeFieldProps): ReactElement {
@@ -51,6 +55,7 @@ function DateTimeField({
     <View style={style}>
       {variant === 'row' ? (
         <ListRow
+          icon={rowIcon}
           title={label}
           subtitle={error ?? hint ?? undefined}
           value={text ?? undefined}

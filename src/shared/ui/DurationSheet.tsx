@@ -67,7 +67,7 @@ function OpenDurationSheet({
             {...stepperProps}
             label={t('controls.hours')}
             step={MINUTES_PER_HOUR}
-            formatValue={() => formatDuration(MINUTES_PER_HOUR)}
+            formatValue={() => t('controls.hours')}
           />
         </View>
         <View style={styles.stepper}>
@@ -75,7 +75,7 @@ function OpenDurationSheet({
             {...stepperProps}
             label={t('controls.minutes')}
             step={step}
-            formatValue={() => formatDuration(step)}
+            formatValue={() => t('controls.minutes')}
           />
         </View>
       </View>

@@ -1,11 +1,11 @@
+import { IconCircle } from './IconCircle';
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { useTheme } from '../theme/ThemeProvider';
-import { radius, spacing } from '../theme/tokens';
+import { spacing } from '../theme/tokens';
 import type { Action } from './action';
 import { Button } from './Button';
-import { Icon, type IconName } from './Icon';
+import { type IconName } from './Icon';
 import { Text } from './Text';
 
 type EmptyStateProps = {
@@ -26,13 +26,9 @@ export function EmptyState({
   variant = 'default',
   style,
 }: EmptyStateProps): ReactElement {
-  const { colors } = useTheme();
-  const isDanger = variant === 'danger';
   return (
     <View style={[styles.container, style]}>
-      <View style={[styles.circle, { backgroundColor: isDanger ? colors.danger.background : colors.accent.subtle }]}>
-        <Icon name={icon} size={32} color={isDanger ? 'danger' : 'accent'} />
-      </View>
+      <IconCircle icon={icon} size="large" variant={variant === 'danger' ? 'danger' : 'accent'} />
       <View style={styles.texts}>
         <Text variant="heading" align="center">
           {title}
@@ -57,7 +53,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xl,
   },
-  circle: { width: 64, height: 64, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
   texts: { alignSelf: 'stretch', gap: spacing.xs },
   action: { maxWidth: '100%', marginTop: spacing.xs, paddingHorizontal: spacing.xl },
 });

@@ -1,3 +1,4 @@
+import { RowChevron } from './RowChevron';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
@@ -83,11 +84,7 @@ function ListRowBody({
         ) : null}
       </View>
       {trailing}
-      {isChevronVisible && (
-        <View style={styles.chevron}>
-          <Icon name="chevron_right" size={20} color="secondary" />
-        </View>
-      )}
+      {isChevronVisible && <RowChevron />}
     </RowContainer>
   );
 }
@@ -105,7 +102,6 @@ const styles = StyleSheet.create({
   labels: { flexGrow: 1, flexShrink: 1 },
   wrappingLabels: { flexBasis: '50%' },
   value: { flexShrink: 1 },
-  chevron: { marginHorizontal: -spacing.xs },
   controlRow: { gap: 0, paddingLeft: 0, paddingVertical: 0 },
   bodyBesideControl: { flex: 1, paddingRight: spacing.md },
 });

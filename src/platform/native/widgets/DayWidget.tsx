@@ -8,10 +8,13 @@ type DayWidgetProps = {
   colorScheme: 'light' | 'dark';
   /** In dp. */
   width: number;
+  height: number;
 };
 
 const PADDING = 14;
 const MAX_HEADLINE_FONT_SIZE = 32;
+// The padding and all six lines at their full size, in dp. A launcher may give a tile as little as 110.
+const FULL_CONTENT_HEIGHT = 162;
 // The average width of a bold Roboto character, as a fraction of the font size.
 const CHARACTER_WIDTH_RATIO = 0.6;
 
@@ -21,16 +24,15 @@ function getHeadlineFontSize(headline: string, width: number): number {
 }
 
 /** The library calls this as a plain function and draws the result to a bitmap, so it can use no hook. */
-export function DayWidget({ content, colorScheme, width }: DayWidgetProps): ReactElement {
+export function DayWidget({ content, colorScheme, width, height }: DayWidgetProps): ReactElement {
   const colors = content[colorScheme];
+  const scale = height > 0 ? Math.min(1, height / FULL_CONTENT_HEIGHT) : 1;
 
   // The tile cannot grow or scroll, so its text ignores the system font scale.
-  function renderText(text: string, style: TextWidgetStyle, maxLines = 1): ReactElement | null {
+  function renderText(text: string, style: TextWidgetStyle & { fontSize: number }, maxLines = 1): ReactElement | null {
     if (text === '') return null;
-    const color = colors.text as HexColor;
-    return (
-      <TextWidget text={text} maxLines={maxLines} truncate="END" allowFontScaling={false} style={{ ...style, color }} />
-    );
+    const textStyle = { ...style, fontSize: Math.floor(style.fontSize * scale), color: colors.text as HexColor };
+    return <TextWidget text={text} maxLines={maxLines} truncate="END" allowFontScaling={false} style={textStyle} />;
   }
 
   return (
@@ -42,7 +44,7 @@ export function DayWidget({ content, colorScheme, width }: DayWidgetProps): Reac
         width: 'match_parent',
         height: 'match_parent',
         justifyContent: 'space-between',
-        padding: PADDING,
+        padding: Math.floor(PADDING * scale),
         borderRadius: 22,
         backgroundColor: colors.background as HexColor,
       }}

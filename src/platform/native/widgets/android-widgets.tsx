@@ -17,11 +17,11 @@ function findCurrentEntry(timeline: WidgetTimelineEntry[]): WidgetTimelineEntry 
   return timeline.filter((entry) => entry.startAt <= now).at(-1) ?? timeline[0] ?? null;
 }
 
-function renderEntry(entry: WidgetTimelineEntry, { widgetName, width }: WidgetInfo): WidgetRepresentation {
+function renderEntry(entry: WidgetTimelineEntry, { widgetName, width, height }: WidgetInfo): WidgetRepresentation {
   const content = widgetName === WIDGET_NAMES.today ? entry.today : entry.tomorrow;
   return {
-    light: <DayWidget content={content} colorScheme="light" width={width} />,
-    dark: <DayWidget content={content} colorScheme="dark" width={width} />,
+    light: <DayWidget content={content} colorScheme="light" width={width} height={height} />,
+    dark: <DayWidget content={content} colorScheme="dark" width={width} height={height} />,
   };
 }
 

@@ -12,12 +12,12 @@ jest.mock('react-native', () => {
   reactNative.NativeModules.TurnoutWidgets = { updateTimeline: jest.fn() };
   reactNative.NativeModules.AndroidWidget = {
     drawWidgetById: jest.fn(),
-    getWidgetInfo: async (widgetName: string) => [{ widgetName, widgetId: 1, width: 150 }],
+    getWidgetInfo: async (widgetName: string) => [{ widgetName, widgetId: 1, width: 150, height: 170 }],
   };
   return reactNative;
 });
 
-type WidgetTree = { props: { text?: string }; children: WidgetTree[] };
+type WidgetTree = { props: { text?: string; fontSize?: number }; children: WidgetTree[] };
 
 const { drawWidgetById } = NativeModules.AndroidWidget;
 
@@ -45,13 +45,18 @@ function listTexts({ props, children }: WidgetTree): string[] {
   return props.text === undefined ? children.flatMap(listTexts) : [props.text];
 }
 
-async function runWidgetTask(widgetName: string) {
+function listFontSizes({ props, children }: WidgetTree): number[] {
+  return props.fontSize === undefined ? children.flatMap(listFontSizes) : [props.fontSize];
+}
+
+async function runWidgetTask(widgetName: string, height = 170) {
   const registerHeadlessTask = jest.spyOn(AppRegistry, 'registerHeadlessTask').mockImplementation();
   registerAndroidWidgets();
   await registerHeadlessTask.mock.lastCall?.[1]()({
     widgetName,
     widgetId: 1,
     width: 150,
+    height,
     widgetAction: 'WIDGET_UPDATE',
   });
 }
@@ -97,6 +102,14 @@ describePlatform('android', () => {
     await runWidgetTask('TomorrowWidget');
 
     expect(listTexts(drawWidgetById.mock.lastCall[0].light)).toContain('103');
+  });
+
+  test('the text shrinks to fit a tile of the minimum height', async () => {
+    await androidWidgetUpdater.updateTimeline(TIMELINE);
+
+    await runWidgetTask('TodayWidget', 110);
+
+    expect(listFontSizes(drawWidgetById.mock.lastCall[0].light)).toEqual([8, 10, 8, 21, 8]);
   });
 
   test('a widget keeps its initial layout until a timeline is stored', async () => {
