@@ -1,6 +1,8 @@
 import { reportError } from '../services/report-error';
 import type { Account } from '../state/account';
 import { type AppRuntime, waitForSession } from '../state/runtime';
+import { restoreSession } from '../state/session-actions';
+import { applyLanguage } from './apply-language';
 import { DATA_CHANGE_TASKS, REFRESH_TASKS, type SyncTask } from './sync-tasks';
 
 /** Lets the screen show a change first, and joins a burst of changes into one run. */
@@ -21,7 +23,10 @@ export function subscribeToDataChanges(runtime: AppRuntime, account: Account): v
 
 /** Never rejects. Alarms and widgets do not wait for the network, and run again if the refresh changed their inputs. */
 export async function synchronizeAll(runtime: AppRuntime): Promise<void> {
+  // The process can live for days, during which a failure at launch must not keep the alarms from being extended.
+  if ((await waitForSession(runtime)).status === 'failed') await restoreSession(runtime).catch(reportError);
   const { status, account } = await waitForSession(runtime);
+  applyLanguage(runtime);
   if (account === null) return;
 
   const initialState = account.store.getState();
@@ -31,6 +36,12 @@ export async function synchronizeAll(runtime: AppRuntime): Promise<void> {
   ]);
   // A background process can end before the subscription's timeout fires.
   if (account.store.getState() !== initialState) await runTasks(runtime, account, DATA_CHANGE_TASKS);
+}
+
+/** Runs the data-change tasks without their delay, because Android suspends timers in the background. Never rejects. */
+export async function flushDataChanges(runtime: AppRuntime): Promise<void> {
+  const { account } = await waitForSession(runtime);
+  if (account !== null) await runTasks(runtime, account, DATA_CHANGE_TASKS);
 }
 
 async function runTasks(runtime: AppRuntime, account: Account, tasks: SyncTask[]): Promise<void> {

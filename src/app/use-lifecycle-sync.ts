@@ -5,7 +5,7 @@ import { AppState } from 'react-native';
 import { reportError } from '../services/report-error';
 import { useRuntime, useSession } from '../state/context';
 import { handleNotificationEvent } from './background-tasks';
-import { synchronizeAll } from './synchronize';
+import { flushDataChanges, synchronizeAll } from './synchronize';
 
 /** Synchronises at launch, after sign-in, on foreground and on reconnection, and tells TanStack Query of the last two. */
 export function useLifecycleSync(): void {
@@ -20,6 +20,7 @@ export function useLifecycleSync(): void {
     const subscription = AppState.addEventListener('change', (state) => {
       focusManager.setFocused(state === 'active');
       if (state === 'active') void synchronizeAll(runtime);
+      if (state === 'background') void flushDataChanges(runtime);
     });
     return () => subscription.remove();
   }, [runtime]);

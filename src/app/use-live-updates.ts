@@ -10,6 +10,8 @@ import { useIsOnline } from '../state/network-hooks';
 import { subscribeToSettledRequests } from '../state/request-queue';
 import type { AppRuntime } from '../state/runtime';
 import { EVENT_TASKS, REQUEST_EVENT_TYPES } from './live-tasks';
+import type { SyncTask } from './sync-tasks';
+import { flushDataChanges } from './synchronize';
 
 /** Keeps the socket open and sends queued requests while the app is in the foreground and online. */
 export function useLiveUpdates(): void {
@@ -31,10 +33,16 @@ function subscribeToAppState(listener: () => void): () => void {
 function startLiveUpdates(runtime: AppRuntime, account: Account): () => void {
   const controller = new AbortController();
 
-  // The server sends an event once, so a failed fetch is retried.
+  async function runEventTask(task: SyncTask): Promise<void> {
+    // The server sends an event once, so a failed fetch is retried.
+    await retryWithBackoff(() => task(account, runtime), controller.signal);
+    // The fetch can have ended after the app went to the background.
+    if (controller.signal.aborted && !account.signal.aborted) await flushDataChanges(runtime);
+  }
+
   function runEventTasks(type: SocketEventType): void {
     const tasks = type === 'ready' ? Object.values(EVENT_TASKS).flat() : EVENT_TASKS[type];
-    for (const task of tasks) void retryWithBackoff(() => task(account, runtime), controller.signal);
+    for (const task of tasks) void runEventTask(task);
   }
 
   const unsubscribe = subscribeToSettledRequests(account, ({ kind }) => runEventTasks(REQUEST_EVENT_TYPES[kind]));

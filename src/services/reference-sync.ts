@@ -11,10 +11,8 @@ import {
 import type { IsoDate } from '../domain/dates';
 import { findLastServiceDate, type ServiceDates } from '../domain/timetable';
 import type { Account } from '../state/account';
-import { createSerialQueue } from '../storage/serial-queue';
 import { activatePublication, deleteOtherPublications, insertTrips } from '../storage/timetable';
-
-const enqueueDownload = createSerialQueue();
+import { coalesceRuns } from './coalesce-runs';
 
 /** Downloads each table that is missing or stale, so that it is on the phone before it is needed. */
 export async function refreshReferenceTables(account: Account): Promise<void> {
@@ -28,17 +26,15 @@ export async function refreshReferenceTables(account: Account): Promise<void> {
 }
 
 /** The previous timetable stays in use until every page of the new one is stored. */
-export function refreshTimetable(account: Account): Promise<void> {
-  return enqueueDownload(async () => {
-    try {
-      await downloadChangedTimetable(account);
-      account.timetableStore.setState({ download: { status: 'idle' } });
-    } catch (error) {
-      account.timetableStore.setState({ download: { status: 'failed', error } });
-      throw error;
-    }
-  });
-}
+export const refreshTimetable = coalesceRuns(async (account) => {
+  try {
+    await downloadChangedTimetable(account);
+    account.timetableStore.setState({ download: { status: 'idle' } });
+  } catch (error) {
+    account.timetableStore.setState({ download: { status: 'failed', error } });
+    throw error;
+  }
+});
 
 async function downloadChangedTimetable(account: Account): Promise<void> {
   const { api, deviceDatabase, timetableStore } = account;

@@ -9,6 +9,7 @@ import { getRetryDelayMs } from './backoff';
 import { coalesceRuns } from './coalesce-runs';
 import { getErrorMessage } from './error-message';
 import { reportError } from './report-error';
+import { uploadSharedDays } from './shared-days';
 
 const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
 
@@ -24,6 +25,9 @@ const RESPONSE_SCHEMAS: Record<RequestKind, z.ZodType> = {
 /** Sends the pending requests in order. Rejects at the first one that has to be retried, which stays pending. */
 export const sendQueuedRequests = coalesceRuns(async (account) => {
   for (const request of listRequests(account, 'pending')) {
+    // The server refuses a day that the latest upload shows as unavailable.
+    if (request.kind === 'offer-swap' || request.kind === 'accept-swap')
+      await uploadSharedDays(account).catch(reportError);
     await settleRequest(account, request.id, await sendRequest(account, request));
   }
 });

@@ -14,8 +14,8 @@ export const synchronizeSwaps = coalesceRuns(async (account) => {
   const sentRequests = listRequests(account, 'sent').filter(isSwapRequest);
 
   await Promise.all([
-    queryClient.fetchQuery(getOffersQuery(account)),
-    applyAcceptedSwaps(account),
+    // In this order, every offer that is listed as accepted is also applied.
+    queryClient.fetchQuery(getOffersQuery(account)).finally(() => applyAcceptedSwaps(account)),
     // Cached so that a recipient can be chosen offline.
     queryClient.prefetchQuery(getColleaguesQuery(account)),
   ]);

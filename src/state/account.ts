@@ -17,6 +17,7 @@ import { type Database, openDatabase } from '../storage/database';
 import { DEVICE_MIGRATIONS } from '../storage/migrations/device';
 import { PERSONAL_MIGRATIONS } from '../storage/migrations/personal';
 import { loadPersonalData, PERSONAL_DATA_KEYS, type PersonalData } from '../storage/personal-data';
+import { createSerialQueue, type SerialQueue } from '../storage/serial-queue';
 import { readSettings, type Settings } from '../storage/settings';
 import { type QueuedRequest, selectQueuedRequests } from '../storage/tables/queued-requests';
 import { readTimetablePublication } from '../storage/timetable';
@@ -39,6 +40,8 @@ export type Account = {
   personalDatabase: Database;
   deviceDatabase: Database;
   store: StoreApi<AccountState>;
+  /** Each write of personal data or settings updates `store` before the next one starts. Calls must not be nested. */
+  enqueueWrite: SerialQueue;
   alarmStatusStore: StoreApi<AlarmStatus>;
   backupStore: StoreApi<BackupState>;
   calendarExportStore: StoreApi<CalendarExportStatus>;
@@ -70,6 +73,7 @@ export async function openAccount(
   const backupRecords = await readBackupRecords(deviceDatabase);
   const publication = await readTimetablePublication(deviceDatabase);
 
+  const enqueueWrite = createSerialQueue();
   const controller = new AbortController();
   const credentials = restrictCredentials(sessionCredentials, controller.signal);
   return {
@@ -82,6 +86,7 @@ export async function openAccount(
     personalDatabase,
     deviceDatabase,
     store: createStore<AccountState>(() => ({ ...personalData, user, settings })),
+    enqueueWrite,
     requestQueue: createStore(() => ({ requests })),
     alarmStatusStore: createAlarmStatusStore(),
     backupStore: createStore<BackupState>(() => ({ ...backupRecords, progress: null })),
@@ -91,7 +96,7 @@ export async function openAccount(
     async close() {
       controller.abort();
       queryClient.clear();
-      await Promise.all([personalDatabase.close(), deviceDatabase.close()]);
+      await enqueueWrite(() => Promise.all([personalDatabase.close(), deviceDatabase.close()]));
     },
   };
 }

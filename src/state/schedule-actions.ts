@@ -7,21 +7,20 @@ import { unreviewedVersionsProperty } from '../storage/schedule-properties';
 import { buildDeleteStatement, buildPutStatement } from '../storage/table';
 import { assignmentTable, scheduleVersionTable } from '../storage/tables/schedules';
 import type { Account, AccountState } from './account';
-import { commitPersonalChange } from './commit';
+import { commitDerivedChange, commitPersonalChange } from './commit';
 
 /** Adds `assignment`, or replaces the one with its id. `versions` are those of its schedule. */
-export async function saveAssignment(
+export function saveAssignment(
   account: Account,
   assignment: ScheduleAssignment,
   versions: readonly ScheduleVersion[],
 ): Promise<void> {
-  const state = account.store.getState();
-  const statements = [
+  const buildStatements = (state: AccountState): SqlStatement[] => [
     ...buildVersionStatements(state, versions),
     ...buildFirstAssignmentStatements(state, assignment),
     buildPutStatement(assignmentTable, assignment),
   ];
-  await commitPersonalChange(account, statements, ['assignments', 'scheduleVersions', 'unreviewedVersions']);
+  return commitDerivedChange(account, buildStatements, ['assignments', 'scheduleVersions', 'unreviewedVersions']);
 }
 
 export function deleteAssignment(account: Account, { id }: ScheduleAssignment): Promise<void> {
@@ -34,8 +33,8 @@ export function restoreAssignment(account: Account, assignment: ScheduleAssignme
 
 /** `versions` belong to one schedule. */
 export function storeScheduleVersions(account: Account, versions: readonly ScheduleVersion[]): Promise<void> {
-  const statements = buildVersionStatements(account.store.getState(), versions);
-  return commitPersonalChange(account, statements, ['scheduleVersions', 'unreviewedVersions']);
+  const buildStatements = (state: AccountState): SqlStatement[] => buildVersionStatements(state, versions);
+  return commitDerivedChange(account, buildStatements, ['scheduleVersions', 'unreviewedVersions']);
 }
 
 export function markVersionsReviewed(account: Account): Promise<void> {

@@ -7,9 +7,11 @@ import type { AppRuntime } from './runtime';
 
 const CURRENT_USER_KEY = 'current-user';
 
-/** Opens the account that was in use when the app last ran. Needs no network. */
+/** Opens the account that was in use when the app last ran. Needs no network, and can be repeated after a failure. */
 export function restoreSession(runtime: AppRuntime): Promise<void> {
-  return runtime.enqueueTransition(() => openStoredAccount(runtime));
+  return runtime.enqueueTransition(async () => {
+    if (runtime.sessionStore.getState().account === null) await openStoredAccount(runtime);
+  });
 }
 
 export function startSession(runtime: AppRuntime, { token, user }: AuthResponse): Promise<void> {
@@ -103,8 +105,9 @@ function createCredentials(runtime: AppRuntime): Credentials {
 
   function expireSession(rejectedToken: string | null): Promise<void> {
     return runtime.enqueueTransition(async () => {
-      const { account } = runtime.sessionStore.getState();
-      if (account === null || (await tokenStore.getToken()) !== rejectedToken) return;
+      // Every session change starts a synchronisation, whose requests would end here again.
+      const { status, account } = runtime.sessionStore.getState();
+      if (status !== 'signed-in' || (await tokenStore.getToken()) !== rejectedToken) return;
       await tokenStore.clearToken();
       runtime.sessionStore.setState({ status: 'expired', account });
     });

@@ -1,8 +1,10 @@
 import type * as Api from '../../../src/api/generated/types.gen';
 import { intersectRanges } from '../../../src/domain/dates';
-import type { ServerContext } from '../context';
+import { listColleagues, type ServerContext } from '../context';
+import { writeOnce } from '../idempotency';
 import { defineRoute, HttpError, type Route } from '../route';
 import { publishEvent } from '../sockets';
+import { cancelOffersOfUnavailableDays } from './swap-lifecycle';
 
 export type HolidaysResource = {
   routes: Route[];
@@ -26,18 +28,17 @@ function applyChanges(plan: Api.Holiday[], { upserts = [], deletions = [] }: Api
     if (revision !== baseRevision && revision !== holiday.revision) throw createConflictError(holiday.id);
     holidaysById.set(holiday.id, holiday);
   }
-  return [...holidaysById.values()];
+  return [...holidaysById.values()].sort((first, second) => first.startDate.localeCompare(second.startDate));
 }
 
 export function createHolidaysResource(context: ServerContext): HolidaysResource {
-  const plansByUserId = new Map<string, Api.Holiday[]>();
-
   function getPlan(userId: string): Api.Holiday[] {
-    return plansByUserId.get(userId) ?? [];
+    return context.holidaysByUserId.get(userId) ?? [];
   }
 
   function setPlan(userId: string, holidays: Api.Holiday[]): void {
-    plansByUserId.set(userId, holidays);
+    context.holidaysByUserId.set(userId, holidays);
+    cancelOffersOfUnavailableDays(context, userId);
     publishEvent(context, { type: 'holidaysChanged' }, [userId]);
     publishEvent(context, { type: 'depotHolidaysChanged' });
   }
@@ -53,18 +54,18 @@ export function createHolidaysResource(context: ServerContext): HolidaysResource
     defineRoute<Api.ListHolidaysData, Api.Holiday[]>('GET', '/holidays', ({ authenticate }) =>
       getPlan(authenticate().user.id),
     ),
-    defineRoute<Api.UpdateHolidaysData, Api.Holiday[]>('PUT', '/holidays', ({ authenticate, body }) => {
-      const { user } = authenticate();
-      setPlan(user.id, applyChanges(getPlan(user.id), body));
+    defineRoute<Api.UpdateHolidaysData, Api.Holiday[]>('PUT', '/holidays', (request) => {
+      const { user } = request.authenticate();
+      writeOnce(context, request, () => setPlan(user.id, applyChanges(getPlan(user.id), request.body)));
       return getPlan(user.id);
     }),
     defineRoute<Api.ListDepotHolidaysData, Api.ColleagueHolidays[]>(
       'GET',
       '/depots/{depotId}/holidays',
-      ({ authenticate, query: { startDate = '', endDate = '' } }) => {
+      ({ authenticate, path, query: { startDate = '', endDate = '' } }) => {
         const { user } = authenticate();
-        return [...context.users.values()]
-          .filter(({ id, depot }) => id !== user.id && depot.id === user.depot.id)
+        if (path.depotId !== user.depot.id) throw new HttpError(404, 'not_found', 'Not found');
+        return listColleagues(context, user)
           .map((colleague) => listSharedHolidays(colleague, { startDate, endDate }))
           .filter(({ holidays }) => holidays.length > 0);
       },

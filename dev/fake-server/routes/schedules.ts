@@ -6,6 +6,7 @@ export type FakeSchedule = { id: string; depotId: string; name: string; versions
 
 export type SchedulesResource = {
   routes: Route[];
+  schedules: FakeSchedule[];
   /** Push to the result's `versions` to publish a new version. */
   addSchedule(fields: Partial<FakeSchedule> & Pick<FakeSchedule, 'versions'>): FakeSchedule;
 };
@@ -33,6 +34,7 @@ export function createSchedulesResource({ defaultDepot }: ServerContext): Schedu
 
   return {
     routes,
+    schedules,
     addSchedule(fields) {
       const schedule = { id: crypto.randomUUID(), depotId: defaultDepot.id, name: 'Drivers A', ...fields };
       schedules.push(schedule);

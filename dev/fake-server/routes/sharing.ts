@@ -3,6 +3,7 @@ import { addDays } from '../../../src/domain/dates';
 import { getDateAt } from '../../../src/domain/time-zone';
 import type { ServerContext } from '../context';
 import { defineRoute, HttpError, type Route } from '../route';
+import { cancelOffersOfUnavailableDays } from './swap-lifecycle';
 
 export type FakeSharing = {
   isSwapFinderEnabled: boolean;
@@ -17,8 +18,8 @@ export type SharingResource = {
   getSharing(userId: string): FakeSharing;
 };
 
-export function createSharingResource({ clock }: ServerContext): SharingResource {
-  const sharingByUserId = new Map<string, FakeSharing>();
+export function createSharingResource(context: ServerContext): SharingResource {
+  const { clock, sharingByUserId } = context;
 
   function getSharing(userId: string): FakeSharing {
     const sharing = sharingByUserId.get(userId) ?? {
@@ -47,6 +48,7 @@ export function createSharingResource({ clock }: ServerContext): SharingResource
   function updateSharing(user: Api.UserResponse, changes: Partial<FakeSharing>): Api.SharingStatus {
     Object.assign(getSharing(user.id), changes);
     if (getUploadRange(user) === null) sharingByUserId.delete(user.id);
+    cancelOffersOfUnavailableDays(context, user.id);
     return getStatus(user);
   }
 

@@ -1,4 +1,5 @@
 import type * as Api from '../../../src/api/generated/types.gen';
+import type { ServerContext } from '../context';
 
 export type FakeOffer = Omit<Api.SwapOffer, 'scope' | 'sender' | 'recipient'> & {
   sender: Api.UserResponse;
@@ -24,8 +25,18 @@ export function serializeOffer({ hiddenUserIds, ...offer }: FakeOffer, user: Api
   return { ...serialized, scope: 'depot', recipient: null, recipientRotation: null };
 }
 
+export function listAcceptedSwaps(
+  { acceptedOffers }: ServerContext,
+  user: Api.UserResponse,
+  afterSequence: number,
+): Api.AcceptedSwap[] {
+  return acceptedOffers
+    .flatMap((offer, index) => toAcceptedSwap(offer, index + 1, user) ?? [])
+    .filter(({ sequence }) => sequence > afterSequence);
+}
+
 /** The change that an accepted `offer` makes for `user`, or null when the user is on neither side. */
-export function toAcceptedSwap(offer: FakeOffer, sequence: number, user: Api.UserResponse): Api.AcceptedSwap | null {
+function toAcceptedSwap(offer: FakeOffer, sequence: number, user: Api.UserResponse): Api.AcceptedSwap | null {
   const { id: offerId, date, kind, sender, recipient, senderRotation, recipientRotation, createdAt, closedAt } = offer;
   if (recipient === null || recipientRotation === null || closedAt === null) return null;
   const swap = { offerId, sequence, date, kind, offeredAt: createdAt, acceptedAt: closedAt };

@@ -30,6 +30,20 @@ export async function uploadDeviceBackup(
   );
 }
 
+/** Clears `isUploaded` for the backups that the account no longer has, as when another phone has deleted them. */
+export async function refreshUploadStatus(account: Account): Promise<void> {
+  const { deviceBackups } = account.backupStore.getState();
+  const uploadedIds = deviceBackups.filter(({ isUploaded }) => isUploaded).map(({ id }) => id);
+  if (uploadedIds.length === 0) return;
+
+  const accountIds = new Set((await fetchAccountBackups(account)).backups.map(({ id }) => id));
+  if (uploadedIds.every((id) => accountIds.has(id)) || account.signal.aborted) return;
+  await saveDeviceBackups(
+    account,
+    deviceBackups.map((backup) => ({ ...backup, isUploaded: accountIds.has(backup.id) })),
+  );
+}
+
 export function fetchAccountBackups({ api, queryClient }: Account): Promise<BackupListResponse> {
   return queryClient.fetchQuery(createBackupsQuery(api));
 }

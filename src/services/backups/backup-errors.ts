@@ -17,6 +17,8 @@ export class BackupError extends Error {
 export function getBackupProblem(error: unknown): BackupProblem {
   if (error instanceof BackupError) return error.problem;
   if (error instanceof NetworkError) return { reason: 'offline' };
+  // The backup continues after the next sign-in.
+  if (error instanceof ApiError && error.status === 401) return { reason: 'interrupted' };
   if (isNotFoundError(error)) return { reason: 'missing' };
   return { reason: isRequestError(error) ? 'server' : 'storage' };
 }

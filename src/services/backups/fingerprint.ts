@@ -7,9 +7,6 @@ import { type Settings, settingsSchema } from '../../storage/settings';
 const TABLE_NAMES_SQL = `SELECT name FROM sqlite_master
   WHERE type = 'table' AND name NOT LIKE 'sqlite_%' AND name <> 'android_metadata' ORDER BY name`;
 
-/** A synchronisation stores an ETag even when the response holds nothing new. */
-const PROPERTIES_FILTER = "WHERE name NOT LIKE '%-etag:%'";
-
 /** Calls share one temporary file. */
 const enqueueHashing = createSerialQueue();
 
@@ -38,7 +35,6 @@ export async function computeFingerprint(
 }
 
 async function serializeTable(database: SqliteConnection, tableName: string): Promise<string> {
-  const filter = tableName === 'properties' ? PROPERTIES_FILTER : '';
-  const rows = await database.query(`SELECT * FROM "${tableName}" ${filter}`);
+  const rows = await database.query(`SELECT * FROM "${tableName}"`);
   return [tableName, ...rows.map((row) => JSON.stringify(row)).sort()].join('\n');
 }

@@ -6,7 +6,7 @@ import { updateSettings } from '../../state/settings-actions';
 import type { BackupProblem, DeviceBackup } from '../../storage/backup-records';
 import type { Settings } from '../../storage/settings';
 import { reportError } from '../report-error';
-import { uploadDeviceBackup } from './account-backup';
+import { refreshUploadStatus, uploadDeviceBackup } from './account-backup';
 import { hasChangesSince, markBackupDue } from './backup-due';
 import { BackupError, getBackupProblem } from './backup-errors';
 import { runExclusively, runWithProgress } from './backup-operation';
@@ -24,7 +24,8 @@ export function backUpNow(account: Account): Promise<BackupProblem | null> {
 export async function backUpIfDue(account: Account): Promise<void> {
   await markBackupDue(account).catch(reportError);
   await runExclusively(account, async () => {
-    if (!isAttemptAllowed(account)) return;
+    await refreshUploadStatus(account).catch(reportError);
+    if (account.signal.aborted || !isAttemptAllowed(account)) return;
     const newestBackup = getNewestDeviceBackup(account);
     const hasBackupToday = newestBackup !== null && isToday(account, newestBackup.createdAt);
     if (hasBackupToday && findPendingUpload(account) === null) return;

@@ -77,7 +77,9 @@ async function copyData(
   const { personalDatabase, platform, store } = account;
   const databasePath = `${directory}/${DATABASE_ENTRY}`;
   assertAccountOpen(account);
-  await personalDatabase.runWhileClosed(() => platform.fileSystem.copyFile(personalDatabase.path, databasePath));
+  await account.enqueueWrite(() =>
+    personalDatabase.runWhileClosed(() => platform.fileSystem.copyFile(personalDatabase.path, databasePath)),
+  );
   const { settings } = store.getState();
   await platform.fileSystem.writeText(`${directory}/${SETTINGS_ENTRY}`, JSON.stringify(settings, null, 2));
 
