@@ -17,6 +17,7 @@ import { AppThemeProvider } from './AppThemeProvider';
 import { FailureScreen } from './screens/FailureScreen';
 import { SignedInNavigator } from './SignedInNavigator';
 import { SignedOutNavigator } from './SignedOutNavigator';
+import { useDeepLinkStore } from './use-deep-links';
 import { useLifecycleSync } from './use-lifecycle-sync';
 
 export function App({ runtime }: { runtime: AppRuntime }): ReactElement {
@@ -46,6 +47,7 @@ export function App({ runtime }: { runtime: AppRuntime }): ReactElement {
 function SessionContent(): ReactElement {
   const runtime = useRuntime();
   const session = useSession();
+  const deepLinkStore = useDeepLinkStore();
   useLifecycleSync();
 
   switch (session.status) {
@@ -60,7 +62,7 @@ function SessionContent(): ReactElement {
       return (
         <AccountContext key={session.account.dataDirectory} value={session.account}>
           <QueryClientProvider client={session.account.queryClient}>
-            <SignedInNavigator />
+            <SignedInNavigator deepLinkStore={deepLinkStore} />
           </QueryClientProvider>
         </AccountContext>
       );

@@ -7,17 +7,17 @@ import { navigationThemes } from '../shared/theme/navigation-theme';
 import { useTheme } from '../shared/theme/ThemeProvider';
 import { useAccountState } from '../state/context';
 import { RootStack } from './RootStack';
-import { useDeepLinks } from './use-deep-links';
+import { type DeepLinkStore, useDeepLinks } from './use-deep-links';
 import { useLiveUpdates } from './use-live-updates';
 
 const SETUP_STATE: InitialState = { routes: [{ name: 'Tabs' }, { name: 'ScheduleSetup' }] };
 
-export function SignedInNavigator(): ReactElement {
+export function SignedInNavigator({ deepLinkStore }: { deepLinkStore: DeepLinkStore }): ReactElement {
   const { colorScheme } = useTheme();
   const hasSchedule = useAccountState((state) => state.assignments.length > 0);
   const navigationRef = useNavigationContainerRef<RootStackParamList>();
   const [isReady, setIsReady] = useState(false);
-  useDeepLinks(navigationRef, isReady);
+  useDeepLinks(deepLinkStore, navigationRef, isReady);
   useRestoreOffer(navigationRef, isReady);
   useLiveUpdates();
 

@@ -1,6 +1,7 @@
 import type { NotificationEvent } from '../platform/scheduler';
 import { createSnooze } from '../services/alarm-notifications';
 import { scheduleSingleAlarm, synchronizeAlarms } from '../services/alarm-sync';
+import { getLocale } from '../shared/i18n/i18n';
 import { type AppRuntime, waitForSession } from '../state/runtime';
 import { synchronizeAll } from './synchronize';
 
@@ -20,7 +21,13 @@ export async function handleNotificationEvent(runtime: AppRuntime, event: Notifi
 /** The snooze is scheduled before waiting for the session, so a slow or failed account cannot delay it. */
 async function snoozeAlarm(runtime: AppRuntime, notification: NotificationEvent['notification']): Promise<void> {
   const { platform } = runtime;
-  await scheduleSingleAlarm(platform, createSnooze(notification, platform.clock.now()));
+  const snooze = createSnooze(notification, platform.clock.now());
+  const initialLocale = getLocale();
+  await scheduleSingleAlarm(platform, snooze);
+
   const { account } = await waitForSession(runtime);
-  if (account !== null) await synchronizeAlarms(account);
+  if (account === null) return;
+  // A new process labels Stop and Snooze in the phone's language until the account's setting has loaded.
+  if (getLocale() !== initialLocale) await scheduleSingleAlarm(platform, snooze);
+  await synchronizeAlarms(account);
 }

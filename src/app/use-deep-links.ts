@@ -1,5 +1,6 @@
 import type { NavigationContainerRef } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { type DeepLink, parseDeepLink } from '../domain/deep-link';
 import type { Platform } from '../platform/platform';
@@ -10,21 +11,48 @@ import type { RootStackParamList } from '../shared/navigation/routes';
 
 type Navigation = NavigationContainerRef<RootStackParamList>;
 
-/** Opens the screen that a widget, a URL or a tapped notification names, after a cold or a warm start. */
-export function useDeepLinks(navigation: Navigation, isReady: boolean): void {
+type DeepLinkState = { link: DeepLink | null };
+
+/** Holds the latest link until a navigator can open it. */
+export type DeepLinkStore = StoreApi<DeepLinkState>;
+
+/** Receives the link that a widget, a URL or a tapped notification names, after a cold or a warm start. */
+export function useDeepLinkStore(): DeepLinkStore {
   const platform = usePlatform();
+  const [store] = useState(() => createStore<DeepLinkState>(() => ({ link: null })));
 
   useEffect(() => {
-    if (!isReady) return;
-    readLaunchLink(platform).then((link) => openLink(navigation, link), reportError);
+    function storeLink(link: DeepLink | null): void {
+      if (link !== null) store.setState({ link });
+    }
 
-    const unsubscribeFromUrls = platform.links.subscribe((url) => openLink(navigation, parseDeepLink(url)));
-    const unsubscribeFromTaps = platform.scheduler.subscribe((event) => openLink(navigation, getTapLink(event)));
+    readLaunchLink(platform).then(storeLink, reportError);
+    const unsubscribeFromUrls = platform.links.subscribe((url) => storeLink(parseDeepLink(url)));
+    const unsubscribeFromTaps = platform.scheduler.subscribe((event) => storeLink(getTapLink(event)));
     return () => {
       unsubscribeFromUrls();
       unsubscribeFromTaps();
     };
-  }, [platform, navigation, isReady]);
+  }, [platform, store]);
+
+  return store;
+}
+
+/** Opens each link of `store`, including one that arrived while the account was opening or signed out. */
+export function useDeepLinks(store: DeepLinkStore, navigation: Navigation, isReady: boolean): void {
+  useEffect(() => {
+    if (!isReady) return;
+
+    function openStoredLink(): void {
+      const { link } = store.getState();
+      if (link === null) return;
+      store.setState({ link: null });
+      openLink(navigation, link);
+    }
+
+    openStoredLink();
+    return store.subscribe(openStoredLink);
+  }, [store, navigation, isReady]);
 }
 
 async function readLaunchLink({ links, scheduler }: Platform): Promise<DeepLink | null> {
@@ -39,8 +67,8 @@ function getTapLink({ type, notification }: NotificationEvent): DeepLink | null 
   return notification.date === null ? { screen: 'calendar' } : { screen: 'day', date: notification.date };
 }
 
-function openLink(navigation: Navigation, link: DeepLink | null): void {
-  switch (link?.screen) {
+function openLink(navigation: Navigation, link: DeepLink): void {
+  switch (link.screen) {
     case 'day':
       return navigation.navigate('DayDetail', { date: link.date });
     case 'swaps':

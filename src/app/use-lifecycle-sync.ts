@@ -20,7 +20,7 @@ export function useLifecycleSync(): void {
     const subscription = AppState.addEventListener('change', (state) => {
       focusManager.setFocused(state === 'active');
       if (state === 'active') void synchronizeAll(runtime);
-      if (state === 'background') void flushDataChanges(runtime);
+      else void flushDataChanges(runtime);
     });
     return () => subscription.remove();
   }, [runtime]);

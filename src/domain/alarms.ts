@@ -1,4 +1,4 @@
-import { addMinutes, getRangeFrom, type IsoDate } from './dates';
+import { addDays, addMinutes, getRangeFrom, type IsoDate } from './dates';
 import { resolveDays } from './resolve-days';
 import type { CalendarInputs, ResolvedDay } from './resolved-day';
 import type { Rotation } from './rotation';
@@ -29,6 +29,9 @@ export type NotificationIdKind =
 export const ALARM_HORIZON_DAYS = 60;
 export const MAX_LEAD_MINUTES = 240;
 
+/** Two years. */
+const MAX_SEARCH_DAYS = 730;
+
 /** "alarm-2026-03-10". The same kind and date give the same identifier, so scheduling again replaces in place. */
 export function getNotificationId(kind: NotificationIdKind, date: IsoDate): string {
   return `${kind}-${date}`;
@@ -36,9 +39,20 @@ export function getNotificationId(kind: NotificationIdKind, date: IsoDate): stri
 
 /** One alarm for each shift of the 60 days from today that has not started at `now`, in order of date. */
 export function planAlarms(inputs: CalendarInputs, preferences: AlarmPreferences, now: number): PlannedAlarm[] {
-  return resolveDays(inputs, getRangeFrom(getDateAt(now, inputs.timeZone), ALARM_HORIZON_DAYS))
-    .flatMap((day) => getDayAlarm(day, preferences, now) ?? [])
-    .filter((alarm) => alarm.startAt > now);
+  return listAlarmsFrom(inputs, preferences, now, 0).filter((alarm) => alarm.startAt > now);
+}
+
+/** The first enabled alarm after the days that `planAlarms` covers. Null when the next two years have none. */
+export function findAlarmAfterHorizon(
+  inputs: CalendarInputs,
+  preferences: AlarmPreferences,
+  now: number,
+): PlannedAlarm | null {
+  for (let dayOffset = ALARM_HORIZON_DAYS; dayOffset < MAX_SEARCH_DAYS; dayOffset += ALARM_HORIZON_DAYS) {
+    const [alarm] = listUpcomingAlarms(listAlarmsFrom(inputs, preferences, now, dayOffset));
+    if (alarm !== undefined) return alarm;
+  }
+  return null;
 }
 
 /** Null when the day has no timed shift. */
@@ -75,6 +89,17 @@ export function findAlarmsMovedIntoPast(
   const enabledAlarms = previousAlarms.filter(({ status }) => status !== 'disabled');
   const previousFireAtById = new Map(enabledAlarms.map(({ id, fireAt }) => [id, fireAt]));
   return alarms.filter(({ id, status, fireAt }) => status === 'passed' && previousFireAtById.get(id) !== fireAt);
+}
+
+/** The alarms of the 60 days that start `dayOffset` days from today. */
+function listAlarmsFrom(
+  inputs: CalendarInputs,
+  preferences: AlarmPreferences,
+  now: number,
+  dayOffset: number,
+): PlannedAlarm[] {
+  const range = getRangeFrom(addDays(getDateAt(now, inputs.timeZone), dayOffset), ALARM_HORIZON_DAYS);
+  return resolveDays(inputs, range).flatMap((day) => getDayAlarm(day, preferences, now) ?? []);
 }
 
 function getAlarmStatus(isEnabled: boolean, fireAt: number, now: number): PlannedAlarm['status'] {

@@ -1,8 +1,11 @@
-import { getNotificationId, listUpcomingAlarms, type PlannedAlarm } from './alarms';
-import { addDays, type ClockTime } from './dates';
-import { toInstant } from './time-zone';
+import { ALARM_HORIZON_DAYS, getNotificationId, listUpcomingAlarms, type PlannedAlarm } from './alarms';
+import { addDays, type ClockTime, getDaysBetween } from './dates';
+import { getDateAt, toInstant } from './time-zone';
 
-/** `alarm` is tomorrow's for an evening reminder, and the last scheduled one for the renewal reminder. */
+/**
+ * `alarm` is tomorrow's for an evening reminder. For the renewal reminder it is the last scheduled one, or the first one
+ * after a long leave.
+ */
 export type PlannedReminder = { id: string; fireAt: number; alarm: PlannedAlarm };
 
 export type NotificationPlan = {
@@ -17,6 +20,8 @@ export type NotificationPlanOptions = {
   pendingLimit: number;
   /** Pending notifications that synchronisation leaves in place, such as a snooze or a test alarm. */
   keptCount: number;
+  /** The result of `findAlarmAfterHorizon`. */
+  alarmAfterHorizon: PlannedAlarm | null;
   /** Null turns the evening reminder off. */
   eveningReminderTime: ClockTime | null;
   timeZone: string;
@@ -34,7 +39,7 @@ const RENEWAL_REMINDER_LEAD_DAYS = [3, 2, 1];
 export function planNotifications(alarms: readonly PlannedAlarm[], options: NotificationPlanOptions): NotificationPlan {
   const slotCount = Math.max(0, options.pendingLimit - options.keptCount);
   const upcomingAlarms = listUpcomingAlarms(alarms);
-  const renewalReminder = planRenewalReminder(upcomingAlarms.slice(0, Math.max(0, slotCount - 1)), options);
+  const renewalReminder = slotCount === 0 ? null : planRenewalReminder(upcomingAlarms, slotCount - 1, options);
   const remainingSlotCount = slotCount - (renewalReminder === null ? 0 : 1);
   const scheduledAlarms = upcomingAlarms.slice(0, remainingSlotCount);
   return {
@@ -44,18 +49,28 @@ export function planNotifications(alarms: readonly PlannedAlarm[], options: Noti
   };
 }
 
+/** Before a leave so long that opening the app at the last alarm would set no other, it comes at the leave's end. */
 function planRenewalReminder(
   alarms: readonly PlannedAlarm[],
-  { timeZone, now }: NotificationPlanOptions,
+  alarmSlotCount: number,
+  options: NotificationPlanOptions,
 ): PlannedReminder | null {
-  const lastAlarm = alarms.at(-1);
-  if (lastAlarm === undefined) return null;
+  const lastAlarm = alarms.slice(0, alarmSlotCount).at(-1);
+  const reminder = lastAlarm === undefined ? null : planReminderBefore(lastAlarm, options);
+  const { alarmAfterHorizon, timeZone } = options;
+  if (alarmAfterHorizon === null || alarms.length > alarmSlotCount) return reminder;
 
+  const isEffective =
+    reminder !== null &&
+    getDaysBetween(getDateAt(reminder.fireAt, timeZone), alarmAfterHorizon.date) < ALARM_HORIZON_DAYS;
+  return isEffective ? reminder : planReminderBefore(alarmAfterHorizon, options);
+}
+
+function planReminderBefore(alarm: PlannedAlarm, { timeZone, now }: NotificationPlanOptions): PlannedReminder | null {
   const fireAt = RENEWAL_REMINDER_LEAD_DAYS.map((dayCount) =>
-    toInstant(addDays(lastAlarm.date, -dayCount), RENEWAL_REMINDER_TIME, timeZone),
+    toInstant(addDays(alarm.date, -dayCount), RENEWAL_REMINDER_TIME, timeZone),
   ).find((instant) => instant > now);
-  if (fireAt === undefined) return null;
-  return { id: getNotificationId('renewal-reminder', lastAlarm.date), fireAt, alarm: lastAlarm };
+  return fireAt === undefined ? null : { id: getNotificationId('renewal-reminder', alarm.date), fireAt, alarm };
 }
 
 /** A shift whose alarm is disabled has a reminder too. */

@@ -3,10 +3,11 @@ import { t } from 'i18next';
 import type { AcceptedSwap } from '../api/generated/types.gen';
 import { fetchAcceptedSwaps } from '../api/swaps';
 import { resolveDay } from '../domain/resolve-days';
+import type { CalendarInputs } from '../domain/resolved-day';
 import { type DayOverride, REST_ROTATION } from '../domain/rotation';
 import { hasRotation } from '../domain/swaps';
 import type { SqlStatement } from '../platform/sqlite';
-import type { Account, AccountState } from '../state/account';
+import type { Account } from '../state/account';
 import { commitDerivedChange } from '../state/commit';
 import { selectCalendarInputs } from '../state/selectors';
 import { buildPropertyStatement } from '../storage/properties';
@@ -17,8 +18,6 @@ import { coalesceRuns } from './coalesce-runs';
 import { synchronizeHolidays } from './holiday-sync';
 import { reportError } from './report-error';
 import { refreshSchedules } from './schedule-refresh';
-
-type SwapWrite = { override: DayOverride; isConflict: boolean };
 
 /** Accounts that had no schedule, and therefore no day to compare a swap with, when their swaps were due. */
 const deferredAccounts = new WeakSet<Account>();
@@ -35,15 +34,13 @@ export const applyAcceptedSwaps = coalesceRuns(async (account) => {
   const lastSwap = swaps.at(-1);
   if (lastSwap === undefined || account.signal.aborted) return;
 
-  // After a restore or days offline, a day can differ only because this phone lacks a schedule version or a holiday edit.
-  if (planSwapWrites(account.store.getState(), swaps).some(({ isConflict }) => isConflict)) {
-    await Promise.all([refreshSchedules(account).catch(reportError), synchronizeHolidays(account).catch(reportError)]);
-  }
+  // A day would look edited if this phone lacked a schedule version or a holiday change, as it can after a restore.
+  await Promise.all([refreshSchedules(account).catch(reportError), synchronizeHolidays(account).catch(reportError)]);
 
   await commitDerivedChange(
     account,
     (state) => [
-      ...planSwapWrites(state, swaps).flatMap(buildSwapStatements),
+      ...buildSwapStatements(selectCalendarInputs(state), swaps),
       buildPropertyStatement(lastSwapSequenceProperty, lastSwap.sequence),
     ],
     ['overridesByDate', 'swapConflictsByDate', 'lastSwapSequence'],
@@ -59,22 +56,18 @@ function hasSchedule(account: Account): boolean {
   return account.store.getState().assignments.length > 0;
 }
 
-function planSwapWrites(state: AccountState, swaps: readonly AcceptedSwap[]): SwapWrite[] {
+function buildSwapStatements(inputs: CalendarInputs, swaps: readonly AcceptedSwap[]): SqlStatement[] {
   // A later swap of the same date is compared with the result of the earlier one.
-  const overridesByDate = new Map(state.overridesByDate);
-  const inputs = { ...selectCalendarInputs(state), overridesByDate };
-  return swaps.map((swap) => {
+  const overridesByDate = new Map(inputs.overridesByDate);
+  return swaps.flatMap((swap) => {
     const override = toOverride(swap);
-    const day = resolveDay(inputs, swap.date);
-    const isConflict = !hasRotation(day, swap.previousRotation) && !hasRotation(day, override.rotation);
-    if (!isConflict) overridesByDate.set(swap.date, override);
-    return { override, isConflict };
-  });
-}
+    const day = resolveDay({ ...inputs, overridesByDate }, swap.date);
+    const isEdited = !hasRotation(day, swap.previousRotation) && !hasRotation(day, override.rotation);
+    if (isEdited) return [buildPutStatement(swapConflictTable, override)];
 
-function buildSwapStatements({ override, isConflict }: SwapWrite): SqlStatement[] {
-  if (isConflict) return [buildPutStatement(swapConflictTable, override)];
-  return [buildPutStatement(overrideTable, override), buildDeleteStatement(swapConflictTable, { date: override.date })];
+    overridesByDate.set(swap.date, override);
+    return [buildPutStatement(overrideTable, override), buildDeleteStatement(swapConflictTable, { date: swap.date })];
+  });
 }
 
 function toOverride({ offerId, date, kind, role, colleague, newRotation, acceptedAt }: AcceptedSwap): DayOverride {

@@ -7,6 +7,7 @@ import { getClockTimeAt } from '../domain/time-zone';
 import type { NotificationEvent, ScheduledNotification } from '../platform/scheduler';
 import { formatDate } from '../shared/i18n/format-date';
 import { formatPlaces, formatShiftTimes } from '../shared/rotation/day-texts';
+import type { ImmediateNotification } from './show-notification';
 
 export const SNOOZE_MINUTES = 5;
 /** Long enough to lock the phone, which is how a real alarm finds it. */
@@ -18,17 +19,16 @@ const TEST_ALARM_ID = 'test-alarm';
 export function createPlannedNotifications(plan: NotificationPlan, timeZone: string): ScheduledNotification[] {
   return [
     ...plan.alarms.map(createAlarmNotification),
-    ...(plan.renewalReminder === null ? [] : [createRenewalReminder(plan.renewalReminder)]),
+    ...(plan.renewalReminder === null ? [] : [createRenewalReminder(plan.renewalReminder, plan.alarms)]),
     ...plan.eveningReminders.map((reminder) => createEveningReminder(reminder, timeZone)),
   ];
 }
 
-export function createMissedAlarmWarning(alarm: PlannedAlarm, timeZone: string, now: number): ScheduledNotification {
+export function createMissedAlarmWarning(alarm: PlannedAlarm, timeZone: string): ImmediateNotification {
   return {
     id: getNotificationId('missed-alarm', alarm.date),
     kind: 'warning',
     date: alarm.date,
-    fireAt: now,
     title: t('alarms:notification.missedTitle'),
     body: describeMissedAlarm(alarm, timeZone),
   };
@@ -68,8 +68,12 @@ function createAlarmNotification(alarm: PlannedAlarm): ScheduledNotification {
   return { id, kind: 'alarm', date, fireAt, title: describeShiftStart(alarm), body };
 }
 
-function createRenewalReminder({ id, fireAt, alarm }: PlannedReminder): ScheduledNotification {
-  const body = t('alarms:notification.renewalBody', { date: formatDate(alarm.date) });
+function createRenewalReminder(
+  { id, fireAt, alarm }: PlannedReminder,
+  scheduledAlarms: PlannedAlarm[],
+): ScheduledNotification {
+  const bodyKey = scheduledAlarms.includes(alarm) ? 'renewalBody' : 'renewalAfterLeaveBody';
+  const body = t(`alarms:notification.${bodyKey}`, { date: formatDate(alarm.date) });
   return { id, kind: 'reminder', date: null, fireAt, title: t('alarms:notification.renewalTitle'), body };
 }
 

@@ -1,4 +1,4 @@
-import { findAlarmsMovedIntoPast, planAlarms, type PlannedAlarm } from '../domain/alarms';
+import { findAlarmAfterHorizon, findAlarmsMovedIntoPast, planAlarms, type PlannedAlarm } from '../domain/alarms';
 import type { IsoDate } from '../domain/dates';
 import { planNotifications } from '../domain/notification-plan';
 import type { Platform } from '../platform/platform';
@@ -12,10 +12,10 @@ import {
   applyNotificationChanges,
   findChangedNotifications,
   isKept,
-  scheduleNotification,
   scheduleWithinLimit,
 } from './pending-notifications';
 import { configureScheduler } from './scheduler-setup';
+import { showNotification } from './show-notification';
 
 /** Every change to the pending notifications goes through this queue, so two never overlap. */
 const enqueueChange = createSerialQueue();
@@ -75,18 +75,20 @@ async function runSynchronization(account: Account): Promise<void> {
 
   const now = clock.now();
   const state = account.store.getState();
-  const timeZone = selectTimeZone(state);
-  const alarms = planAlarms(selectCalendarInputs(state), selectAlarmPreferences(state), now);
+  const inputs = selectCalendarInputs(state);
+  const preferences = selectAlarmPreferences(state);
+  const alarms = planAlarms(inputs, preferences, now);
   const kept = pending.filter((notification) => isKept(notification, now));
   const plan = planNotifications(alarms, {
     pendingLimit: scheduler.pendingLimit,
     keptCount: kept.length,
+    alarmAfterHorizon: findAlarmAfterHorizon(inputs, preferences, now),
     eveningReminderTime: state.settings.eveningReminderTime,
-    timeZone,
+    timeZone: inputs.timeZone,
     now,
   });
 
-  const planned = createPlannedNotifications(plan, timeZone);
+  const planned = createPlannedNotifications(plan, inputs.timeZone);
   const failedIds = await updatePendingNotifications(account, { planned, pending, kept }, canSchedule(permissions));
   account.alarmStatusStore.setState({
     hasFailed: failedIds.size > 0,
@@ -94,7 +96,7 @@ async function runSynchronization(account: Account): Promise<void> {
     lastScheduledDate: canSchedule(permissions) ? findLastScheduledDate(plan.alarms, failedIds) : null,
     snooze: kept.find(({ kind, fireAt }) => kind === 'snooze' && fireAt > now) ?? null,
   });
-  await reportMissedAlarms(account, alarms, permissions);
+  await reportMissedAlarms(account, alarms, pending);
 }
 
 /** Resolves to the ids that failed. */
@@ -130,10 +132,13 @@ function findLastScheduledDate(alarms: PlannedAlarm[], failedIds: ReadonlySet<st
 async function reportMissedAlarms(
   account: Account,
   alarms: PlannedAlarm[],
-  permissions: AlarmPermissionStatus,
+  pending: ScheduledNotification[],
 ): Promise<void> {
   const { alarmStatusStore, platform, store } = account;
-  const newlyMissedAlarms = findAlarmsMovedIntoPast(previousAlarms.get(account) ?? alarms, alarms);
+  const newlyMissedAlarms = findAlarmsMovedIntoPast(
+    previousAlarms.get(account) ?? applyPendingTimes(alarms, pending),
+    alarms,
+  );
   previousAlarms.set(account, alarms);
 
   const { missedAlarmIds } = alarmStatusStore.getState();
@@ -142,9 +147,15 @@ async function reportMissedAlarms(
     missedAlarmIds: new Set([...stillMissedAlarms, ...newlyMissedAlarms].map(({ id }) => id)),
   });
 
-  if (permissions.notifications !== 'granted') return;
   for (const alarm of newlyMissedAlarms) {
-    const warning = createMissedAlarmWarning(alarm, selectTimeZone(store.getState()), platform.clock.now());
-    await scheduleNotification(platform.scheduler, warning);
+    await showNotification(platform, createMissedAlarmWarning(alarm, selectTimeZone(store.getState())));
   }
+}
+
+/** After a restart or a restore, the pending notifications are the only record of the previous fire times. */
+function applyPendingTimes(alarms: PlannedAlarm[], pending: ScheduledNotification[]): PlannedAlarm[] {
+  return alarms.map((alarm) => ({
+    ...alarm,
+    fireAt: pending.find(({ id }) => id === alarm.id)?.fireAt ?? alarm.fireAt,
+  }));
 }

@@ -8,7 +8,7 @@ const DELIVERY_GRACE_MINUTES = 10;
 export type NotificationChanges = { cancelledIds: string[]; scheduled: ScheduledNotification[] };
 
 /** Alarms and reminders come from the plan. Every other kind is scheduled once by its own caller. */
-export function isPlannedKind({ kind }: ScheduledNotification): boolean {
+function isPlannedKind({ kind }: ScheduledNotification): boolean {
   return kind === 'alarm' || kind === 'reminder';
 }
 
@@ -30,7 +30,7 @@ export function findChangedNotifications(
   });
 }
 
-export function scheduleNotification(
+function scheduleNotification(
   scheduler: Scheduler,
   { id, fireAt, title, kind, date, body }: ScheduledNotification,
 ): Promise<void> {

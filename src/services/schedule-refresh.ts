@@ -6,7 +6,7 @@ import { findScheduleUpdate } from '../state/schedule-update';
 import { getToday, selectCalendarInputs } from '../state/selectors';
 import { coalesceRuns } from './coalesce-runs';
 import { describeScheduleUpdate } from './schedule-update-text';
-import { configureScheduler } from './scheduler-setup';
+import { showNotification } from './show-notification';
 
 const NOTIFICATION_ID = 'schedule-update';
 
@@ -33,13 +33,10 @@ function isOutdated({ assignments, scheduleVersions }: AccountState, schedule: S
 }
 
 async function notifyOfUpdate(account: Account): Promise<void> {
-  const { clock, scheduler } = account.platform;
   const state = account.store.getState();
   const update = findScheduleUpdate(selectCalendarInputs(state), state.unreviewedVersions, getToday(account));
   if (update === null) return markVersionsReviewed(account);
-  if ((await scheduler.getPermissionStatus()).notifications !== 'granted') return;
 
   const { title, message } = describeScheduleUpdate(update);
-  await configureScheduler(scheduler);
-  await scheduler.schedule(NOTIFICATION_ID, clock.now(), title, { kind: 'warning', date: null, body: message });
+  await showNotification(account.platform, { id: NOTIFICATION_ID, kind: 'warning', date: null, title, body: message });
 }

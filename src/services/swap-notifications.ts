@@ -12,7 +12,7 @@ import { selectCalendarInputs } from '../state/selectors';
 import { getNewRotation, isAwaitingAnswer, listOffers, type Offer, type SwapRequest } from '../state/swap-offers';
 import { type Property, readProperty, writeProperty } from '../storage/properties';
 import { getFailureMessage } from './request-sender';
-import { configureScheduler } from './scheduler-setup';
+import { showNotification } from './show-notification';
 import { describeOutcome, describeRotation, describeWarning, getOfferTitle } from './swap-texts';
 
 /** `key` identifies the event. Notifications with the same `id` replace each other. */
@@ -25,18 +25,15 @@ const DEPOT_NOTIFICATION_ID = 'swap-depot';
 
 /** Shows each new offer, answer, conflict and late refusal once on this installation. */
 export async function showSwapNotifications(account: Account): Promise<void> {
-  const { clock, scheduler } = account.platform;
   const notifiedKeys = await readProperty(account.deviceDatabase, notifiedKeysProperty);
   const notifications = listNotifications(account);
   const newNotifications = notifications.filter(({ key }) => !notifiedKeys?.includes(key));
   if (notifiedKeys !== null && newNotifications.length === 0) return;
 
   // What the first synchronisation of an installation finds is history.
-  if (notifiedKeys !== null && (await scheduler.getPermissionStatus()).notifications === 'granted') {
-    await configureScheduler(scheduler);
-    for (const { id, date, title, body } of newNotifications) {
-      await scheduler.schedule(id, clock.now(), title, { kind: 'swap', date, body });
-    }
+  if (notifiedKeys !== null) {
+    for (const notification of newNotifications)
+      await showNotification(account.platform, { ...notification, kind: 'swap' });
   }
   const keys = notifications.map(({ key }) => key);
   await writeProperty(account.deviceDatabase, notifiedKeysProperty, keys);

@@ -17,7 +17,7 @@ import { enqueueRequest, listRequests, removeRequests } from './request-queue';
 export type HolidayFields = Omit<Holiday, 'revision'>;
 
 /** Keeps an edit from committing between the read and the write of a merge. */
-const enqueueWrite = createSerialQueue();
+const enqueuePlanChange = createSerialQueue();
 
 /** `baseRevision` is the revision that the user edited, or null for a new holiday. */
 export async function saveHoliday(
@@ -53,7 +53,7 @@ export function discardRefusedChanges(account: Account, holidayId: string): Prom
 
 /** Applies the queued requests to the stored plan, which lacks them after a restore. */
 export function reapplyQueuedChanges(account: Account): Promise<void> {
-  return enqueueWrite(() => storePlan(account, account.store.getState().holidays));
+  return enqueuePlanChange(() => storePlan(account, account.store.getState().holidays));
 }
 
 /** `includedRequests` are those that the server had accepted before it returned `serverHolidays`. */
@@ -62,14 +62,14 @@ export function mergeServerHolidays(
   serverHolidays: readonly Holiday[],
   includedRequests: readonly QueuedRequest[],
 ): Promise<void> {
-  return enqueueWrite(async () => {
+  return enqueuePlanChange(async () => {
     await removeRequests(account, includedRequests);
     await storePlan(account, serverHolidays);
   });
 }
 
 function queueChanges(account: Account, subjectId: string, body: HolidayChanges): Promise<void> {
-  return enqueueWrite(async () => {
+  return enqueuePlanChange(async () => {
     await enqueueRequest(account, { kind: 'save-holidays', subjectId, method: 'PUT', path: '/holidays', body });
     await storePlan(account, account.store.getState().holidays);
     await discardRefusedChanges(account, subjectId);

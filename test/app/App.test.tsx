@@ -1,5 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
+import { startSession } from '../../src/state/session-actions';
 import { openTestAccount, stopRuntime } from '../support/open-test-account';
 import { launchApp, renderApp } from '../support/render-app';
 
@@ -27,4 +28,15 @@ test('Try again opens the account after a storage failure at launch', async () =
   await userEvent.press(await screen.findByRole('button', { name: 'Try again' }));
 
   expect(await screen.findAllByText('More')).not.toHaveLength(0);
+});
+
+test('a link that arrives while the session is expired opens after sign-in', async () => {
+  const { platform, runtime, account } = await renderApp({
+    arrange: (testAccount) => testAccount.platform.tokenStore.clearToken(),
+  });
+  platform.links.receiveUrl('turnout://day/2026-03-10');
+
+  await act(() => startSession(runtime, platform.server.accounts.signIn(account.store.getState().user)));
+
+  expect(await screen.findByRole('button', { name: 'Record change' })).toBeOnTheScreen();
 });

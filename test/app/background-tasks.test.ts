@@ -93,3 +93,18 @@ test('a first launch without an account shows the signed-out widgets', async () 
 
   expect(platform.widgetUpdater.getTimeline()).toMatchObject([{ tomorrow: { headline: 'Sign in' } }]);
 });
+
+test("a snooze in a new process is labelled in the account's language", async () => {
+  const { platform, runtime: previousRuntime } = await openTestAccount({ settings: { language: 'pt' } });
+  await stopRuntime(previousRuntime);
+  const { schedule, getLabels } = platform.scheduler;
+  const stopLabelsById = new Map<string, string | undefined>();
+  jest.spyOn(platform.scheduler, 'schedule').mockImplementation((id, ...parameters) => {
+    stopLabelsById.set(id, getLabels()?.stop);
+    return schedule(id, ...parameters);
+  });
+
+  await handleNotificationEvent(closeAfterTest(createAppRuntime(platform)), createAlarmEvent('snoozed'));
+
+  expect(stopLabelsById.get('snooze-2026-03-05')).toBe('Parar');
+});

@@ -21,6 +21,7 @@ function createPlan(
   return planNotifications(alarms, {
     pendingLimit: 64,
     keptCount: 0,
+    alarmAfterHorizon: null,
     eveningReminderTime: null,
     timeZone: TIME_ZONE,
     now: NOW,

@@ -7,6 +7,7 @@ export const alarms = {
     eveningTitle: 'Tomorrow: {{shift}}',
     renewalTitle: 'Open Turnout to keep your alarms',
     renewalBody: 'Alarms are set until {{date}}. Opening the app sets the next ones.',
+    renewalAfterLeaveBody: 'You work again on {{date}}. Opening the app sets that alarm.',
     missedTitle: 'No alarm for your next shift',
     testBody: 'This is how your shift alarms ring.',
   },

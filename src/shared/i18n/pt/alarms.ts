@@ -9,6 +9,7 @@ export const alarms: typeof english = {
     eveningTitle: 'Amanhã: {{shift}}',
     renewalTitle: 'Abra o Turnout para manter os alarmes',
     renewalBody: 'Há alarmes marcados até {{date}}. Ao abrir a aplicação, são marcados os seguintes.',
+    renewalAfterLeaveBody: 'Regresso ao serviço: {{date}}. Ao abrir a aplicação, esse alarme fica marcado.',
     missedTitle: 'O próximo serviço não tem alarme',
     testBody: 'É assim que tocam os alarmes de serviço.',
   },
