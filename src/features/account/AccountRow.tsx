@@ -1,3 +1,4 @@
+import { joinDetails } from '../../shared/i18n/join-details';
 import type { ReactElement } from 'react';
 
 import { findEffectiveOrFirst } from '../../domain/planned-days';
@@ -17,7 +18,7 @@ export function AccountRow(): ReactElement {
       variant="strong"
       leading={<Avatar initials={user.initials} size={44} />}
       title={user.name}
-      subtitle={[user.depot.name, assignment?.scheduleName].filter(Boolean).join(' · ')}
+      subtitle={joinDetails([user.depot.name, assignment?.scheduleName])}
       onPress={() => navigation.navigate('Account')}
     />
   );

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { addDays, type IsoDate } from '../../domain/dates';
 import { formatDate } from '../../shared/i18n/format-date';
 import { RotationBadge } from '../../shared/rotation/RotationBadge';
-import { useTheme } from '../../shared/theme/ThemeProvider';
 import { spacing } from '../../shared/theme/tokens';
 import { Icon } from '../../shared/ui/Icon';
 import { Text } from '../../shared/ui/Text';
@@ -15,9 +14,8 @@ import { useResolvedDay } from '../../state/calendar-hooks';
 type AdjacentDayButtonsProps = { date: IsoDate; onSelect: (date: IsoDate) => void };
 
 export function AdjacentDayButtons({ date, onSelect }: AdjacentDayButtonsProps): ReactElement {
-  const { colors } = useTheme();
   return (
-    <View style={[styles.row, { borderTopColor: colors.border }]}>
+    <View style={styles.row}>
       <AdjacentDayButton direction="previous" date={addDays(date, -1)} onSelect={onSelect} />
       <AdjacentDayButton direction="next" date={addDays(date, 1)} onSelect={onSelect} />
     </View>
@@ -46,15 +44,13 @@ function AdjacentDayButton({ direction, date, onSelect }: AdjacentDayButtonProps
 }
 
 const styles = StyleSheet.create({
-  // Extends through the padding of the screen's footer, so that its border spans the screen.
+  // The buttons' touch targets take the place of the footer's padding.
   row: {
     flexDirection: 'row',
     justifyContent: 'space-between',
     gap: spacing.sm,
-    marginHorizontal: -spacing.lg,
+    marginHorizontal: -spacing.xs,
     marginVertical: -spacing.sm,
-    paddingHorizontal: spacing.md,
-    borderTopWidth: StyleSheet.hairlineWidth,
   },
   button: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   reversed: { flexDirection: 'row-reverse' },

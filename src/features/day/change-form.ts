@@ -1,3 +1,4 @@
+import { createTextSchema } from '../../shared/ui/form';
 import type { FormikProps } from 'formik';
 import i18next from 'i18next';
 import { z, type ZodType } from 'zod';
@@ -78,8 +79,4 @@ export function createChangeFormSchema(): ZodType {
       context.addIssue({ code: 'custom', path, message: i18next.t(`day:form.errors.${error}`) });
     });
   return z.discriminatedUnion('isRestDay', [workDay, z.object({ isRestDay: z.literal(true), reason })]);
-}
-
-function createTextSchema(limit: number): z.ZodString {
-  return z.string().trim().max(limit, i18next.t('validation.tooLong', { limit }));
 }

@@ -1,3 +1,4 @@
+import { joinDetails } from '../../shared/i18n/join-details';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -27,7 +28,7 @@ export function RadioChannelList({ query }: { query: string }): ReactElement {
     return (
       <ListRow
         title={title}
-        subtitle={details.join(' · ')}
+        subtitle={joinDetails(details)}
         trailing={<Badge label={t('radio.shortChannel', { channel: item.channel })} />}
         control={<PinButton entryId={id} name={title} />}
       />

@@ -1,3 +1,4 @@
+import { joinDetails } from '../../shared/i18n/join-details';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
@@ -95,7 +96,7 @@ function StationCallRow({ call: { trip, stop, serviceDate, minutes } }: { call: 
       title={
         isArrival ? t('station.from', { name: stops[0]?.station }) : t('station.to', { name: stops.at(-1)?.station })
       }
-      subtitle={details.join(' · ')}
+      subtitle={joinDetails(details)}
       onPress={() => navigation.navigate('Timetable', { trainNumber, date: serviceDate })}
     />
   );

@@ -1,3 +1,4 @@
+import { joinDetails } from '../../shared/i18n/join-details';
 import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,8 +29,11 @@ export function TripCard({ trip, date }: { trip: Trip; date: IsoDate }): ReactEl
   }, [stops, radioChannels]);
 
   const minutes = getTripMinutes(trip);
-  const facts = [describeWeekdays(trip), t('train.stopCount', { count: stops.length })];
-  if (minutes !== null) facts.push(formatDuration(minutes));
+  const facts = [
+    describeWeekdays(trip),
+    t('train.stopCount', { count: stops.length }),
+    minutes !== null && formatDuration(minutes),
+  ];
 
   return (
     <Card style={styles.card}>
@@ -40,7 +44,7 @@ export function TripCard({ trip, date }: { trip: Trip; date: IsoDate }): ReactEl
             {`${trainNumber} · ${stops[0]?.station} → ${stops.at(-1)?.station}`}
           </Text>
           <Text variant="caption" color="secondary">
-            {facts.join(' · ')}
+            {joinDetails(facts)}
           </Text>
         </View>
         <PinButton entryId={getTrainEntryId(trainNumber)} name={trainNumber} />

@@ -45,13 +45,6 @@ export function requirePositive(schema: NumberSchema): z.ZodType<number, string>
   return schema.pipe(z.number(i18next.t('validation.required')).positive(i18next.t('pay:validation.zero')));
 }
 
-export function createTextSchema(maxLength: number): z.ZodString {
-  return z
-    .string()
-    .trim()
-    .max(maxLength, i18next.t('validation.tooLong', { limit: maxLength }));
-}
-
 function createNumberSchema(field: NumberField): NumberSchema {
   return z.string().transform((text, context) => {
     const result = field.parse(text);

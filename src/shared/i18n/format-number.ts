@@ -1,3 +1,4 @@
+import { getMinorDigits } from '../../domain/number-input';
 import { MINUTES_PER_HOUR } from '../../domain/dates';
 import { getLocale } from './i18n';
 
@@ -24,14 +25,9 @@ export function formatPercent(fraction: number): string {
   return getNumberFormat({ style: 'percent', maximumFractionDigits: 2 }).format(fraction);
 }
 
-/** Decimal places of an ISO 4217 `currency`: 2 for "EUR", 0 for "JPY". */
-export function getCurrencyFractionDigits(currency: string): number {
-  return getNumberFormat({ style: 'currency', currency }).resolvedOptions().maximumFractionDigits ?? 2;
-}
-
 /** -735 and "EUR" give "−€7.35". */
 export function formatMoney(minorUnits: number, currency: string): string {
-  const amount = Math.abs(minorUnits) / 10 ** getCurrencyFractionDigits(currency);
+  const amount = Math.abs(minorUnits) / 10 ** getMinorDigits(currency);
   return getSign(minorUnits) + getNumberFormat({ style: 'currency', currency }).format(amount);
 }
 

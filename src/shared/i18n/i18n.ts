@@ -31,6 +31,8 @@ export function initializeI18n(language: Language): void {
     // Texts are never parsed as HTML.
     interpolation: { escapeValue: false },
   });
+  // Portuguese writes weekdays and months in lower case inside a sentence: "Desde {{date, lowercase}}".
+  i18next.services.formatter?.add('lowercase', (value: string) => value.toLowerCase());
 }
 
 export function getLanguage(): Language {

@@ -1,3 +1,4 @@
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,6 +7,9 @@ import { Icon, type IconName } from './Icon';
 import { useSurfaceColors } from './surface';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** Points. On a narrower screen a fifth of the row is too small for the longest Portuguese label. */
+const MIN_EQUAL_TILES_SCREEN_WIDTH = 375;
 
 type ActionTileProps = {
   icon: IconName;
@@ -23,12 +27,13 @@ export function ActionTile({
   'aria-label': ariaLabel,
 }: ActionTileProps): ReactElement {
   const { raised } = useSurfaceColors();
+  const minWidth = useSafeAreaFrame().width >= MIN_EQUAL_TILES_SCREEN_WIDTH ? '18%' : '15%';
   return (
     <Touchable
       aria-label={ariaLabel}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={[styles.tile, { backgroundColor: raised }]}
+      style={[styles.tile, { minWidth, backgroundColor: raised }]}
     >
       <Icon name={icon} size={22} color="accent" />
       <Text variant="footnote" weight="medium" align="center">
@@ -47,8 +52,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   tile: {
     flexGrow: 1,
-    // Makes five tiles almost equal in width, and fits their Portuguese labels on one line at 320 pt.
-    minWidth: '15.5%',
     minHeight: 60,
     alignItems: 'center',
     justifyContent: 'center',

@@ -28,8 +28,6 @@ export type SheetProps = { isVisible: boolean; title: string; onClose: () => voi
 type BottomSheetProps = SheetProps & {
   /** The confirming action in the header. */
   action?: Action & { isDisabled?: boolean };
-  /** Defaults to "Cancel" beside an `action`, and to "Close" without one. */
-  closeLabel?: string;
   /** "scroll" pads and spaces its children. "fixed" does neither, and suits rows or a virtualised list. */
   variant?: 'scroll' | 'fixed';
   children: ReactNode;
@@ -70,7 +68,6 @@ function SheetPanel({
   title,
   onClose,
   action,
-  closeLabel,
   variant = 'scroll',
   children,
 }: Omit<BottomSheetProps, 'isVisible'>): ReactElement {
@@ -92,11 +89,7 @@ function SheetPanel({
     >
       <View style={styles.header}>
         <View style={styles.headerStart}>
-          <HeaderButton
-            variant="secondary"
-            label={closeLabel ?? t(action ? 'actions.cancel' : 'actions.close')}
-            onPress={onClose}
-          />
+          <HeaderButton variant="secondary" label={t(action ? 'actions.cancel' : 'actions.close')} onPress={onClose} />
         </View>
         <Text role="heading" variant="heading" align="center" maxFontSizeMultiplier={1.3} style={styles.title}>
           {title}

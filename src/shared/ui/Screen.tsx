@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { type ReactElement, type ReactNode, type Ref, useContext, useState } from 'react';
+import { type ReactElement, type ReactNode, useContext, useState } from 'react';
 import {
   KeyboardAvoidingView,
   RefreshControl,
@@ -28,7 +28,6 @@ type ScreenProps = {
   onRefresh?: () => void;
   isRefreshing?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
-  scrollRef?: Ref<ScrollView>;
 };
 
 export function Screen({
@@ -40,7 +39,6 @@ export function Screen({
   onRefresh,
   isRefreshing = false,
   contentStyle,
-  scrollRef,
 }: ScreenProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -72,7 +70,6 @@ export function Screen({
         <View style={[styles.fill, padding]}>
           {variant === 'scroll' ? (
             <ScrollView
-              ref={scrollRef}
               keyboardShouldPersistTaps="handled"
               refreshControl={refreshControl}
               contentContainerStyle={[screenStyles.listContent, styles[background], contentStyle]}
@@ -82,7 +79,7 @@ export function Screen({
           ) : (
             <View style={[styles.fill, contentStyle]}>{children}</View>
           )}
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          {footer ? <View style={[styles.footer, { borderTopColor: colors.border }]}>{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>
     </SurfaceContext>
@@ -98,5 +95,10 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   grouped: { gap: spacing.md },
   plain: { gap: spacing.lg },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
 });

@@ -1,5 +1,8 @@
 import { type FormikErrors, type FormikProps, getIn, setIn } from 'formik';
-import type { ZodType } from 'zod';
+import i18next from 'i18next';
+import { z, type ZodType } from 'zod';
+
+import { formatNumber } from '../i18n/format-number';
 
 type Form<Values> = Pick<FormikProps<Values>, 'values' | 'getFieldMeta' | 'setFieldValue' | 'setFieldTouched'>;
 
@@ -49,4 +52,10 @@ export function bindTextField<Values>(
     onChangeText: (text) => void form.setFieldValue(name, text),
     onBlur: () => void form.setFieldTouched(name, true),
   };
+}
+
+/** Trimmed text of at most `maxLength` characters. Inputs have no `maxLength` prop, which would cut pasted text. */
+export function createTextSchema(maxLength: number): z.ZodString {
+  const message = i18next.t('validation.tooLong', { limit: formatNumber(maxLength) });
+  return z.string().trim().max(maxLength, message);
 }

@@ -8,7 +8,7 @@ function listTexts(node: object, prefix = ''): [string, string][] {
 }
 
 function getPlaceholdersByKey(resources: object) {
-  return Object.fromEntries(listTexts(resources).map(([key, text]) => [key, new Set(text.match(/{{.+?}}/g))]));
+  return Object.fromEntries(listTexts(resources).map(([key, text]) => [key, new Set(text.match(/(?<={{)\w+/g))]));
 }
 
 function listKeys(resources: object) {

@@ -1,3 +1,4 @@
+import { Footnote } from '../../../shared/ui/Footnote';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,7 +10,6 @@ import { RowGroup } from '../../../shared/ui/RowGroup';
 import { SectionHeader } from '../../../shared/ui/SectionHeader';
 import { useToday } from '../../../state/clock-hooks';
 import { useMonthAccounting } from '../../../state/pay-hooks';
-import { Footnote } from '../Footnote';
 import { PayRulesRow } from '../pay-rules/PayRulesRow';
 import { PayslipRow } from '../payslip/PayslipRow';
 import { AllowanceRow, EntryRow, EstimateRows } from './accounting-rows';

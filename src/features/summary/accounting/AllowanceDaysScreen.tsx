@@ -1,3 +1,4 @@
+import { joinDetails } from '../../../shared/i18n/join-details';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -17,7 +18,7 @@ import { usePublicHolidayNames } from '../../../state/public-holidays';
 import { FigureCard } from '../FigureCard';
 import { explainDay } from '../totals/figure-breakdown';
 import { MeasuredDayRow } from '../totals/MeasuredDayRow';
-import { describeAllowanceLine, describeAllowanceTerms, joinDetails } from './pay-texts';
+import { describeAllowanceLine, describeAllowanceTerms } from './pay-texts';
 
 /** The figure that explains a day's quantity, for the units where the day's row alone does not. */
 const EXPLAINING_FIGURES: Partial<Record<AllowanceUnit, SummaryFigureName>> = {

@@ -1,3 +1,4 @@
+import { FieldRow } from '../../../shared/ui/FieldRow';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
@@ -17,7 +18,6 @@ import { useUndoToast } from '../../../shared/ui/use-undo-toast';
 import { useAccount } from '../../../state/context';
 import { deleteEntry, saveEntry } from '../../../state/pay-actions';
 import { useCurrency } from '../../../state/pay-hooks';
-import { FieldRow } from '../FieldRow';
 import { AmountField, HoursField } from '../number-fields';
 import { createEmptyEntryValues, createEntrySchema, ENTRY_TYPES, toEntryFormValues } from './entry-form';
 

@@ -1,3 +1,4 @@
+import { Footnote } from '../../../shared/ui/Footnote';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,7 +15,6 @@ import { SectionHeader } from '../../../shared/ui/SectionHeader';
 import { useAccountState } from '../../../state/context';
 import { useCurrency, useMonthAccounting } from '../../../state/pay-hooks';
 import { FigureCard } from '../FigureCard';
-import { Footnote } from '../Footnote';
 import { AllowanceRow, AmountRow, EntryRow, EstimateRows } from './accounting-rows';
 import { formatBasisPoints } from './pay-texts';
 

@@ -1,3 +1,4 @@
+import { joinDetails } from '../../../shared/i18n/join-details';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,7 +10,7 @@ import { useRootNavigation } from '../../../shared/navigation/routes';
 import { ListRow, type ListRowProps } from '../../../shared/ui/ListRow';
 import { Text } from '../../../shared/ui/Text';
 import { useCurrency } from '../../../state/pay-hooks';
-import { describeAllowanceLine, describeEntry, describeWithholding, getEntryTitle, joinDetails } from './pay-texts';
+import { describeAllowanceLine, describeEntry, describeWithholding, getEntryTitle } from './pay-texts';
 
 /** `amount` is in minor currency units. */
 export function AmountRow({ amount, ...rowProps }: ListRowProps & { amount: number }): ReactElement {

@@ -1,9 +1,10 @@
+import { createTextSchema } from '../../../shared/ui/form';
 import { z } from 'zod';
 
 import { type AccountingEntry, isEntryTaxable } from '../../../domain/accounting';
 import { type IsoDate, MINUTES_PER_DAY } from '../../../domain/dates';
 import { formatHoursInput } from '../../../domain/number-input';
-import { createAmountSchema, createHoursSchema, createTextSchema, requirePositive } from '../field-schemas';
+import { createAmountSchema, createHoursSchema, requirePositive } from '../field-schemas';
 import { formatAmountField } from './pay-texts';
 
 export const ENTRY_TYPES = ['overtime', 'allowance', 'deduction', 'other'] as const;

@@ -1,3 +1,4 @@
+import { joinDetails } from '../../../shared/i18n/join-details';
 import i18next from 'i18next';
 
 import type { AccountingEntry, MonthAccounting } from '../../../domain/accounting';
@@ -7,10 +8,6 @@ import { type Allowance, isHourlyUnit } from '../../../domain/pay-rules';
 import { getDecimalSeparator } from '../../../shared/i18n/decimal-separator';
 import { formatDate } from '../../../shared/i18n/format-date';
 import { formatDuration, formatMoney, formatNumber, formatPercent } from '../../../shared/i18n/format-number';
-
-export function joinDetails(details: readonly (string | null | false)[]): string {
-  return details.filter(Boolean).join(' · ');
-}
 
 /** 1150 gives "11.5%". */
 export function formatBasisPoints(basisPoints: number): string {

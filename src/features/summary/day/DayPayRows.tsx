@@ -1,3 +1,4 @@
+import { joinDetails } from '../../../shared/i18n/join-details';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,7 +11,7 @@ import { ListRow } from '../../../shared/ui/ListRow';
 import { useResolvedDay } from '../../../state/calendar-hooks';
 import { useCurrency, useTotalsInputs } from '../../../state/pay-hooks';
 import { AmountRow } from '../accounting/accounting-rows';
-import { describeAllowanceLine, joinDetails } from '../accounting/pay-texts';
+import { describeAllowanceLine } from '../accounting/pay-texts';
 import { explainNight, explainOvertime } from '../totals/figure-texts';
 
 /** The overtime, night hours and allowances that the day earns. */

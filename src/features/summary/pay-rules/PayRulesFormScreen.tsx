@@ -1,3 +1,4 @@
+import { FieldRow } from '../../../shared/ui/FieldRow';
 import type { FormikProps } from 'formik';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +18,6 @@ import { useAccount } from '../../../state/context';
 import { deletePayRules, savePayRules } from '../../../state/pay-actions';
 import { useCurrency } from '../../../state/pay-hooks';
 import { getToday } from '../../../state/selectors';
-import { FieldRow } from '../FieldRow';
 import { HoursField } from '../number-fields';
 import { AllowanceFields } from './AllowanceFields';
 import { createPayRulesSchema, type PayRulesFormValues, proposePayRules, toPayRulesFormValues } from './pay-rules-form';

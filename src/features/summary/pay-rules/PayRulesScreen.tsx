@@ -1,3 +1,4 @@
+import { Footnote } from '../../../shared/ui/Footnote';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,7 +17,6 @@ import { useToday } from '../../../state/clock-hooks';
 import { useAccountState } from '../../../state/context';
 import { AmountRow } from '../accounting/accounting-rows';
 import { describeAllowanceTerms, formatBasisPoints } from '../accounting/pay-texts';
-import { Footnote } from '../Footnote';
 
 type RulesStatus = 'upcoming' | 'inForce' | 'ended';
 

@@ -1,3 +1,4 @@
+import { createTextSchema } from '../../../shared/ui/form';
 import i18next from 'i18next';
 import { z } from 'zod';
 
@@ -14,13 +15,7 @@ import { formatHoursInput, formatPercentageInput } from '../../../domain/number-
 import { type Allowance, ALLOWANCE_UNITS, DEFAULT_PAY_RULES, type PayRules } from '../../../domain/pay-rules';
 import { getDecimalSeparator } from '../../../shared/i18n/decimal-separator';
 import { formatAmountField } from '../accounting/pay-texts';
-import {
-  createAmountSchema,
-  createHoursSchema,
-  createPercentageSchema,
-  createTextSchema,
-  requirePositive,
-} from '../field-schemas';
+import { createAmountSchema, createHoursSchema, createPercentageSchema, requirePositive } from '../field-schemas';
 
 const MAX_NAME_LENGTH = 60;
 

@@ -1,3 +1,4 @@
+import { Footnote } from '../../../shared/ui/Footnote';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,7 +14,6 @@ import { useToast } from '../../../shared/ui/Toast';
 import { useAccount } from '../../../state/context';
 import { savePayslipCheck } from '../../../state/pay-actions';
 import { useCurrency, useMonthAccounting, usePayslipCheck } from '../../../state/pay-hooks';
-import { Footnote } from '../Footnote';
 import { createPayslipSchema, parsePaidAmounts, toPayslipFormValues } from './payslip-form';
 import { PayslipLineCard } from './PayslipLineCard';
 import { PayslipResult } from './PayslipResult';

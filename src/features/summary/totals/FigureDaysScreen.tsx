@@ -1,3 +1,4 @@
+import { joinDetails } from '../../../shared/i18n/join-details';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
@@ -34,16 +35,12 @@ export function FigureDaysScreen({ route }: RootScreenProps<'FigureDays'>): Reac
   const totals = useMemo(() => calculatePeriodTotals(inputs, period, now), [inputs, period, now]);
   const status = getPeriodStatus(totals, useToday());
   const { days } = totals[status === 'current' ? scope : 'planned'];
-  const label = [absenceCode, formatPeriod(period), status === 'future' && t('tile.planned')].filter(Boolean);
+  const label = joinDetails([absenceCode, formatPeriod(period), status === 'future' && t('tile.planned')]);
 
   const header = (
     <View style={styles.header}>
       {status === 'current' && <ScopeControl value={scope} onChange={setScope} />}
-      <FigureCard
-        label={label.join(' · ')}
-        value={formatTotal(days, query)}
-        explanation={t(`figures.${figure}.rule`)}
-      />
+      <FigureCard label={label} value={formatTotal(days, query)} explanation={t(`figures.${figure}.rule`)} />
       {figure === 'publicHolidaysWorked' && publicHolidayNames.size === 0 && (
         <Banner icon="cloud_off" message={t('days.noPublicHolidays')} />
       )}

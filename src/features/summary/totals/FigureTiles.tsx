@@ -1,3 +1,4 @@
+import { Footnote } from '../../../shared/ui/Footnote';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -8,7 +9,6 @@ import { fitFontSize } from '../../../shared/theme/fit-font-size';
 import { spacing, typography } from '../../../shared/theme/tokens';
 import { Card } from '../../../shared/ui/Card';
 import { Text } from '../../../shared/ui/Text';
-import { Footnote } from '../Footnote';
 import { formatFigure } from './figure-texts';
 import { getDisplayedTotals, type PeriodReport } from './period-report';
 

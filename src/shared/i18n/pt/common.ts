@@ -69,7 +69,7 @@ export const common: typeof english = {
   },
   rotation: {
     rest: 'Folga',
-    restDay: 'Dia de descanso',
+    restDay: 'Dia de folga',
     spare: 'Reserva',
     spareDay: 'Dia de reserva',
     leave: 'Férias',

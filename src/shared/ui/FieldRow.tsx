@@ -1,7 +1,7 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { spacing } from '../../shared/theme/tokens';
+import { spacing } from '../theme/tokens';
 
 /** Points at the default font scale. */
 const MIN_FIELD_WIDTH = 120;

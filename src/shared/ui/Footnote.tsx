@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { spacing } from '../../shared/theme/tokens';
-import { Text } from '../../shared/ui/Text';
+import { spacing } from '../theme/tokens';
+import { Text } from './Text';
 
 /** An explanation between cards, aligned with the section headers. */
 export function Footnote({ children }: { children: string }): ReactElement {
