@@ -1,6 +1,6 @@
 import type { NotificationEvent } from '../platform/scheduler';
-import { createSnooze } from '../services/alarm-notifications';
-import { scheduleSingleAlarm, synchronizeAlarms } from '../services/alarm-sync';
+import { createSnooze } from '../services/alarms/alarm-notifications';
+import { scheduleSingleAlarm, synchronizeAlarms } from '../services/alarms/alarm-sync';
 import { getLocale } from '../shared/i18n/i18n';
 import { type AppRuntime, waitForSession } from '../state/runtime';
 import { synchronizeAll } from './synchronize';

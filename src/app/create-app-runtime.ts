@@ -1,7 +1,7 @@
 import type { Platform } from '../platform/platform';
-import { cancelAllNotifications } from '../services/alarm-sync';
+import { cancelAllNotifications } from '../services/alarms/alarm-sync';
 import { reportError } from '../services/report-error';
-import { clearWidgets } from '../services/widget-sync';
+import { clearWidgets } from '../services/widgets/widget-sync';
 import { type AppRuntime, createRuntime } from '../state/runtime';
 import { restoreSession } from '../state/session-actions';
 import { applyLanguage } from './apply-language';

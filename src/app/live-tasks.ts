@@ -1,6 +1,6 @@
 import type { SocketEventType } from '../services/event-socket';
 import { refreshDepotHolidays, synchronizeHolidays } from '../services/holiday-sync';
-import { synchronizeSwaps } from '../services/swap-sync';
+import { synchronizeSwaps } from '../services/swaps/swap-sync';
 import type { RequestKind } from '../storage/tables/queued-requests';
 import type { SyncTask } from './sync-tasks';
 

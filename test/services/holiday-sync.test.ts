@@ -1,6 +1,6 @@
 import { NetworkError } from '../../src/api/errors';
 import { calculateYearTotals } from '../../src/domain/totals';
-import { synchronizeAlarms } from '../../src/services/alarm-sync';
+import { synchronizeAlarms } from '../../src/services/alarms/alarm-sync';
 import { synchronizeHolidays } from '../../src/services/holiday-sync';
 import type { Account } from '../../src/state/account';
 import {

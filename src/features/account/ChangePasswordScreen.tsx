@@ -4,7 +4,11 @@ import type { TextInput } from 'react-native';
 import { z } from 'zod';
 
 import { changePassword, createAuthSessionsQuery } from '../../api/accounts';
-import { createAccountFieldSchemas, describeFormFailure, MIN_PASSWORD_LENGTH } from '../../services/account-forms';
+import {
+  createAccountFieldSchemas,
+  describeFormFailure,
+  MIN_PASSWORD_LENGTH,
+} from '../../services/account/account-forms';
 import { useFormHeader } from '../../shared/navigation/use-form-header';
 import { Banner } from '../../shared/ui/Banner';
 import { Screen } from '../../shared/ui/Screen';

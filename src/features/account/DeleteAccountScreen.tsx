@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { createAccountFieldSchemas, describeFormFailure } from '../../services/account-forms';
-import { deleteAccount } from '../../services/sign-out';
+import { createAccountFieldSchemas, describeFormFailure } from '../../services/account/account-forms';
+import { deleteAccount } from '../../services/account/sign-out';
 import { Banner } from '../../shared/ui/Banner';
 import { Card } from '../../shared/ui/Card';
 import { useConfirm } from '../../shared/ui/ConfirmDialog';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { hasChangesNotInAccountBackup } from '../../services/backups/backup-due';
-import { signOut } from '../../services/sign-out';
+import { signOut } from '../../services/account/sign-out';
 import { useConfirm } from '../../shared/ui/ConfirmDialog';
 import { ListRow } from '../../shared/ui/ListRow';
 import { useRunWrite } from '../../shared/ui/use-run-write';

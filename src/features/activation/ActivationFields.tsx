@@ -2,7 +2,7 @@ import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
-import { MIN_PASSWORD_LENGTH } from '../../services/account-forms';
+import { MIN_PASSWORD_LENGTH } from '../../services/account/account-forms';
 import { TextField } from '../../shared/ui/TextField';
 import { CODE_INPUT_PROPS, EMAIL_INPUT_PROPS } from './input-props';
 import type { ActivationForm, ActivationMode } from './use-activation-form';

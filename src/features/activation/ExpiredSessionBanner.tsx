@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { signOut } from '../../services/sign-out';
+import { signOut } from '../../services/account/sign-out';
 import { Banner } from '../../shared/ui/Banner';
 import { useConfirm } from '../../shared/ui/ConfirmDialog';
 import { useRunWrite } from '../../shared/ui/use-run-write';

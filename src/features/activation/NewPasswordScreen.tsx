@@ -3,8 +3,12 @@ import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { z } from 'zod';
 
-import { createAccountFieldSchemas, describeFormFailure, MIN_PASSWORD_LENGTH } from '../../services/account-forms';
-import { signInWithResetCode } from '../../services/sign-in';
+import {
+  createAccountFieldSchemas,
+  describeFormFailure,
+  MIN_PASSWORD_LENGTH,
+} from '../../services/account/account-forms';
+import { signInWithResetCode } from '../../services/account/sign-in';
 import type { SignedOutScreenProps } from '../../shared/navigation/routes';
 import { Banner } from '../../shared/ui/Banner';
 import { FormFooter } from '../../shared/ui/FormFooter';

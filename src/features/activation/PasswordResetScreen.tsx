@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
 import { requestPasswordReset } from '../../api/accounts';
-import { createAccountFieldSchemas, describeFormFailure } from '../../services/account-forms';
+import { createAccountFieldSchemas, describeFormFailure } from '../../services/account/account-forms';
 import type { SignedOutScreenProps } from '../../shared/navigation/routes';
 import { Button } from '../../shared/ui/Button';
 import { EmptyState } from '../../shared/ui/EmptyState';

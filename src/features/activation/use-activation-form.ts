@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { NetworkError } from '../../api/errors';
-import { createAccountFieldSchemas, describeFormFailure } from '../../services/account-forms';
-import { signInWithActivationCode, signInWithPassword } from '../../services/sign-in';
+import { createAccountFieldSchemas, describeFormFailure } from '../../services/account/account-forms';
+import { signInWithActivationCode, signInWithPassword } from '../../services/account/sign-in';
 import { type RequestForm, useRequestForm } from '../../shared/ui/use-request-form';
 import { useRuntime } from '../../state/context';
 

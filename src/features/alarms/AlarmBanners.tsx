@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { PlannedAlarm } from '../../domain/alarms';
 import { getClockTimeAt } from '../../domain/time-zone';
-import { describeMissedAlarm } from '../../services/alarm-notifications';
-import { cancelSnooze, synchronizeAlarms } from '../../services/alarm-sync';
+import { describeMissedAlarm } from '../../services/alarms/alarm-notifications';
+import { cancelSnooze, synchronizeAlarms } from '../../services/alarms/alarm-sync';
 import { reportError } from '../../services/report-error';
 import { Banner } from '../../shared/ui/Banner';
 import { useRunWrite } from '../../shared/ui/use-run-write';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { getMinutesBetween } from '../../domain/dates';
-import { describeShiftStart } from '../../services/alarm-notifications';
+import { describeShiftStart } from '../../services/alarms/alarm-notifications';
 import { formatRelativeDate } from '../../shared/i18n/format-date';
 import { useRootNavigation } from '../../shared/navigation/routes';
 import { spacing } from '../../shared/theme/tokens';

@@ -2,8 +2,8 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SystemSettingsPage } from '../../platform/scheduler';
-import { createTestAlarm, TEST_ALARM_DELAY_SECONDS } from '../../services/alarm-notifications';
-import { scheduleSingleAlarm, synchronizeAlarms } from '../../services/alarm-sync';
+import { createTestAlarm, TEST_ALARM_DELAY_SECONDS } from '../../services/alarms/alarm-notifications';
+import { scheduleSingleAlarm, synchronizeAlarms } from '../../services/alarms/alarm-sync';
 import { reportError } from '../../services/report-error';
 import { useRootNavigation } from '../../shared/navigation/routes';
 import type { Action } from '../../shared/ui/action';

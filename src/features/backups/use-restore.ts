@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { t } from 'i18next';
 
-import { synchronizeAlarms } from '../../services/alarm-sync';
+import { synchronizeAlarms } from '../../services/alarms/alarm-sync';
 import { getBackupProblem } from '../../services/backups/backup-errors';
 import type { Manifest } from '../../services/backups/backup-format';
 import type { Backup } from '../../services/backups/backup-list';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { TRANSIENT_QUERY_OPTIONS } from '../../api/query-client';
 import type { WritableCalendar } from '../../platform/device-calendar';
-import { loadExportRecord } from '../../services/calendar-export';
+import { loadExportRecord } from '../../services/calendar-export/calendar-export';
 import { reportError } from '../../services/report-error';
 import { EmptyState } from '../../shared/ui/EmptyState';
 import { ErrorState } from '../../shared/ui/ErrorState';

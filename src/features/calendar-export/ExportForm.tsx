@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import { type ExportPeriod, getExportRange, validateExportRange } from '../../domain/calendar-export';
 import type { WritableCalendar } from '../../platform/device-calendar';
-import { setExportKeptUpdated, updateCalendarExport } from '../../services/calendar-export';
+import { setExportKeptUpdated, updateCalendarExport } from '../../services/calendar-export/calendar-export';
 import { reportError } from '../../services/report-error';
 import { Banner } from '../../shared/ui/Banner';
 import { Button } from '../../shared/ui/Button';

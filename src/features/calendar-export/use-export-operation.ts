@@ -7,7 +7,7 @@ import {
   exportToCalendar,
   type ProgressListener,
   removeExportedEvents,
-} from '../../services/calendar-export';
+} from '../../services/calendar-export/calendar-export';
 import { reportError } from '../../services/report-error';
 import { useAccount } from '../../state/context';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getActualRotation } from '../../domain/resolve-days';
 import { reportError } from '../../services/report-error';
-import { sendRestWarning } from '../../services/rest-warning';
+import { sendRestWarning } from '../../services/notifications/rest-warning';
 import { formatDate } from '../../shared/i18n/format-date';
 import type { RootScreenProps } from '../../shared/navigation/routes';
 import { useRecordForm } from '../../shared/navigation/use-record-form';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { synchronizeAlarms } from '../../services/alarm-sync';
+import { synchronizeAlarms } from '../../services/alarms/alarm-sync';
 import { formatDuration } from '../../shared/i18n/format-number';
 import type { RootScreenProps } from '../../shared/navigation/routes';
 import { Button } from '../../shared/ui/Button';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { describeScheduleUpdate } from '../../services/schedule-update-text';
+import { describeScheduleUpdate } from '../../services/schedules/schedule-update-text';
 import { useRootNavigation } from '../../shared/navigation/routes';
 import { Banner } from '../../shared/ui/Banner';
 import { useScheduleUpdate } from '../../state/schedule-update';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { IsoDate } from '../../domain/dates';
-import { describeRotation, getOfferTitle } from '../../services/swap-texts';
+import { describeRotation, getOfferTitle } from '../../services/swaps/swap-texts';
 import { useRootNavigation } from '../../shared/navigation/routes';
 import { ListRow } from '../../shared/ui/ListRow';
 import { isAwaitingAnswer } from '../../state/swap-offers';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { findAcceptanceRestriction } from '../../domain/swaps';
-import { describeOutcome } from '../../services/swap-texts';
+import { describeOutcome } from '../../services/swaps/swap-texts';
 import { formatDate } from '../../shared/i18n/format-date';
 import { Banner } from '../../shared/ui/Banner';
 import { Button } from '../../shared/ui/Button';

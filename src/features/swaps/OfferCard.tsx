@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { getOfferTitle } from '../../services/swap-texts';
+import { getOfferTitle } from '../../services/swaps/swap-texts';
 import { formatTimestamp } from '../../shared/i18n/format-date';
 import { type DisplayDay, toDisplayDay } from '../../shared/rotation/display-day';
 import { spacing } from '../../shared/theme/tokens';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { describeOutcome, describeRotation } from '../../services/swap-texts';
+import { describeOutcome, describeRotation } from '../../services/swaps/swap-texts';
 import { formatDate } from '../../shared/i18n/format-date';
 import { useRootNavigation } from '../../shared/navigation/routes';
 import { ListRow } from '../../shared/ui/ListRow';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Colleague } from '../../api/generated/types.gen';
 import { SHARED_DAY_COUNT, type SwapCandidate } from '../../domain/swap-candidates';
-import { describeShortestRest, describeWarning } from '../../services/swap-texts';
+import { describeShortestRest, describeWarning } from '../../services/swaps/swap-texts';
 import { useRootNavigation } from '../../shared/navigation/routes';
 import { getDayTitle } from '../../shared/rotation/day-texts';
 import { toDisplayDay } from '../../shared/rotation/display-day';

@@ -7,7 +7,7 @@ import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
 import { NetworkError } from '../../api/errors';
 import { getErrorMessage } from '../../services/error-message';
 import { reportError } from '../../services/report-error';
-import { synchronizeSwaps } from '../../services/swap-sync';
+import { synchronizeSwaps } from '../../services/swaps/swap-sync';
 import type { RootScreenProps } from '../../shared/navigation/routes';
 import { useTheme } from '../../shared/theme/ThemeProvider';
 import { spacing } from '../../shared/theme/tokens';

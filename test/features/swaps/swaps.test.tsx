@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 
 import { HttpError } from '../../../dev/fake-server/route';
 import { DEFAULT_WORKING_TIME_LIMITS } from '../../../src/domain/working-time-limits';
-import { synchronizeSwaps } from '../../../src/services/swap-sync';
+import { synchronizeSwaps } from '../../../src/services/swaps/swap-sync';
 import { countUnsentRequests } from '../../../src/state/request-queue';
 import { createOverride } from '../../factories/calendar';
 import { pressButton } from '../../shared/ui/press-button';
