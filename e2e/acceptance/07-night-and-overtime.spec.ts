@@ -10,12 +10,10 @@ test('a 22:00–06:00 shift with 7 daily hours gives 8 night hours and 1 overtim
   await launchSignedIn(page, { now: '2026-01-02T05:59:00Z', overrides });
   await page.getByRole('tab', { name: 'Summary' }).click();
   await page.getByRole('button', { name: 'Set rates' }).click();
-  await page.getByRole('button', { name: 'Set my pay rules' }).click();
   await expect(page.getByRole('button', { name: 'Night starts, 22:00' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Night ends, 06:00' })).toBeVisible();
   await page.getByLabel('Daily hours').fill('7');
   await page.getByRole('button', { name: 'Save' }).click();
-  await page.getByLabel(/back/i).filter({ visible: true }).click();
   await expect(page.getByRole('button', { name: /^Night hours, 0 h,/ })).toBeVisible();
 
   await setClockTime(page, '2026-01-02T06:00:00Z');

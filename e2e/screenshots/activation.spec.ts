@@ -1,14 +1,10 @@
-import type { Page } from '@playwright/test';
+import { pressButton } from '../support/controls';
 
 import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
 import { launchApp, launchSignedIn, restartApp, setOnline } from '../support/phone';
 import { createUniqueEmail, sendApiRequest } from '../support/server';
 import { translate } from '../support/translate';
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 test('activation', async ({ page }) => {
   await launchApp(page);

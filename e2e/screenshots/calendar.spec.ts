@@ -101,7 +101,14 @@ test('unconfirmed days', async ({ page }) => {
 });
 
 test('day detail', async ({ page }) => {
-  const datesByState = { changed: '03-04', rest: '04-03', spare: '03-20', absence: '03-19', leave: '03-23' };
+  const datesByState = {
+    planned: '03-09',
+    changed: '03-04',
+    rest: '04-03',
+    spare: '03-20',
+    absence: '03-19',
+    leave: '03-23',
+  };
   await launchWithRecords(page);
   for (const [state, date] of Object.entries(datesByState)) {
     await openUrl(page, `turnout://day/2026-${date}`);

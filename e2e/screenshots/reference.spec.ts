@@ -1,3 +1,4 @@
+import { getButton, openTab, pressButton, selectOption } from '../support/controls';
 import type { Page } from '@playwright/test';
 
 import { captureScreen } from '../support/capture-screen';
@@ -7,32 +8,33 @@ import { translate } from '../support/translate';
 
 async function openReference(page: Page, options = {}) {
   await launchSignedIn(page, options);
-  await page.getByRole('tab', { name: translate('tabs.reference') }).click();
+  await openTab(page, 'reference');
 }
 
 async function selectTable(page: Page, name: string) {
-  await page.getByRole('radio', { name: translate(`reference:tables.${name}`) }).click();
+  await selectOption(page, translate(`reference:tables.${name}`));
 }
 
 test('timetables', async ({ page }) => {
   await openReference(page);
-  await page.getByRole('button', { name: translate('reference:pin', { name: 'Central' }), exact: true }).click();
+  await pressButton(page, translate('reference:pin', { name: 'Central' }));
   await captureScreen(page, 'reference-trains');
   await page.getByRole('searchbox').fill('4412');
   await captureScreen(page, 'reference-train');
   await page.getByRole('searchbox').fill('44');
+  await getButton(page, /^4400/).waitFor();
   await captureScreen(page, 'reference-results');
   await page.getByRole('searchbox').fill('xyz');
   await captureScreen(page, 'reference-no-match');
   await page.getByRole('searchbox').fill('north');
-  await page.getByRole('button', { name: /^North Junction/ }).click();
+  await pressButton(page, /^North Junction/);
   await captureScreen(page, 'reference-station');
 });
 
 test('an expired timetable', async ({ page }) => {
   await openReference(page, { now: '2041-03-04T09:41:00Z' });
   await page.getByRole('searchbox').fill('441');
-  await page.getByRole('button', { name: /^4412/ }).click();
+  await pressButton(page, /^4412/);
   await captureScreen(page, 'reference-train-expired');
 });
 
@@ -42,7 +44,7 @@ test('tables', async ({ page }) => {
     await selectTable(page, name);
     await captureScreen(page, `reference-${name}`);
   }
-  await page.getByRole('button', { name: /^E01/ }).click();
+  await pressButton(page, /^E01/);
   await captureScreen(page, 'reference-error-code');
 });
 
@@ -57,6 +59,6 @@ test('a timetable that is not downloaded', async ({ page }) => {
   });
   // The second page never arrives.
   await page.route('**/api/reference/timetables?*', () => undefined);
-  await page.getByRole('button', { name: translate('actions.retry') }).click();
+  await pressButton(page, translate('actions.retry'));
   await captureScreen(page, 'reference-downloading');
 });

@@ -1,3 +1,4 @@
+import { openMoreRow, pressButton, pressRow, selectOption } from '../support/controls';
 import type { Page } from '@playwright/test';
 
 import { captureScreen } from '../support/capture-screen';
@@ -9,12 +10,8 @@ import { translate } from '../support/translate';
 
 const SCHEDULES_URL = '**/api/schedules';
 
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name }).click();
-}
-
 function chooseWeek(page: Page, week: number) {
-  return page.getByRole('radio', { name: `${translate('schedule:week', { week })}.` }).click();
+  return selectOption(page, `${translate('schedule:week', { week })}.`);
 }
 
 test('first setup', async ({ page }) => {
@@ -55,9 +52,8 @@ test('setup without schedules', async ({ page }) => {
 
 test('change of schedule', async ({ page }) => {
   await launchSignedIn(page);
-  await page.getByRole('tab', { name: translate('tabs.more') }).click();
-  await pressButton(page, new RegExp(`^${translate('schedule:title')}`));
-  await pressButton(page, translate('schedule:setup.title.change'));
+  await openMoreRow(page, translate('schedule:title'));
+  await pressRow(page, translate('schedule:setup.title.change'));
   await pressButton(page, /Drivers B/);
   await chooseWeek(page, 2);
   await captureScreen(page, 'schedule-change');

@@ -1,4 +1,7 @@
-import type { Page } from '@playwright/test';
+import { addNewTag, addNote, addPhotos } from '../support/day-records';
+import { pressBack } from '../support/calendar';
+import { openMoreRow, openTab, pressButton, pressRow, waitForText } from '../support/controls';
+import type { Locator, Page } from '@playwright/test';
 
 import type { AccountState } from '../../src/state/account';
 import { createAbsence, createOverride, parseRotation } from '../../test/factories/calendar';
@@ -43,12 +46,13 @@ const SAMPLE_STATE: Partial<AccountState> = {
   ],
 };
 
-function getButton(page: Page, labelStart: string) {
-  return page.getByRole('button', { name: labelStart }).first();
+/** Presses the first button whose name contains `text`. A figure's tile comes before the rows that repeat its name. */
+function pressFirstButton(page: Page, text: string) {
+  return page.getByRole('button', { name: text }).first().click();
 }
 
-function goBack(page: Page) {
-  return page.getByLabel(/back/i).filter({ visible: true }).click();
+function setAccountState(page: Page, state: Partial<AccountState>) {
+  return page.evaluate((value) => window.preview.runtime.sessionStore.getState().account?.store.setState(value), state);
 }
 
 async function openSummary(page: Page, state: Partial<AccountState> = SAMPLE_STATE) {
@@ -56,18 +60,20 @@ async function openSummary(page: Page, state: Partial<AccountState> = SAMPLE_STA
     code: '210',
     startPlace: 'Central',
     endPlace: 'Harbour',
+    description: 'Trains 4412, 4427',
     restType: 'away',
   });
   await launchSignedIn(page, { overrides: [createOverride({ date: '2026-03-04', rotation })] });
-  await page.evaluate((value) => window.preview.runtime.sessionStore.getState().account?.store.setState(value), state);
-  await page.getByRole('tab', { name: translate('tabs.summary') }).click();
+  await setAccountState(page, state);
+  await openTab(page, 'summary');
+}
+
+function scrollToTop(locator: Locator) {
+  return locator.evaluate((element) => element.scrollIntoView());
 }
 
 async function captureEnd(page: Page, name: string, lastLabel: string) {
-  await page
-    .getByRole('button', { name: lastLabel })
-    .last()
-    .evaluate((element) => element.scrollIntoView());
+  await scrollToTop(page.getByRole('button', { name: lastLabel }).last());
   await captureScreen(page, name);
 }
 
@@ -75,15 +81,15 @@ test('totals', async ({ page }) => {
   await openSummary(page);
   await captureScreen(page, 'summary');
 
-  await getButton(page, translate('summary:figures.overtimeMinutes.title')).click();
+  await pressFirstButton(page, translate('summary:figures.overtimeMinutes.title'));
   await captureScreen(page, 'summary-overtime-days');
-  await goBack(page);
-  await getButton(page, translate('summary:figures.absences.title')).click();
+  await pressBack(page);
+  await pressFirstButton(page, translate('summary:figures.absences.title'));
   await captureScreen(page, 'summary-absence-days');
-  await goBack(page);
-  await getButton(page, translate('summary:figures.holidayDays.title')).click();
+  await pressBack(page);
+  await pressFirstButton(page, translate('summary:figures.holidayDays.title'));
   await captureScreen(page, 'summary-no-days');
-  await goBack(page);
+  await pressBack(page);
 
   await page
     .getByRole('radiogroup', { name: translate('summary:graph.label') })
@@ -91,10 +97,10 @@ test('totals', async ({ page }) => {
     .nth(1)
     .click();
   await captureScreen(page, 'summary-month');
-  await getButton(page, translate('summary:export.title')).click();
+  await pressFirstButton(page, translate('summary:export.title'));
   await captureScreen(page, 'summary-export');
-  await getButton(page, translate('actions.close')).click();
-  await getButton(page, translate('summary:period.chooseYear')).click();
+  await pressFirstButton(page, translate('actions.close'));
+  await pressFirstButton(page, translate('summary:period.chooseYear'));
   await captureScreen(page, 'summary-years');
   await page.getByRole('radio', { name: '2027' }).click();
   await captureScreen(page, 'summary-future');
@@ -104,48 +110,93 @@ test('accounting', async ({ page }) => {
   await openSummary(page);
   await captureEnd(page, 'summary-accounting', translate('pay:rules.title'));
 
-  await getButton(page, NIGHT_ALLOWANCE.name).click();
+  await pressFirstButton(page, NIGHT_ALLOWANCE.name);
   await captureScreen(page, 'pay-allowance-days');
-  await goBack(page);
-  await getButton(page, translate('pay:accounting.net')).click();
+  await pressBack(page);
+  await pressFirstButton(page, translate('pay:accounting.net'));
   await captureScreen(page, 'pay-net-estimate');
-  await goBack(page);
+  await pressBack(page);
 
-  await getButton(page, translate('pay:payslip.title')).click();
+  await pressFirstButton(page, translate('pay:payslip.title'));
   await page.getByRole('textbox').nth(0).fill('24,50');
-  await getButton(page, translate('pay:payslip.sameFor', { line: NIGHT_ALLOWANCE.name })).click();
+  await pressFirstButton(page, translate('pay:payslip.sameFor', { line: NIGHT_ALLOWANCE.name }));
   await captureScreen(page, 'pay-payslip');
-  await getButton(page, translate('actions.save')).click();
+  await pressFirstButton(page, translate('actions.save'));
   await captureEnd(page, 'summary-payslip-checked', translate('pay:rules.title'));
 
-  await getButton(page, '2 h 20').click();
+  await pressFirstButton(page, '2 h 20');
   await page.getByLabel(translate('pay:entry.amount'), { exact: true }).fill('12,5x');
-  await getButton(page, translate('actions.save')).click();
+  await pressFirstButton(page, translate('actions.save'));
   await expect(page.getByText(translate('pay:validation.amount'))).toBeVisible();
   await captureScreen(page, 'pay-entry');
 });
 
 test('pay rules', async ({ page }) => {
   await openSummary(page);
-  await getButton(page, translate('pay:rules.title')).click();
+  await pressFirstButton(page, translate('pay:rules.title'));
   await captureScreen(page, 'pay-rules');
-  await getButton(page, translate('pay:rules.edit', { date: '' }).trim()).click();
+  await pressFirstButton(page, translate('pay:rules.edit', { date: '' }).trim());
   await captureScreen(page, 'pay-rules-form');
-  await getButton(page, translate('pay:rules.addAllowance')).click();
-  await getButton(page, translate('actions.save')).click();
+  await pressFirstButton(page, translate('pay:rules.addAllowance'));
+  await pressFirstButton(page, translate('actions.save'));
   await captureEnd(page, 'pay-rules-errors', translate('pay:rules.delete'));
 });
 
-test('day rows', async ({ page }) => {
+test('a day with every kind of row', async ({ page }) => {
   await openSummary(page);
   await openUrl(page, 'turnout://day/2026-03-04');
-  await captureEnd(page, 'pay-day-rows', translate('summary:day.night', { duration: '1 h' }));
+  await addNote(page, 'Held 95 min at North Junction.', 'observation');
+  await addNewTag(page, 'Delay');
+  await addPhotos(page, 2);
+  const absence = createAbsence({ code: 'MED', label: 'Medical appointment', startDate: '2026-03-04', minutes: 30 });
+  await setAccountState(page, { ...SAMPLE_STATE, absences: [absence] });
+  await page.getByText(translate('records:photos.added', { count: 2 })).waitFor({ state: 'hidden' });
+  await scrollToTop(page.getByRole('heading', { name: translate('day:thisDay') }));
+  await captureScreen(page, 'day-all-rows');
+  await scrollToTop(page.getByText(NIGHT_ALLOWANCE.name).last());
+  await captureScreen(page, 'day-all-rows-end');
+});
+
+test('a failed export', async ({ page }) => {
+  await openSummary(page);
+  await page.evaluate(() => window.preview.fileSystem.setDiskFull(true));
+  await pressButton(page, translate('summary:export.title'));
+  await pressRow(page, translate('summary:export.subtitle'));
+  await waitForText(page, translate('summary:export.failed'));
+  await captureScreen(page, 'summary-export-failed');
+});
+
+test('without public holidays', async ({ page }) => {
+  await page.route('**/public-holidays*', (route) => route.abort());
+  await openSummary(page);
+  await pressFirstButton(page, translate('summary:figures.publicHolidaysWorked.title'));
+  await waitForText(page, translate('summary:days.noPublicHolidays'));
+  await captureScreen(page, 'summary-no-public-holidays');
+});
+
+test('rates that start later', async ({ page }) => {
+  await openSummary(page, { payRules: [createPayRules({ validFrom: '2026-04-01', allowances: [AWAY_ALLOWANCE] })] });
+  await captureEnd(page, 'summary-later-rates', translate('pay:accounting.setRates'));
+});
+
+test('lines that disappear while their screen is open', async ({ page }) => {
+  await openSummary(page);
+  await pressFirstButton(page, NIGHT_ALLOWANCE.name);
+  await setAccountState(page, { payRules: [] });
+  await captureScreen(page, 'pay-allowance-empty');
+  await pressBack(page);
+  await pressFirstButton(page, translate('pay:payslip.title'));
+  await setAccountState(page, { entries: [] });
+  await captureScreen(page, 'pay-payslip-empty');
 });
 
 test('without rates', async ({ page }) => {
   await openSummary(page, {});
   await captureEnd(page, 'summary-no-rates', translate('pay:accounting.setRates'));
-  await getButton(page, translate('pay:accounting.setRates')).click();
+  await pressFirstButton(page, translate('pay:accounting.setRates'));
+  await captureScreen(page, 'pay-rules-first');
+  await pressButton(page, translate('actions.cancel'));
+  await openMoreRow(page, translate('pay:rules.title'));
   await captureScreen(page, 'pay-rules-default');
 });
 

@@ -60,16 +60,16 @@ export function DayDetailScreen({ navigation, route }: RootScreenProps<'DayDetai
       <SectionHeader title={t('thisDay')} />
       <RowGroup>
         <PublicHolidayRow date={date} />
-        <DayAlarmRow date={date} />
-        <DayTrainsRow date={date} />
-        <DayRestRows date={date} />
-        <DayPayRows date={date} />
         <AbsenceRows date={date} />
         <DayHolidayRow date={date} />
         <DayOfferRows date={date} />
-        <DayEntryRows date={date} />
-        <DayTagsRow date={date} />
+        <DayAlarmRow date={date} />
+        <DayTrainsRow date={date} />
         <NoteRows date={date} />
+        <DayTagsRow date={date} />
+        <DayRestRows date={date} />
+        <DayPayRows date={date} />
+        <DayEntryRows date={date} />
         <RotationWeekRow date={date} />
       </RowGroup>
       <PhotoSection date={date} />

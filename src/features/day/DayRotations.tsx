@@ -1,7 +1,7 @@
 import i18next from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions, StyleSheet, View } from 'react-native';
 
 import { getMinutesBetween, type IsoDate } from '../../domain/dates';
 import { toActualDay } from '../../domain/resolve-days';
@@ -14,6 +14,12 @@ import { useResolvedDay } from '../../state/calendar-hooks';
 import { useAccountState } from '../../state/context';
 import { selectTimeZone } from '../../state/selectors';
 
+/** Points at the default font scale. The cards stack when two do not fit. */
+const MIN_CARD_WIDTH = 130;
+
+/** The largest system font scale at which both times of a shift fit on one line of a narrow phone. */
+const MAX_ROW_FONT_SCALE = 1.15;
+
 /** The planned rotation, and beside it the actual day when an override, an absence or a holiday replaces it. */
 export function DayRotations({ date }: { date: IsoDate }): ReactElement {
   const { t } = useTranslation();
@@ -21,14 +27,17 @@ export function DayRotations({ date }: { date: IsoDate }): ReactElement {
   const { planned, override, actual } = useResolvedDay(date);
   const plannedDay: ActualDay = planned ? toActualDay(date, planned.rotation, timeZone) : { kind: 'unscheduled' };
   const isPlanReplaced = override !== null || actual.kind === 'absence' || actual.kind === 'holiday';
+  const { fontScale } = useWindowDimensions();
+  const cardStyle = [styles.card, { flexBasis: MIN_CARD_WIDTH * fontScale }];
 
   return (
     <View style={styles.row}>
       <RotationCard
         title={t('rotation.planned')}
         day={plannedDay}
+        direction={isPlanReplaced || fontScale > MAX_ROW_FONT_SCALE ? 'column' : 'row'}
         durationMinutes={getDurationMinutes(plannedDay)}
-        style={styles.card}
+        style={cardStyle}
       />
       {isPlanReplaced && (
         <RotationCard
@@ -38,7 +47,7 @@ export function DayRotations({ date }: { date: IsoDate }): ReactElement {
           comparedWith={planned?.rotation}
           durationMinutes={getDurationMinutes(actual)}
           remark={getRemark(actual, override)}
-          style={styles.card}
+          style={cardStyle}
         />
       )}
     </View>
@@ -57,6 +66,6 @@ function getDurationMinutes(day: ActualDay): number | null {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
-  card: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  card: { flexGrow: 1, flexShrink: 1 },
 });

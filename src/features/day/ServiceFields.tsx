@@ -43,7 +43,7 @@ export function ServiceFields({ form }: { form: ChangeForm }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.xl },
+  row: { flexDirection: 'row', gap: spacing.lg },
   code: { flex: 1 },
   description: { flex: 3 },
 });

@@ -1,3 +1,4 @@
+import { FieldRow } from '../../shared/ui/FieldRow';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -45,7 +46,7 @@ function StopFields({
   }
 
   return (
-    <View style={styles.row}>
+    <FieldRow>
       <TimeField
         label={t(`form.${stop}`)}
         value={values[timeName]}
@@ -53,7 +54,6 @@ function StopFields({
         hint={getPlannedHint(timeName)}
         error={getFieldError(form, timeName)}
         onChange={(time) => void form.setValues(changeTimes(values, { [timeName]: time }))}
-        style={styles.field}
       />
       <TextField
         label={t(`form.${placeName}`)}
@@ -61,9 +61,8 @@ function StopFields({
         autoCapitalize="words"
         returnKeyType="done"
         {...bindTextField(form, placeName)}
-        style={styles.field}
       />
-    </View>
+    </FieldRow>
   );
 }
 
@@ -98,7 +97,5 @@ function EndDayField({ date, form }: Omit<ShiftTimeFieldsProps, 'planned'>): Rea
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.xl },
-  field: { flex: 1 },
   switch: { marginVertical: -spacing.sm },
 });

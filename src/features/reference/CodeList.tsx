@@ -1,3 +1,4 @@
+import { CodeLabel } from './CodeLabel';
 import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,19 +16,19 @@ function toEntry(item: Code): ReferenceEntry<Code> {
 
 export function CodeList({ query }: { query: string }): ReactElement {
   const { t } = useTranslation('reference');
+  const getKindTitle = useCallback((item: Code) => t(`sections.${item.kind}Codes`), [t]);
   return (
     <TableList
       icon="list"
       query={query}
       tableQuery={createCodesQuery(useAccount())}
       toEntry={toEntry}
-      getSectionTitle={useCallback((item: Code) => t(`sections.${item.kind}Codes`), [t])}
-      renderEntry={({ id, item }) => (
+      getSectionTitle={getKindTitle}
+      renderEntry={({ id, item }, sectionTitle) => (
         <ListRow
-          icon={item.kind === 'absence' ? 'event_busy' : 'event_repeat'}
-          variant="strong"
-          title={item.code}
-          subtitle={item.label}
+          leading={<CodeLabel code={item.code} />}
+          title={item.label}
+          subtitle={getKindTitle(item) === sectionTitle ? undefined : getKindTitle(item)}
           control={<PinButton entryId={id} name={item.code} />}
         />
       )}

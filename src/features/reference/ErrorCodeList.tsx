@@ -1,3 +1,4 @@
+import { CodeLabel } from './CodeLabel';
 import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -30,9 +31,8 @@ export function ErrorCodeList({ query }: { query: string }): ReactElement {
       getSectionTitle={useCallback(() => t('sections.errors'), [t])}
       renderEntry={({ id, item }) => (
         <ListRow
-          variant="strong"
-          title={item.code}
-          subtitle={item.meaning}
+          leading={<CodeLabel code={item.code} />}
+          title={item.meaning}
           control={<PinButton entryId={id} name={item.code} />}
           onPress={() => navigation.navigate('ErrorCode', { code: item.code })}
         />

@@ -23,12 +23,12 @@ function getLine(item: RadioChannel): string {
 export function RadioChannelList({ query }: { query: string }): ReactElement {
   const { t } = useTranslation('reference');
 
-  function renderEntry({ id, item }: ReferenceEntry<RadioChannel>): ReactElement {
+  function renderEntry({ id, item }: ReferenceEntry<RadioChannel>, sectionTitle: string): ReactElement {
     const [title = '', ...details] = [item.station, item.section, item.line].filter((text) => text !== '');
     return (
       <ListRow
         title={title}
-        subtitle={joinDetails(details)}
+        subtitle={joinDetails(details.filter((text) => text !== sectionTitle))}
         trailing={<Badge label={t('radio.shortChannel', { channel: item.channel })} />}
         control={<PinButton entryId={id} name={title} />}
       />

@@ -27,7 +27,8 @@ type ReferenceListProps<Item> = {
   /** Shown after the pinned and recent entries while there is no query. */
   sections: readonly EntrySection<Item>[];
   icon: IconName;
-  renderEntry: (entry: ReferenceEntry<Item>) => ReactElement;
+  /** `sectionTitle` is the heading above the entry, and empty among search results. */
+  renderEntry: (entry: ReferenceEntry<Item>, sectionTitle: string) => ReactElement;
   /** Shown in full above the results, in place of the row of the entry with `entryId`. */
   expandedResult?: { entryId: string; content: ReactNode };
 };
@@ -55,7 +56,7 @@ export function ReferenceList<Item>(props: ReferenceListProps<Item>): ReactEleme
     if (row.kind === 'heading') return <SectionHeader variant="list" title={row.title} />;
     return (
       <RowGroupItem index={row.index} count={row.count}>
-        {renderEntry(row.entry)}
+        {renderEntry(row.entry, row.sectionTitle)}
       </RowGroupItem>
     );
   }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions, StyleSheet, View } from 'react-native';
 
 import type { TripStop } from '../../domain/timetable';
 import { useTheme } from '../../shared/theme/ThemeProvider';
@@ -9,14 +9,32 @@ import { Icon } from '../../shared/ui/Icon';
 import { Text } from '../../shared/ui/Text';
 import { formatStopTime } from './timetable-texts';
 
+/** Points at the default font scale. */
+const TIME_COLUMN_WIDTH = 48;
+
+/** Larger times would leave no room for the station's name. */
+const MAX_TIME_FONT_SCALE = 1.3;
+
+function useTimeColumnWidth(): number {
+  return TIME_COLUMN_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_TIME_FONT_SCALE);
+}
+
 type StopRowProps = { stop: TripStop; channels: readonly string[]; isFirst: boolean; isLast: boolean };
 
 export function StopColumnHeadings(): ReactElement {
   const { t } = useTranslation('reference');
+  const minWidth = useTimeColumnWidth();
   return (
     <View aria-hidden style={styles.headings}>
       {[t('stop.arrivalColumn'), t('stop.departureColumn')].map((heading) => (
-        <Text key={heading} variant="caption" color="secondary" align="right" style={styles.time}>
+        <Text
+          key={heading}
+          variant="caption"
+          color="secondary"
+          align="right"
+          maxFontSizeMultiplier={MAX_TIME_FONT_SCALE}
+          style={{ minWidth }}
+        >
           {heading}
         </Text>
       ))}
@@ -65,9 +83,15 @@ export function StopRow({ stop, channels, isFirst, isLast }: StopRowProps): Reac
 
 function StopTime({ text, isProminent }: { text: string | null; isProminent: boolean }): ReactElement {
   const [time, dayOffset] = text?.split(' ') ?? [];
+  const minWidth = useTimeColumnWidth();
   return (
-    <View style={styles.time}>
-      <Text isTabular color={isProminent ? 'primary' : 'secondary'} weight={isProminent ? 'semibold' : 'regular'}>
+    <View style={[styles.time, { minWidth }]}>
+      <Text
+        isTabular
+        maxFontSizeMultiplier={MAX_TIME_FONT_SCALE}
+        color={isProminent ? 'primary' : 'secondary'}
+        weight={isProminent ? 'semibold' : 'regular'}
+      >
         {time}
       </Text>
       {dayOffset && (
@@ -88,5 +112,5 @@ const styles = StyleSheet.create({
   station: { flex: 1, paddingVertical: spacing.xs },
   channel: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   channelText: { flexShrink: 1 },
-  time: { minWidth: 48, alignItems: 'flex-end' },
+  time: { alignItems: 'flex-end' },
 });

@@ -14,7 +14,7 @@ type TableListProps<Item> = {
   /** Both functions must keep their identity between renders. */
   toEntry: (item: Item) => ReferenceEntry<Item>;
   getSectionTitle: (item: Item) => string;
-  renderEntry: (entry: ReferenceEntry<Item>) => ReactElement;
+  renderEntry: (entry: ReferenceEntry<Item>, sectionTitle: string) => ReactElement;
 };
 
 /** The list of a table that is cached as one response. */

@@ -1,3 +1,4 @@
+import { OfflineState } from '../../shared/ui/OfflineState';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -23,17 +24,20 @@ type StatusProps = { status: TableStatus };
 /** Takes the place of a table that is not on the phone yet. */
 export function MissingTable({ status }: StatusProps): ReactElement {
   const { t } = useTranslation('reference');
-  if (status.downloadFraction !== null) return <DownloadProgress fraction={status.downloadFraction} />;
+  if (status.downloadFraction !== null)
+    return (
+      <View style={styles.download}>
+        <DownloadProgress fraction={status.downloadFraction} />
+        <SkeletonList />
+      </View>
+    );
   if (status.error === null) return <SkeletonList />;
-  const isOffline = status.error instanceof NetworkError;
-  return (
-    <ErrorState
-      icon={isOffline ? 'cloud_off' : 'error'}
-      title={t('status.notDownloaded')}
-      message={isOffline ? t('status.connectOnce') : getErrorMessage(status.error)}
-      onRetry={() => void status.refresh()}
-    />
-  );
+  const title = t('status.notDownloaded');
+  const retryDownload = (): void => void status.refresh();
+  if (status.error instanceof NetworkError) {
+    return <OfflineState title={title} message={t('status.connectOnce')} onRetry={retryDownload} />;
+  }
+  return <ErrorState title={title} message={getErrorMessage(status.error)} onRetry={retryDownload} />;
 }
 
 export function DownloadProgress({ fraction }: { fraction: number }): ReactElement {
@@ -66,6 +70,7 @@ export function TableFootnote({ status }: StatusProps): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
+  download: { gap: spacing.md },
   progress: { gap: spacing.md },
   footnote: { flexDirection: 'row', justifyContent: 'center', gap: spacing.xs, paddingVertical: spacing.sm },
   footnoteText: { flexShrink: 1 },

@@ -4,7 +4,7 @@ export type EntrySection<Item> = { title: string; entries: readonly ReferenceEnt
 
 export type EntryListRow<Item> =
   | { kind: 'heading'; key: string; title: string }
-  | { kind: 'entry'; key: string; entry: ReferenceEntry<Item>; index: number; count: number };
+  | { kind: 'entry'; key: string; entry: ReferenceEntry<Item>; sectionTitle: string; index: number; count: number };
 
 /** Flattens `sections` for a virtualised list. An empty section is left out, and so is an empty title. */
 export function toListRows<Item>(sections: readonly EntrySection<Item>[]): EntryListRow<Item>[] {
@@ -13,6 +13,7 @@ export function toListRows<Item>(sections: readonly EntrySection<Item>[]): Entry
       kind: 'entry',
       key: `${title}/${entry.id}`,
       entry,
+      sectionTitle: title,
       index,
       count: entries.length,
     }));

@@ -1,10 +1,10 @@
+import { OfflineState } from '../../shared/ui/OfflineState';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NetworkError } from '../../api/errors';
 import { getErrorMessage } from '../../services/error-message';
-import { EmptyState } from '../../shared/ui/EmptyState';
 import { ErrorState } from '../../shared/ui/ErrorState';
 import { SkeletonList } from '../../shared/ui/Skeleton';
 
@@ -12,15 +12,14 @@ type MissingDataStateProps = { query: UseQueryResult; onRetry: () => Promise<unk
 
 /** The loading, offline or error state of a query that has nothing to show. */
 export function MissingDataState({ query, onRetry }: MissingDataStateProps): ReactElement {
-  const { t } = useTranslation(['schedule', 'common']);
+  const { t } = useTranslation('schedule');
   if (!query.isError || query.isFetching) return <SkeletonList />;
   if (query.error instanceof NetworkError) {
     return (
-      <EmptyState
-        icon="cloud_off"
+      <OfflineState
         title={t('setup.offlineTitle')}
         message={t('setup.offlineMessage')}
-        action={{ label: t('common:actions.retry'), onPress: () => void onRetry() }}
+        onRetry={() => void onRetry()}
       />
     );
   }

@@ -21,6 +21,7 @@ export function ScheduleFields(props: ScheduleFieldsProps): ReactElement {
   const { t } = useTranslation('schedule');
   const { draft, hasStartDateConflict, onChange } = props;
   const isScheduleFixed = draft.mode === 'anchor';
+  const startDate = isScheduleFixed ? null : draft.validFrom;
 
   /** The anchor date follows the start date until the user sets it separately. */
   function changeStartDate(validFrom: string): void {
@@ -32,11 +33,11 @@ export function ScheduleFields(props: ScheduleFieldsProps): ReactElement {
     <RowGroup>
       {!isScheduleFixed && <DepotField {...props} />}
       {draft.schedule !== null && <ScheduleField {...props} schedule={draft.schedule} />}
-      {draft.schedule !== null && draft.validFrom !== null && !isScheduleFixed && (
+      {draft.schedule !== null && startDate !== null && (
         <DateField
           variant="row"
           label={t('setup.validFrom')}
-          value={draft.validFrom}
+          value={startDate}
           error={hasStartDateConflict ? t('setup.validFromConflict') : null}
           onChange={changeStartDate}
         />
@@ -44,7 +45,7 @@ export function ScheduleFields(props: ScheduleFieldsProps): ReactElement {
       {draft.schedule !== null && (
         <DateField
           variant="row"
-          label={t('setup.anchorDate')}
+          label={t(startDate === null ? 'setup.anchorDate' : 'setup.anchorDateBesideStart')}
           value={draft.anchorDate}
           onChange={(anchorDate) => onChange({ anchorDate })}
         />

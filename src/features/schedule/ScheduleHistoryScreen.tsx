@@ -1,3 +1,4 @@
+import { Footnote } from '../../shared/ui/Footnote';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,7 +8,6 @@ import { ListRow } from '../../shared/ui/ListRow';
 import { RowGroup } from '../../shared/ui/RowGroup';
 import { Screen } from '../../shared/ui/Screen';
 import { SectionHeader } from '../../shared/ui/SectionHeader';
-import { Text } from '../../shared/ui/Text';
 import { useToday } from '../../state/clock-hooks';
 import { useAccountState } from '../../state/context';
 import { AssignmentRow } from './AssignmentRow';
@@ -53,9 +53,7 @@ export function ScheduleHistoryScreen({ navigation }: RootScreenProps<'ScheduleH
           ))
           .reverse()}
       </RowGroup>
-      <Text variant="caption" color="secondary" align="center">
-        {t('history.overridesKept')}
-      </Text>
+      <Footnote>{t('history.overridesKept')}</Footnote>
     </Screen>
   );
 }

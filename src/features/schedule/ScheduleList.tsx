@@ -1,3 +1,4 @@
+import { Footnote } from '../../shared/ui/Footnote';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,7 +8,6 @@ import { ListRow } from '../../shared/ui/ListRow';
 import { OfflineBanner } from '../../shared/ui/OfflineBanner';
 import { RowGroup } from '../../shared/ui/RowGroup';
 import { SectionHeader } from '../../shared/ui/SectionHeader';
-import { Text } from '../../shared/ui/Text';
 import { useAccountState } from '../../state/context';
 import { useIsOnline } from '../../state/network-hooks';
 import { selectTimeZone } from '../../state/selectors';
@@ -50,9 +50,7 @@ export function ScheduleList({ catalog, onSelect }: ScheduleListProps): ReactEle
           />
         ))}
       </RowGroup>
-      <Text variant="caption" color="secondary" align="center">
-        {t('setup.missingSchedule')}
-      </Text>
+      <Footnote>{t('setup.missingSchedule')}</Footnote>
     </>
   );
 }

@@ -47,7 +47,7 @@ export function SetupFooter({ mode, assignment, versions, isDirty, isDisabled }:
     leaveScreen();
   }
 
-  function submit(): void {
+  function submitAssignment(): void {
     setIsSaving(true);
     runWrite(() => saveAndLeave().finally(() => setIsSaving(false)));
   }
@@ -68,7 +68,7 @@ export function SetupFooter({ mode, assignment, versions, isDirty, isDisabled }:
         label={t(mode === 'anchor' ? 'setup.confirmWeek' : 'setup.submit')}
         isDisabled={isDisabled || assignment === null}
         isLoading={isSaving}
-        onPress={submit}
+        onPress={submitAssignment}
       />
       {mode === 'first' && backupTarget === 'account' && (
         <Text variant="footnote" color="secondary" align="center">

@@ -19,12 +19,12 @@ const PERIOD_ICONS = { month: 'calendar_month', year: 'bar_chart' } as const;
 export function ExportButton({ month }: { month: IsoMonth }): ReactElement {
   const { t } = useTranslation('summary');
   const [isOpen, setIsOpen] = useState(false);
-  const close = (): void => setIsOpen(false);
+  const closeSheet = (): void => setIsOpen(false);
   return (
     <>
       <IconButton icon="ios_share" label={t('export.title')} color="primary" onPress={() => setIsOpen(true)} />
-      <BottomSheet isVisible={isOpen} title={t('export.title')} onClose={close}>
-        <ExportOptions month={month} onExported={close} />
+      <BottomSheet isVisible={isOpen} title={t('export.title')} onClose={closeSheet}>
+        <ExportOptions month={month} onExported={closeSheet} />
       </BottomSheet>
     </>
   );

@@ -54,7 +54,7 @@ test('a future year shows its plan', async () => {
 test('a day behind a figure opens Day Detail', async () => {
   await openSummary();
 
-  await pressLabel(/^Spare days without times, 1$/);
+  await pressLabel(/^Spare days, 1$/);
   await pressLabel(/^Tuesday 3 February 2026, Spare day/);
 
   expect(await screen.findByLabelText('Add accounting entry')).toBeOnTheScreen();

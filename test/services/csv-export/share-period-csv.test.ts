@@ -89,7 +89,7 @@ test('a negative amount stays a number', async () => {
 test('Portuguese uses semicolons and decimal commas', async () => {
   const { rows } = await exportCsv({ entries: [DEDUCTION], language: 'pt' });
   expect(rows.find((row) => row.Tipo === 'Desconto')?.['Valor (EUR)']).toBe('-7,35');
-  expect(rows.find((row) => row.Tipo === 'Turno')?.['Horas trabalhadas']).toBe('8,5');
+  expect(rows.find((row) => row.Tipo === 'Serviço')?.['Horas trabalhadas']).toBe('8,5');
 });
 
 test('the file is removed after sharing', async () => {

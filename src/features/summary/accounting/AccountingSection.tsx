@@ -1,3 +1,5 @@
+import { Text } from '../../../shared/ui/Text';
+import { RowContainer } from '../../../shared/ui/RowContainer';
 import { Footnote } from '../../../shared/ui/Footnote';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { getMonth, getMonthRange, type IsoMonth } from '../../../domain/dates';
 import { formatMonth } from '../../../shared/i18n/format-date';
 import { useRootNavigation } from '../../../shared/navigation/routes';
-import { ListRow } from '../../../shared/ui/ListRow';
 import { RowGroup } from '../../../shared/ui/RowGroup';
 import { SectionHeader } from '../../../shared/ui/SectionHeader';
 import { useToday } from '../../../state/clock-hooks';
@@ -45,7 +46,9 @@ export function AccountingSection({ month }: { month: IsoMonth }): ReactElement 
         {hasLines ? (
           <EstimateRows accounting={accounting} onPress={() => navigation.navigate('NetEstimate', { month })} />
         ) : (
-          <ListRow title={t('accounting.empty')} />
+          <RowContainer>
+            <Text color="secondary">{t('accounting.empty')}</Text>
+          </RowContainer>
         )}
       </RowGroup>
       {hasFutureDays && <Footnote>{t('accounting.includesFutureDays')}</Footnote>}

@@ -1,3 +1,4 @@
+import { SegmentedControl } from '../../../shared/ui/SegmentedControl';
 import { FieldRow } from '../../../shared/ui/FieldRow';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +8,6 @@ import type { AccountingEntry } from '../../../domain/accounting';
 import type { RootScreenProps } from '../../../shared/navigation/routes';
 import { useRecordForm } from '../../../shared/navigation/use-record-form';
 import { Button } from '../../../shared/ui/Button';
-import { Chip, ChipRow } from '../../../shared/ui/Chip';
 import { DateField } from '../../../shared/ui/DateTimeField';
 import { bindTextField } from '../../../shared/ui/form';
 import { Screen } from '../../../shared/ui/Screen';
@@ -53,16 +53,12 @@ export function EntryScreen({ route }: RootScreenProps<'Entry'>): ReactElement {
   const isDeduction = form.values.type === 'deduction';
   return (
     <Screen background="plain">
-      <ChipRow>
-        {ENTRY_TYPES.map((type) => (
-          <Chip
-            key={type}
-            label={t(`entry.types.${type}`)}
-            isSelected={type === form.values.type}
-            onPress={() => void form.setFieldValue('type', type)}
-          />
-        ))}
-      </ChipRow>
+      <SegmentedControl
+        label={t('entry.type')}
+        options={ENTRY_TYPES.map((value) => ({ value, label: t(`entry.types.${value}`) }))}
+        value={form.values.type}
+        onChange={(type) => void form.setFieldValue('type', type)}
+      />
       <FieldRow>
         <AmountField
           label={t('entry.amount')}

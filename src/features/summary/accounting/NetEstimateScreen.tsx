@@ -1,3 +1,4 @@
+import { joinDetails } from '../../../shared/i18n/join-details';
 import { Footnote } from '../../../shared/ui/Footnote';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +17,7 @@ import { useAccountState } from '../../../state/context';
 import { useCurrency, useMonthAccounting } from '../../../state/pay-hooks';
 import { FigureCard } from '../FigureCard';
 import { AllowanceRow, AmountRow, EntryRow, EstimateRows } from './accounting-rows';
-import { formatBasisPoints } from './pay-texts';
+import { describeEntry, formatBasisPoints } from './pay-texts';
 
 export function NetEstimateScreen({ route }: RootScreenProps<'NetEstimate'>): ReactElement {
   const { t } = useTranslation('pay');
@@ -36,7 +37,7 @@ export function NetEstimateScreen({ route }: RootScreenProps<'NetEstimate'>): Re
         month={month}
         allowanceLines={allowanceLines.filter(({ allowance }) => allowance.isTaxable)}
         entries={entries.filter(isEntryTaxable)}
-        showsRates
+        areRatesVisible
       />
       <LineGroup
         title={t('notTaxable')}
@@ -67,16 +68,16 @@ type LineGroupProps = {
   allowanceLines: AllowanceLine[];
   entries: AccountingEntry[];
   /** Adds the withholding rate to each line. */
-  showsRates?: boolean;
+  areRatesVisible?: boolean;
 };
 
-function LineGroup({ title, month, allowanceLines, entries, showsRates }: LineGroupProps): ReactElement | null {
+function LineGroup({ title, month, allowanceLines, entries, areRatesVisible }: LineGroupProps): ReactElement | null {
   const { t } = useTranslation('pay');
   const payRules = useAccountState((state) => state.payRules);
   if (allowanceLines.length + entries.length === 0) return null;
 
   function describeRate({ withholdingBasisPoints }: { withholdingBasisPoints: number }): string | null {
-    return showsRates ? t('estimate.withheldAt', { rate: formatBasisPoints(withholdingBasisPoints) }) : null;
+    return areRatesVisible ? t('estimate.withheldAt', { rate: formatBasisPoints(withholdingBasisPoints) }) : null;
   }
 
   return (
@@ -87,7 +88,11 @@ function LineGroup({ title, month, allowanceLines, entries, showsRates }: LineGr
           <AllowanceRow key={line.id} line={line} month={month} remark={describeRate(line)} />
         ))}
         {entries.map((entry) => (
-          <EntryRow key={entry.id} entry={entry} remark={describeRate(getPayRulesOn(payRules, entry.date))} />
+          <EntryRow
+            key={entry.id}
+            entry={entry}
+            subtitle={joinDetails([describeEntry(entry), describeRate(getPayRulesOn(payRules, entry.date))])}
+          />
         ))}
       </RowGroup>
     </>

@@ -14,6 +14,7 @@ export function NoRatesBanner({ month }: { month: IsoMonth }): ReactElement {
   const laterRules = useAccountState((state) =>
     state.payRules.find((rules) => getMonth(rules.validFrom) > month && hasRates(rules)),
   );
+  const hasRules = useAccountState((state) => state.payRules.length > 0);
   const message = laterRules
     ? t('accounting.laterRatesMessage', { date: formatDate(laterRules.validFrom, 'dayMonthYear') })
     : t('accounting.noRatesMessage');
@@ -23,7 +24,10 @@ export function NoRatesBanner({ month }: { month: IsoMonth }): ReactElement {
       icon="payments"
       title={t('accounting.noRatesTitle')}
       message={message}
-      action={{ label: t('accounting.setRates'), onPress: () => navigation.navigate('PayRules') }}
+      action={{
+        label: t('accounting.setRates'),
+        onPress: () => navigation.navigate(hasRules ? 'PayRules' : 'PayRulesForm'),
+      }}
     />
   );
 }

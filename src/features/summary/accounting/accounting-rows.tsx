@@ -31,15 +31,15 @@ export function AllowanceRow({ line, month, remark = null }: AllowanceRowProps):
   );
 }
 
-type EntryRowProps = Pick<ListRowProps, 'icon'> & { entry: AccountingEntry; remark?: string | null };
+type EntryRowProps = Pick<ListRowProps, 'icon' | 'subtitle'> & { entry: AccountingEntry };
 
-export function EntryRow({ entry, icon, remark = null }: EntryRowProps): ReactElement {
+export function EntryRow({ entry, icon, subtitle = describeEntry(entry) }: EntryRowProps): ReactElement {
   const navigation = useRootNavigation();
   return (
     <AmountRow
       icon={icon}
       title={getEntryTitle(entry)}
-      subtitle={joinDetails([describeEntry(entry), remark])}
+      subtitle={subtitle}
       amount={getSignedAmount(entry)}
       onPress={() => navigation.navigate('Entry', { date: entry.date, entryId: entry.id })}
     />

@@ -1,3 +1,5 @@
+import { formatDuration } from '../../../shared/i18n/format-number';
+import { joinDetails } from '../../../shared/i18n/join-details';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,7 +13,15 @@ export function DayEntryRows({ date }: { date: IsoDate }): ReactElement {
   return (
     <>
       {entries.map((entry) => (
-        <EntryRow key={entry.id} icon="receipt_long" entry={entry} remark={entry.isTaxable ? t('taxable') : null} />
+        <EntryRow
+          key={entry.id}
+          icon="receipt_long"
+          entry={entry}
+          subtitle={joinDetails([
+            entry.minutes !== null && formatDuration(entry.minutes),
+            entry.isTaxable && t('taxable'),
+          ])}
+        />
       ))}
     </>
   );

@@ -1,3 +1,4 @@
+import { FormSectionHeader } from '../FormSectionHeader';
 import { FieldArray, type FormikProps, FormikProvider } from 'formik';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +14,6 @@ import { IconButton } from '../../../shared/ui/IconButton';
 import { OptionSheet } from '../../../shared/ui/OptionSheet';
 import { SelectField } from '../../../shared/ui/SelectField';
 import { SwitchRow } from '../../../shared/ui/SwitchRow';
-import { Text } from '../../../shared/ui/Text';
 import { TextField } from '../../../shared/ui/TextField';
 import { AmountField } from '../number-fields';
 import { useOutlineStyle } from '../use-outline-style';
@@ -25,14 +25,7 @@ export function AllowanceFields({ form }: { form: PayRulesForm }): ReactElement 
   const { t } = useTranslation('pay');
   return (
     <FormikProvider value={form}>
-      <View style={styles.heading}>
-        <Text role="heading" variant="heading">
-          {t('rules.allowances')}
-        </Text>
-        <Text variant="caption" color="secondary">
-          {t('rules.allowancesHint')}
-        </Text>
-      </View>
+      <FormSectionHeader title={t('rules.allowances')} message={t('rules.allowancesHint')} />
       <FieldArray name="allowances">
         {({ push, remove }) => (
           <>
@@ -118,7 +111,6 @@ function AllowanceCard({ form, allowance, index, onRemove }: AllowanceCardProps)
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: spacing.xs, marginTop: spacing.sm },
   card: { gap: spacing.md, paddingBottom: spacing.xs },
   nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   name: { flex: 1 },

@@ -1,3 +1,4 @@
+import { Text } from '../../../shared/ui/Text';
 import { FieldRow } from '../../../shared/ui/FieldRow';
 import type { FormikProps } from 'formik';
 import { type ReactElement, useState } from 'react';
@@ -60,6 +61,7 @@ export function PayRulesFormScreen({ route }: RootScreenProps<'PayRulesForm'>): 
   return (
     <Screen background="plain" footer={errorBanner}>
       {savedRules && <Banner variant="info" message={t('rules.editWarning')} />}
+      {payRules.length === 0 && <Text color="secondary">{t('rules.introduction')}</Text>}
       <RuleFields form={form} />
       <AllowanceFields form={form} />
       {savedRules && (

@@ -39,7 +39,7 @@ export function PayRulesScreen({ navigation }: RootScreenProps<'PayRules'>): Rea
   );
   return (
     <Screen footer={addButton}>
-      <Footnote>{t(firstRules ? 'rules.history' : 'rules.introduction')}</Footnote>
+      <Footnote>{t(firstRules ? 'rules.history' : 'rules.defaultsHint')}</Footnote>
       {[...payRules].reverse().map((rules) => (
         <RowGroup key={rules.validFrom}>
           <ListRow

@@ -55,10 +55,10 @@ export function createPayRulesSchema(
   currency: string,
   otherRules: readonly PayRules[],
 ): z.ZodType<PayRules, PayRulesFormValues> {
-  const isDateFree = (date: IsoDate): boolean => otherRules.every(({ validFrom }) => validFrom !== date);
+  const isDateUnused = (date: IsoDate): boolean => otherRules.every(({ validFrom }) => validFrom !== date);
   return z
     .object({
-      validFrom: z.string().refine(isDateFree, i18next.t('pay:rules.duplicateDate')),
+      validFrom: z.string().refine(isDateUnused, i18next.t('pay:rules.duplicateDate')),
       nightStart: z.string(),
       nightEnd: z.string(),
       dailyHours: requirePositive(createHoursSchema(MINUTES_PER_DAY)),

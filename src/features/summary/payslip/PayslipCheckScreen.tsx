@@ -1,4 +1,4 @@
-import { Footnote } from '../../../shared/ui/Footnote';
+import { FormSectionHeader } from '../FormSectionHeader';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,7 +9,6 @@ import { useRecordForm } from '../../../shared/navigation/use-record-form';
 import { Banner } from '../../../shared/ui/Banner';
 import { EmptyState } from '../../../shared/ui/EmptyState';
 import { Screen } from '../../../shared/ui/Screen';
-import { SectionHeader } from '../../../shared/ui/SectionHeader';
 import { useToast } from '../../../shared/ui/Toast';
 import { useAccount } from '../../../state/context';
 import { savePayslipCheck } from '../../../state/pay-actions';
@@ -55,8 +54,7 @@ export function PayslipCheckScreen({ route }: RootScreenProps<'PayslipCheck'>): 
     );
   return (
     <Screen background="plain" footer={footer}>
-      <SectionHeader title={formatMonth(month, 'withYear')} />
-      <Footnote>{t('payslip.instructions')}</Footnote>
+      <FormSectionHeader title={formatMonth(month, 'withYear')} message={t('payslip.instructions')} />
       {reconciliation.lines.map((line) => (
         <PayslipLineCard key={line.id} line={line} accounting={accounting} form={form} />
       ))}

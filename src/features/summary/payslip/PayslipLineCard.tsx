@@ -87,5 +87,5 @@ function ExpectedRow({ line, accounting }: ExpectedRowProps): ReactElement {
 const styles = StyleSheet.create({
   paidRow: { paddingVertical: spacing.md },
   field: { flex: 1 },
-  result: { flex: 1, alignItems: 'flex-end' },
+  result: { flex: 1.25, alignItems: 'flex-end' },
 });

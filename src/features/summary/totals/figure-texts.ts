@@ -41,7 +41,7 @@ export function formatDaysAndMinutes(dayCount: number, minutes: number): string 
   return dayCount === 0 ? formatDuration(minutes) : `${daysText} + ${formatDuration(minutes)}`;
 }
 
-/** "9 h 20 − 7 h daily". */
+/** "9 h 20 less 7 h daily". */
 export function explainOvertime({ figures, payRules }: MeasuredDay): string {
   return i18next.t('summary:days.overtime', {
     worked: formatDuration(figures.workedMinutes),

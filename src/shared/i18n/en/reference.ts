@@ -22,7 +22,7 @@ export const reference = {
   unpin: 'Unpin {{name}}',
   date: 'Date',
   empty: { title: 'Nothing here yet', message: 'Your administrator has not loaded this table.' },
-  noMatch: { title: 'No match for “{{query}}”', message: 'Check the spelling, or choose another table above.' },
+  noMatch: { title: 'No match for “{{query}}”', message: 'Check the spelling, or choose another table.' },
   status: {
     available: 'Available offline · updated {{time}}',
     updateFailed: 'Could not update. This copy is from {{time}}.',

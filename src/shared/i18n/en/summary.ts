@@ -25,7 +25,7 @@ export const summary = {
     spareDays_other: '{{count}} spare days have no times yet and add no hours.',
   },
   graph: { label: 'Hours by month', bar: '{{month}}, {{worked}} worked of {{planned}}' },
-  tile: { plan: 'Plan {{value}}', planned: 'planned', dayCount: '{{count}} d' },
+  tile: { plan: 'of {{value}}', planned: 'planned', dayCount: '{{count}} d' },
   figures: {
     workedMinutes: {
       title: 'Hours worked',
@@ -47,17 +47,17 @@ export const summary = {
     },
     restsAway: { title: 'Rests away', rule: 'Shifts followed by rest away from headquarters.' },
     restDaysWorked: { title: 'Rest days worked', rule: 'Shifts worked on a day that your schedule gives as rest.' },
-    holidayDays: { title: 'Holiday days', rule: 'Working days taken as confirmed leave.' },
+    holidayDays: { title: 'Leave days', rule: 'Working days taken as confirmed leave.' },
     spareDays: {
-      title: 'Spare days without times',
-      rule: 'These days add no hours or allowances. Open one and record its times to count it.',
+      title: 'Spare days',
+      rule: 'Spare days without times add no hours or allowances. Open one and record its times to count it.',
     },
   },
   absencesByCode: 'Absences by code',
   days: {
     empty: 'No days to show',
     emptyMessage: 'Days that count towards this figure will be listed here.',
-    overtime: '{{worked}} − {{daily}} daily',
+    overtime: '{{worked}} less {{daily}} daily',
     night: 'Night {{start}} – {{end}}',
     partialAbsence: '{{duration}} absent',
     noPublicHolidays: 'Your depot’s public holidays have not been downloaded yet. Connect to count them.',

@@ -23,8 +23,8 @@ export const day: typeof english = {
   rest: {
     before: 'Descanso antes',
     after: 'Descanso depois',
-    since: 'Desde {{date}}, {{time}}',
-    until: 'Até {{date}}, {{time}}',
+    since: 'Desde {{date, lowercase}}, {{time}}',
+    until: 'Até {{date, lowercase}}, {{time}}',
     overlap: 'Sobreposição',
   },
   form: {
@@ -39,7 +39,7 @@ export const day: typeof english = {
     endPlace: 'Local de saída',
     planned: 'Previsto: {{value}}',
     endsNextDay: 'Termina no dia seguinte',
-    endsOn: 'Termina {{date}} · {{duration}}',
+    endsOn: 'Termina {{date, lowercase}} · {{duration}}',
     spareHint: 'Sem horário, é um dia de reserva.',
     description: 'Descrição',
     restType: 'Descanso após o serviço',
@@ -53,5 +53,5 @@ export const day: typeof english = {
       'equal-times': 'A saída tem de ser depois da entrada',
     },
   },
-  picker: { title: 'Rotações', search: 'Pesquisar código, hora ou local', empty: 'Nenhuma rotação corresponde.' },
+  picker: { title: 'Rotações', search: 'Código, hora ou local', empty: 'Nenhuma rotação corresponde.' },
 };
