@@ -119,3 +119,9 @@ def test_an_administrator_can_add_another(admin_client):
 
 def test_an_administrator_cannot_delete_their_own_account(admin_client, administrator):
     assert admin_client.delete(f"/admin/administrator/delete?pks={administrator.id}").status_code == 403
+
+
+def test_a_file_in_place_of_the_password_is_refused(browser, administrator):
+    response = browser.post("/admin/login", data={"email": administrator.email}, files={"password": b"content"})
+
+    assert "Incorrect e-mail address or password." in response.text

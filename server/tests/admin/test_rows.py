@@ -77,3 +77,14 @@ def test_markup_in_a_row_is_shown_as_text(admin_client):
 
     assert "&lt;b&gt;Control&lt;/b&gt;" in response.text
     assert "<b>Control" not in response.text
+
+
+@pytest.mark.parametrize("path", ["depot/edit/1", "schedule/details/x", f"contact-row/edit/{2**31}"])
+def test_a_malformed_row_id_is_not_found(admin_client, path):
+    assert admin_client.get(f"/admin/{path}").status_code == 404
+
+
+def test_a_search_ignores_a_nul_character(admin_client, create_depot):
+    create_depot(name="Central")
+
+    assert "Central" in admin_client.get("/admin/depot/list", params={"search": "cen\x00"}).text

@@ -5,6 +5,7 @@ from uuid import UUID
 from zoneinfo import available_timezones
 
 from sqlalchemy.orm import Session
+from starlette.datastructures import FormData
 from wtforms import (
     DateField,
     EmailField,
@@ -62,17 +63,28 @@ def list_depot_choices(session: Session) -> list[tuple[str, str]]:
     return [("", "Choose…"), *choices] if len(choices) > 1 else choices
 
 
-class SignInForm(Form):
+class BackOfficeForm(Form):
+    class Meta:
+        def wrap_formdata(self, _form: Form, formdata: FormData | None) -> FormData | None:
+            """Drop a file that is sent for a text field, on which WTForms would fail."""
+            if formdata is None:
+                return None
+            return FormData(
+                [(name, value) for name, value in formdata.multi_items() if name == "file" or isinstance(value, str)]
+            )
+
+
+class SignInForm(BackOfficeForm):
     email = EmailField("E-mail", [*REQUIRED, Length(max=320), WITHOUT_NUL], filters=[normalize_text])
     password = PasswordField("Password", [*REQUIRED, Length(max=256), WITHOUT_NUL])
 
 
-class AdministratorForm(Form):
+class AdministratorForm(BackOfficeForm):
     email = EmailField("E-mail", REQUIRED, filters=[normalize_text], render_kw={"autocomplete": "off"})
     password = create_new_password_field("Password")
 
 
-class ChangePasswordForm(Form):
+class ChangePasswordForm(BackOfficeForm):
     current_password = PasswordField(
         "Current password", [*REQUIRED, Length(max=256), WITHOUT_NUL], render_kw={"autocomplete": "current-password"}
     )
@@ -84,7 +96,7 @@ class ChangePasswordForm(Form):
     )
 
 
-class DepotForm(Form):
+class DepotForm(BackOfficeForm):
     name = create_text_field("Name")
     time_zone = SelectField(
         "Time zone",
@@ -101,11 +113,11 @@ class DepotForm(Form):
     currency = create_text_field("Currency", "Three letters, such as EUR or GBP.")
 
 
-class MoveWorkerForm(Form):
+class MoveWorkerForm(BackOfficeForm):
     depot_id = create_depot_field()
 
 
-class ErrorCodeForm(Form):
+class ErrorCodeForm(BackOfficeForm):
     code = create_text_field("Code")
     meaning = create_text_field("Meaning")
     procedure = TextAreaField(
@@ -113,26 +125,26 @@ class ErrorCodeForm(Form):
     )
 
 
-class RadioChannelForm(Form):
+class RadioChannelForm(BackOfficeForm):
     line = create_text_field("Line")
     station = create_text_field("Station", "Optional. Timetables show the channel at this stop.", is_required=False)
     section = create_text_field("Section", "Optional.", is_required=False)
     channel = create_text_field("Channel")
 
 
-class ContactForm(Form):
+class ContactForm(BackOfficeForm):
     name = create_text_field("Name")
     role = create_text_field("Role", "Optional.", is_required=False)
     phone = TelField("Phone", REQUIRED, filters=[normalize_text])
 
 
-class CodeForm(Form):
+class CodeForm(BackOfficeForm):
     kind = SelectField("Kind", choices=[(CodeKind.ABSENCE.value, "Absence"), (CodeKind.DUE.value, "Due date")])
     code = create_text_field("Code")
     label = create_text_field("Label")
 
 
-class IssueCodesForm(Form):
+class IssueCodesForm(BackOfficeForm):
     depot_id = create_depot_field()
     count = IntegerField("Number of codes", [Optional(), NumberRange(1, MAX_BATCH_SIZE)], default=1)
     recipients = TextAreaField(
@@ -149,11 +161,11 @@ class IssueCodesForm(Form):
     )
 
 
-class TableImportForm(Form):
+class TableImportForm(BackOfficeForm):
     file = FileField("File", REQUIRED, description="CSV or Excel (XLSX).", render_kw={"accept": TABLE_FILE_TYPES})
 
 
-class TimetableImportForm(Form):
+class TimetableImportForm(BackOfficeForm):
     file = MultipleFileField(
         "File",
         REQUIRED,

@@ -12,7 +12,9 @@ from pydantic_core import ErrorDetails
 from sqladmin import ModelView
 from sqladmin.exceptions import ModelValidationError
 from sqladmin.flash import Flash
-from sqlalchemy.exc import IntegrityError
+from sqlalchemy import Select
+from sqlalchemy.exc import DataError, IntegrityError
+from starlette.exceptions import HTTPException
 from starlette.requests import Request
 from starlette.responses import RedirectResponse, Response
 
@@ -76,6 +78,16 @@ class ListView(ModelView):
     def describe_row(self, row: object) -> str:
         """The first column, by which the delete dialog names a row."""
         return str(getattr(row, self.get_list_columns()[0]))
+
+    def search_query(self, stmt: Select[Any], term: str) -> Select[Any]:
+        return super().search_query(stmt, term.replace("\x00", ""))
+
+    async def get_object_for_details(self, request: Request) -> Any:
+        """SQLAdmin calls this first on every page of a row, and does not handle an id that its column cannot hold."""
+        try:
+            return await super().get_object_for_details(request)
+        except (ValueError, DataError) as error:
+            raise HTTPException(HTTPStatus.NOT_FOUND) from error
 
     async def after_model_delete(self, model: Any, request: Request, session: object = None) -> None:
         Flash.success(request, f"{self.name} deleted.")

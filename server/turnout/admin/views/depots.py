@@ -7,7 +7,14 @@ from sqlalchemy.exc import IntegrityError
 from starlette.requests import Request
 from wtforms import DateField, Form
 
-from turnout.admin.forms import REQUIRED, DepotForm, create_depot_field, create_text_field, list_depot_choices
+from turnout.admin.forms import (
+    REQUIRED,
+    BackOfficeForm,
+    DepotForm,
+    create_depot_field,
+    create_text_field,
+    list_depot_choices,
+)
 from turnout.admin.views.base import EditableView
 from turnout.depots.models import Depot, DepotPublicHoliday
 from turnout.depots.schemas import DepotInput, Name
@@ -62,7 +69,7 @@ class PublicHolidayView(EditableView, model=DepotPublicHoliday):
     async def scaffold_form(self, rules: object = None) -> type[Form]:
         depot_choices = await run_in_transaction(list_depot_choices)
 
-        class PublicHolidayForm(Form):
+        class PublicHolidayForm(BackOfficeForm):
             depot_id = create_depot_field(depot_choices)
             date = DateField("Date", REQUIRED)
             name = create_text_field("Name")
