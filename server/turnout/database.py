@@ -56,6 +56,21 @@ def get_engine() -> Engine:
     )
 
 
+@cache
+def _get_autocommit_engine() -> Engine:
+    return get_engine().execution_options(isolation_level="AUTOCOMMIT")
+
+
+@contextmanager
+def open_read_session() -> Iterator[Session]:
+    """Yield a session without a transaction, which saves the round trips of BEGIN and COMMIT. Closing it does no I/O.
+
+    Its queries see the same rows as in a READ COMMITTED transaction, where each statement has its own snapshot too.
+    """
+    with translate_connection_errors(), Session(_get_autocommit_engine(), autoflush=False) as session:
+        yield session
+
+
 def create_session() -> Session:
     return Session(get_engine(), expire_on_commit=False)
 

@@ -7,7 +7,6 @@ from importlib.metadata import version
 from typing import Annotated, Any
 
 from fastapi import Header, Response
-from pydantic import BaseModel
 
 # Part of every tag, because a release can change the format of a body.
 SERVER_VERSION = version("turnout")
@@ -17,9 +16,7 @@ IfNoneMatch = Annotated[str | None, Header(description="The ETag of the cached r
 NOT_MODIFIED_RESPONSE: dict[int | str, dict[str, Any]] = {304: {"description": "The cached response is current."}}
 
 
-def create_conditional_response(
-    revision: object, if_none_match: str | None, load_body: Callable[[], BaseModel]
-) -> Response:
+def create_conditional_response(revision: object, if_none_match: str | None, load_json: Callable[[], str]) -> Response:
     """`revision` changes whenever the body does, so a 304 needs no body.
 
     The caller reads it before the body is loaded: a write in between then costs one more download, never a stale cache.
@@ -31,4 +28,4 @@ def create_conditional_response(
     cached_tags = {tag.strip().removeprefix("W/") for tag in (if_none_match or "").split(",")}
     if cached_tags & {opaque_tag, "*"}:
         return Response(status_code=HTTPStatus.NOT_MODIFIED, headers=headers)
-    return Response(load_body().model_dump_json(), media_type="application/json", headers=headers)
+    return Response(load_json(), media_type="application/json", headers=headers)

@@ -37,3 +37,11 @@ def test_offer_names_its_sender_by_disambiguated_initials(sender, recipient, cre
     offer = sender.create_offer()
 
     assert recipient.get_offer(offer)["sender"] == {"id": sender.id, "initials": "ASi"}
+
+
+def test_list_includes_a_user_who_joined_after_the_previous_request(sender, create_user):
+    sender.get_json("/colleagues")
+
+    create_user(name="Bruno Costa")
+
+    assert [colleague["initials"] for colleague in sender.get_json("/colleagues")["colleagues"]] == ["BC"]

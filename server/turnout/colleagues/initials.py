@@ -1,7 +1,6 @@
 import unicodedata
 from collections import Counter
 from collections.abc import Mapping
-from functools import lru_cache
 from typing import TypeVar
 
 Key = TypeVar("Key")
@@ -21,8 +20,6 @@ def assign_initials(names: Mapping[Key, str]) -> dict[Key, str]:
     return _number_duplicates(labels)
 
 
-# Most requests for offers and holidays format every name of a depot.
-@lru_cache(maxsize=2**15)
 def format_initials(name: str, surname_length: int) -> str:
     letter_groups = ("".join(filter(str.isalpha, word)) for word in unicodedata.normalize("NFC", name).split())
     *given_names, surname = [letters for letters in letter_groups if letters] or ["?"]

@@ -19,10 +19,11 @@ LOCALES: dict[Language, tuple[str, ...]] = {"en": ("en_US",), "pt": ("pt_PT", "p
 @lru_cache(maxsize=256)
 def _get_regional_holidays(
     country: str, subdivision: str | None, years: range, language: Language
-) -> Mapping[date, str]:
+) -> Mapping[date, PublicHoliday]:
     supported_locales = holidays.country_holidays(country).supported_languages
     locale = next((locale for locale in LOCALES[language] if locale in supported_locales), None)
-    return dict(holidays.country_holidays(country, subdiv=subdivision, years=years, language=locale))
+    names_by_date = holidays.country_holidays(country, subdiv=subdivision, years=years, language=locale)
+    return {day: PublicHoliday(date=day, name=name) for day, name in names_by_date.items()}
 
 
 def list_public_holidays(
@@ -38,11 +39,11 @@ def list_public_holidays(
             DepotPublicHoliday.date.between(date(from_year, 1, 1), date(to_year, 12, 31)),
         )
     )
-    names_by_date = {
+    holidays_by_date = {
         **_get_regional_holidays(depot.country, depot.subdivision, years, language),
-        **{holiday.date: holiday.name for holiday in depot_holidays},
+        **{holiday.date: PublicHoliday.model_validate(holiday) for holiday in depot_holidays},
     }
-    return [PublicHoliday(date=day, name=name) for day, name in sorted(names_by_date.items())]
+    return [holidays_by_date[day] for day in sorted(holidays_by_date)]
 
 
 def save_public_holiday(session: Session, depot: Depot, day: date, name: str) -> None:

@@ -4,6 +4,7 @@ import re
 import unicodedata
 from collections.abc import Callable, Iterator, Mapping, Sequence
 from dataclasses import dataclass, field
+from functools import lru_cache
 from typing import NoReturn, TypeVar
 
 from pydantic import BaseModel, ValidationError
@@ -106,6 +107,7 @@ def _describe_errors(error: ValidationError) -> Iterator[tuple[str | None, str]]
             yield name, detail["msg"].removeprefix("Value error, ")
 
 
+@lru_cache(maxsize=8192)  # Times, stations and ids repeat throughout a timetable.
 def _clean_cell(text: str) -> str:
     text = _INVISIBLE_CHARACTERS.sub("", text).replace("\r\n", "\n").replace("\xa0", " ").strip()
     if formula := _TEXT_FORMULA.fullmatch(text):

@@ -47,6 +47,7 @@ def format_time(minutes: int) -> str:
     return f"{minutes // 60 % 24:02}:{minutes % 60:02}"
 
 
+@lru_cache(maxsize=8192)
 def parse_integer(text: str) -> int:
     match = re.fullmatch(r"(\d{1,9})(?:[.,]0{1,2})?", text)
     if match is None:

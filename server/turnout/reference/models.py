@@ -1,9 +1,7 @@
 from datetime import datetime
-from typing import Any
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, UniqueConstraint
-from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from turnout.database import Base, CreatedAt, UuidPrimaryKey
@@ -84,4 +82,4 @@ class TimetablePageRow(Base):
         ForeignKey("timetable_publications.id", ondelete="CASCADE"), primary_key=True
     )
     number: Mapped[int] = mapped_column(primary_key=True)  # Counts from 1.
-    trips: Mapped[list[dict[str, Any]]] = mapped_column(JSONB)  # Trip objects
+    body: Mapped[str]  # A TimetablePage as JSON.

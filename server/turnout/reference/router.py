@@ -32,7 +32,9 @@ router = APIRouter(
 def _create_table_response(session: Session, table: ReferenceTable, if_none_match: str | None) -> Response:
     updated_at = service.get_update_time(session, table)
     revision = (table.value, updated_at and updated_at.timestamp())
-    return create_conditional_response(revision, if_none_match, lambda: service.get_table(session, table, updated_at))
+    return create_conditional_response(
+        revision, if_none_match, lambda: service.get_table(session, table, updated_at).model_dump_json()
+    )
 
 
 @router.get(
@@ -47,7 +49,7 @@ def get_timetable_page(
     """Request page 1, then pages 2 to pageCount with its publicationId. A 304 for page 1 covers all pages."""
     revision = (timetables.get_publication_id(session), page, publication_id)
     return create_conditional_response(
-        revision, if_none_match, lambda: timetables.get_timetable_page(session, page, publication_id)
+        revision, if_none_match, lambda: timetables.get_page_json(session, page, publication_id)
     )
 
 

@@ -3,7 +3,6 @@
 from collections import defaultdict
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
-from typing import Any
 from uuid import UUID
 
 from sqlalchemy import delete, insert, select, text
@@ -18,9 +17,9 @@ from turnout.reference.schemas import TimetablePage, Trip, count_timetable
 # Stop times and exception dates in a page: about 300 KB of JSON and 30 KB compressed.
 PAGE_ENTRY_COUNT = 8000
 
-EMPTY_PAGE = TimetablePage(
+EMPTY_PAGE_JSON = TimetablePage(
     publication_id=None, updated_at=None, page=1, page_count=1, train_count=0, trip_count=0, stop_time_count=0, trips=[]
-)
+).model_dump_json()
 
 
 @dataclass(frozen=True)
@@ -33,18 +32,17 @@ def get_publication_id(session: Session) -> UUID | None:
     return session.scalar(select(TimetablePublication.id))
 
 
-def get_timetable_page(session: Session, page: int, publication_id: UUID | None) -> TimetablePage:
-    """Raises TimetableChangedError when `publication_id` is given and is not the current publication."""
+def get_page_json(session: Session, page: int, publication_id: UUID | None) -> str:
+    """Return a TimetablePage. Raises TimetableChangedError when `publication_id` is given and is not current."""
     # One statement reads both tables, so a simultaneous publication cannot come between them.
     is_requested_page = (TimetablePageRow.publication_id == TimetablePublication.id) & (TimetablePageRow.number == page)
-    query = select(TimetablePublication, TimetablePageRow.trips).outerjoin(TimetablePageRow, is_requested_page)
-    row = session.execute(query).one_or_none()
-    result = EMPTY_PAGE if row is None else _build_page(row[0], page, row[1] or [])
-    if publication_id not in {None, result.publication_id}:
+    query = select(TimetablePublication.id, TimetablePageRow.body).outerjoin(TimetablePageRow, is_requested_page)
+    current_id, body = session.execute(query).one_or_none() or (None, EMPTY_PAGE_JSON if page == 1 else None)
+    if publication_id not in {None, current_id}:
         raise TimetableChangedError
-    if page > result.page_count:
-        raise NotFoundError(f"page {page} exceeds pageCount {result.page_count}")
-    return result
+    if body is None:
+        raise NotFoundError(f"page {page} exceeds pageCount")
+    return body
 
 
 def preview_timetable(session: Session, trips: Sequence[Trip]) -> Changes[Train]:
@@ -63,11 +61,11 @@ def publish_timetable(session: Session, trips: Sequence[Trip]) -> None:
     session.add(publication)
     session.flush()
     for number, page_trips in enumerate(pages, start=1):
-        page_json = [trip.model_dump(mode="json") for trip in page_trips]
-        session.execute(insert(TimetablePageRow).values(publication_id=publication.id, number=number, trips=page_json))
+        body = _build_page(publication, number, page_trips).model_dump_json()
+        session.execute(insert(TimetablePageRow).values(publication_id=publication.id, number=number, body=body))
 
 
-def _build_page(publication: TimetablePublication, page: int, trips: list[dict[str, Any]]) -> TimetablePage:
+def _build_page(publication: TimetablePublication, page: int, trips: list[Trip]) -> TimetablePage:
     return TimetablePage(
         publication_id=publication.id,
         updated_at=publication.published_at,
@@ -76,15 +74,15 @@ def _build_page(publication: TimetablePublication, page: int, trips: list[dict[s
         train_count=publication.train_count,
         trip_count=publication.trip_count,
         stop_time_count=publication.stop_time_count,
-        trips=[Trip.model_validate(trip) for trip in trips],
+        trips=trips,
     )
 
 
 def _load_trips(session: Session) -> list[Trip]:
-    pages = session.scalars(
-        select(TimetablePageRow.trips).order_by(TimetablePageRow.number), execution_options={"yield_per": 10}
+    bodies = session.scalars(
+        select(TimetablePageRow.body).order_by(TimetablePageRow.number), execution_options={"yield_per": 10}
     )
-    return [Trip.model_validate(trip) for page_trips in pages for trip in page_trips]
+    return [trip for body in bodies for trip in TimetablePage.model_validate_json(body).trips]
 
 
 def _group_trains(trips: Sequence[Trip]) -> list[Train]:

@@ -32,4 +32,6 @@ def list_schedules(
 )
 def get_schedule_templates(session: DatabaseSession, schedule_id: UUID, if_none_match: IfNoneMatch = None) -> Response:
     revision = (schedule_id, service.get_newest_version_number(session, schedule_id))
-    return create_conditional_response(revision, if_none_match, lambda: service.get_templates(session, schedule_id))
+    return create_conditional_response(
+        revision, if_none_match, lambda: service.get_templates(session, schedule_id).model_dump_json()
+    )
