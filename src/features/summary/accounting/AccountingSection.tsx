@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { Text } from '../../../shared/ui/Text';
 import { RowContainer } from '../../../shared/ui/RowContainer';
 import { Footnote } from '../../../shared/ui/Footnote';
@@ -47,7 +48,9 @@ export function AccountingSection({ month }: { month: IsoMonth }): ReactElement 
           <EstimateRows accounting={accounting} onPress={() => navigation.navigate('NetEstimate', { month })} />
         ) : (
           <RowContainer>
-            <Text color="secondary">{t('accounting.empty')}</Text>
+            <Text color="secondary" style={styles.emptyText}>
+              {t('accounting.empty')}
+            </Text>
           </RowContainer>
         )}
       </RowGroup>
@@ -59,3 +62,7 @@ export function AccountingSection({ month }: { month: IsoMonth }): ReactElement 
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  emptyText: { flex: 1 },
+});

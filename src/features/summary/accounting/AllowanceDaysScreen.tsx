@@ -39,7 +39,7 @@ export function AllowanceDaysScreen({ route }: RootScreenProps<'AllowanceDays'>)
   if (line === undefined) {
     return (
       <Screen>
-        <EmptyState icon="payments" title={t('allowanceDays.empty')} />
+        <EmptyState icon="payments" title={t('allowanceDays.empty')} message={t('allowanceDays.emptyMessage')} />
       </Screen>
     );
   }

@@ -1,4 +1,5 @@
-import { SegmentedControl } from '../../../shared/ui/SegmentedControl';
+import { View } from 'react-native';
+import { Chip, ChipRow } from '../../../shared/ui/Chip';
 import { FieldRow } from '../../../shared/ui/FieldRow';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -53,12 +54,18 @@ export function EntryScreen({ route }: RootScreenProps<'Entry'>): ReactElement {
   const isDeduction = form.values.type === 'deduction';
   return (
     <Screen background="plain">
-      <SegmentedControl
-        label={t('entry.type')}
-        options={ENTRY_TYPES.map((value) => ({ value, label: t(`entry.types.${value}`) }))}
-        value={form.values.type}
-        onChange={(type) => void form.setFieldValue('type', type)}
-      />
+      <View role="radiogroup" aria-label={t('entry.type')}>
+        <ChipRow>
+          {ENTRY_TYPES.map((type) => (
+            <Chip
+              key={type}
+              label={t(`entry.types.${type}`)}
+              isSelected={type === form.values.type}
+              onPress={() => void form.setFieldValue('type', type)}
+            />
+          ))}
+        </ChipRow>
+      </View>
       <FieldRow>
         <AmountField
           label={t('entry.amount')}

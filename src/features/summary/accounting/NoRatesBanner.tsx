@@ -22,7 +22,7 @@ export function NoRatesBanner({ month }: { month: IsoMonth }): ReactElement {
     <Banner
       variant="info"
       icon="payments"
-      title={t('accounting.noRatesTitle')}
+      title={t(laterRules ? 'accounting.laterRatesTitle' : 'accounting.noRatesTitle')}
       message={message}
       action={{
         label: t('accounting.setRates'),

@@ -41,7 +41,7 @@ export function PayslipCheckScreen({ route }: RootScreenProps<'PayslipCheck'>): 
   if (reconciliation.lines.length === 0) {
     return (
       <Screen background="plain">
-        <EmptyState icon="receipt_long" title={t('payslip.empty')} />
+        <EmptyState icon="receipt_long" title={t('payslip.empty')} message={t('payslip.emptyMessage')} />
       </Screen>
     );
   }

@@ -12,7 +12,8 @@ export const pay = {
     includesFutureDays: 'Allowances include the days still to come this month.',
     noRatesTitle: 'No rates set.',
     noRatesMessage: 'Add your allowances and withholding rate to estimate your pay.',
-    laterRatesMessage: 'Your rates apply from {{date}}. Add rules for this month in Pay rules.',
+    laterRatesTitle: 'No rates for this month.',
+    laterRatesMessage: 'Your rates apply from {{date}}.',
     setRates: 'Set rates',
   },
   estimate: {
@@ -32,7 +33,11 @@ export const pay = {
     'public-holiday-worked': 'Per public holiday worked',
     'rest-day-worked': 'Per rest day worked',
   },
-  allowanceDays: { title: 'Allowance', empty: 'No day earns this allowance now' },
+  allowanceDays: {
+    title: 'Allowance',
+    empty: 'No day earns this allowance now',
+    emptyMessage: 'Go back to see the month’s new total.',
+  },
   entry: {
     tile: 'Entry',
     add: 'Add accounting entry',
@@ -115,8 +120,9 @@ export const pay = {
       more: 'Paid {{amount}} more than expected.',
       balanced: 'Lines differ, but the net is the same.',
     },
-    progress: 'Lines entered: {{entered}} of {{total}}.',
+    progress: 'Lines entered: {{entered}}\u00A0of\u00A0{{total}}.',
     empty: 'Nothing to check this month',
+    emptyMessage: 'Add an entry, or an allowance in Pay rules, to compare it with your payslip.',
     saved: 'Payslip check saved',
   },
   validation: {

@@ -14,8 +14,9 @@ export const pay: typeof english = {
     includesFutureDays: 'Os abonos incluem os dias que ainda faltam neste mês.',
     noRatesTitle: 'Sem valores definidos.',
     noRatesMessage: 'Indique os abonos e a taxa de retenção para estimar o que recebe.',
-    laterRatesMessage: 'Os seus valores só se aplicam desde {{date}}. Crie regras salariais para este mês.',
-    setRates: 'Definir valores',
+    laterRatesTitle: 'Sem valores neste mês.',
+    laterRatesMessage: 'Os seus só se aplicam desde {{date}}.',
+    setRates: 'Definir',
   },
   estimate: {
     title: 'Líquido estimado',
@@ -34,7 +35,11 @@ export const pay: typeof english = {
     'public-holiday-worked': 'Por feriado trabalhado',
     'rest-day-worked': 'Por folga trabalhada',
   },
-  allowanceDays: { title: 'Abono', empty: 'Já nenhum dia dá direito a este abono' },
+  allowanceDays: {
+    title: 'Abono',
+    empty: 'Já nenhum dia dá direito a este abono',
+    emptyMessage: 'Volte atrás para ver o novo total do mês.',
+  },
   entry: {
     tile: 'Valor',
     add: 'Adicionar lançamento de valor',
@@ -58,7 +63,7 @@ export const pay: typeof english = {
     allowanceCount_one: '{{count}} abono',
     allowanceCount_other: '{{count}} abonos',
     introduction:
-      'Copie-as do seu acordo de empresa ou de um recibo. O Turnout usa-as para horas extra, horas noturnas e abonos.',
+      'Copie os valores do seu acordo de empresa ou de um recibo. O Turnout usa-os para horas extra, horas noturnas e abonos.',
     defaultsHint: 'As horas extra e noturnas seguem estas regras até definir as suas.',
     history: 'Quando um valor mudar, crie novas regras a partir dessa data. Os meses anteriores não se alteram.',
     defaults: 'Regras padrão',
@@ -118,8 +123,9 @@ export const pay: typeof english = {
       more: 'Recebeu mais {{amount}} do que o previsto.',
       balanced: 'Há linhas diferentes, mas o líquido é igual.',
     },
-    progress: 'Linhas preenchidas: {{entered}} de {{total}}.',
+    progress: 'Linhas preenchidas: {{entered}}\u00A0de\u00A0{{total}}.',
     empty: 'Nada para conferir neste mês',
+    emptyMessage: 'Adicione um lançamento, ou um abono nas regras salariais, para o comparar com o recibo.',
     saved: 'Conferência guardada',
   },
   validation: {

@@ -19,7 +19,7 @@ export const schedule: typeof english = {
     validFrom: 'Começa em',
     validFromConflict: 'Já há uma escala a começar nesse dia. Corrija essa ou escolha outra data.',
     anchorDate: 'Nesta data',
-    anchorDateBesideStart: 'Semana em',
+    anchorDateBesideStart: 'Semana de',
     anchorHint: 'Esta é a nova rotação a partir de {{date, lowercase}}. Os dias anteriores ficam como estão.',
     scheduleQuestion: 'Qual é a sua escala?',
     missingSchedule: 'Não está na lista? Peça ao administrador para a carregar.',
