@@ -1,4 +1,4 @@
-import { unzipSync, zipSync } from 'fflate';
+import { unzipSync, type Zippable, zipSync } from 'fflate';
 
 import type { Archiver } from '../../src/platform/file-system';
 import { type Disk, getParentPath } from './disk';
@@ -12,15 +12,18 @@ function assertSafeEntryName(name: string): void {
 export function createFakeArchiver(disk: Disk): Archiver {
   return {
     async createZip(sourceDirectory, zipPath, onProgress) {
-      const entries = disk
-        .listDescendants(sourceDirectory)
-        .filter((path) => disk.entries.get(path) !== 'directory')
-        .map((path) => [path.slice(sourceDirectory.length + 1), disk.readBytes(path)] as const);
-      await disk.writeBytes(zipPath, new Uint8Array(zipSync(Object.fromEntries(entries), { level: 1 })));
+      const entries: Zippable = {};
+      for (const path of disk.listDescendants(sourceDirectory)) {
+        if (disk.entries.get(path) === 'directory') continue;
+        // A phone deflates natively. Here it would hold the main thread, and a JPEG gets no smaller.
+        const level = path.endsWith('.jpg') ? 0 : 1;
+        entries[path.slice(sourceDirectory.length + 1)] = [await disk.loadBytes(path), { level }];
+      }
+      await disk.writeBytes(zipPath, new Uint8Array(zipSync(entries)));
       onProgress?.(1);
     },
     async extractZip(zipPath, destinationDirectory, onProgress) {
-      const entries = Object.entries(unzipSync(disk.readBytes(zipPath)));
+      const entries = Object.entries(unzipSync(await disk.loadBytes(zipPath)));
       for (const [index, [name, bytes]] of entries.entries()) {
         assertSafeEntryName(name);
         const path = `${destinationDirectory}/${name}`;
@@ -31,7 +34,7 @@ export function createFakeArchiver(disk: Disk): Archiver {
     },
     async getUncompressedByteCount(zipPath) {
       let byteCount = 0;
-      unzipSync(disk.readBytes(zipPath), {
+      unzipSync(await disk.loadBytes(zipPath), {
         filter({ originalSize }) {
           byteCount += originalSize;
           return false;

@@ -67,7 +67,7 @@ export function createSimulatedPlatform(environment: PlatformEnvironment): Simul
     dateTimePicker: environment.dateTimePicker,
     device: createFakeDevice(store),
     deviceCalendar: createFakeDeviceCalendar(store),
-    documents: createFakeDocuments(store, fileSystem, dialogs),
+    documents: createFakeDocuments(store, disk, fileSystem, dialogs),
     fileSystem,
     imagePicker: createFakeImagePicker(store, fileSystem, dialogs),
     keyValueStore: createFakeKeyValueStore(environment.items),

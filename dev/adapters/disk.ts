@@ -2,14 +2,19 @@ import type { MapChange, PersistentMap } from './persistent-map';
 import type { PhoneStore } from './phone-store';
 
 export type Bytes = Uint8Array<ArrayBuffer>;
-export type DiskEntry = Bytes | 'directory';
+/** A Blob stays in the browser's storage until it is read, as a file on a phone does. */
+export type FileContent = Bytes | Blob;
+export type DiskEntry = FileContent | 'directory';
 
 /** The files behind the FileSystem, Archiver and Sqlite fakes. */
 export type Disk = PersistentMap<DiskEntry> & {
   assertFreeSpace(): void;
   assertParentExists(path: string): void;
+  getContent(path: string): FileContent;
+  loadBytes(path: string): Promise<Bytes>;
+  /** For Jest, whose files are all in memory. It throws for a Blob. */
   readBytes(path: string): Bytes;
-  writeBytes(path: string, bytes: Bytes): Promise<void>;
+  writeBytes(path: string, content: FileContent): Promise<void>;
   createDirectory(path: string): Promise<void>;
   /** The paths below `directory`, at any depth, in ascending order. */
   listDescendants(directory: string): string[];
@@ -17,6 +22,10 @@ export type Disk = PersistentMap<DiskEntry> & {
 
 export function getParentPath(path: string): string {
   return path.split('/').slice(0, -1).join('/');
+}
+
+export function getContentByteCount(content: FileContent): number {
+  return ArrayBuffer.isView(content) ? content.length : content.size;
 }
 
 export function createDisk(store: PhoneStore, files: PersistentMap<DiskEntry>): Disk {
@@ -31,19 +40,30 @@ export function createDisk(store: PhoneStore, files: PersistentMap<DiskEntry>): 
     }
   }
 
+  function getContent(path: string): FileContent {
+    const entry = files.entries.get(path);
+    if (entry === undefined || entry === 'directory') throw new Error(`ENOENT: no such file: ${path}`);
+    return entry;
+  }
+
   return {
     ...files,
     assertFreeSpace,
     assertParentExists,
-    readBytes(path) {
-      const entry = files.entries.get(path);
-      if (entry === undefined || entry === 'directory') throw new Error(`ENOENT: no such file: ${path}`);
-      return entry;
+    getContent,
+    async loadBytes(path) {
+      const content = getContent(path);
+      return ArrayBuffer.isView(content) ? content : new Uint8Array(await content.arrayBuffer());
     },
-    async writeBytes(path, bytes) {
+    readBytes(path) {
+      const content = getContent(path);
+      if (!ArrayBuffer.isView(content)) throw new Error(`${path} is not in memory. Use loadBytes.`);
+      return content;
+    },
+    async writeBytes(path, content) {
       assertFreeSpace();
       assertParentExists(path);
-      await files.write([[path, bytes]]);
+      await files.write([[path, content]]);
     },
     async createDirectory(path) {
       const segments = path.split('/').filter(Boolean);

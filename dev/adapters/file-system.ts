@@ -1,5 +1,5 @@
 import type { FileEntry, FileSystem } from '../../src/platform/file-system';
-import { type Bytes, type Disk, type DiskEntry, getParentPath } from './disk';
+import { type Bytes, type Disk, type DiskEntry, type FileContent, getContentByteCount, getParentPath } from './disk';
 import type { MapChange } from './persistent-map';
 import type { PhoneStore } from './phone-store';
 
@@ -12,20 +12,21 @@ export type FakeFileSystem = FileSystem &
     setDiskFull(isDiskFull: boolean): void;
   };
 
-/** `bytes` is undefined when no file exists at `path`. */
-export type UriFactory = (path: string, bytes: Bytes | undefined) => string;
+/** `content` is undefined when no file exists at `path`. */
+export type UriFactory = (path: string, content: FileContent | undefined) => string;
 
 export function createFakeFileSystem(store: PhoneStore, disk: Disk, createUri: UriFactory): FakeFileSystem {
   const temporaryFiles = new Map<string, Bytes>();
 
-  function findBytes(path: string): Bytes | undefined {
+  function findContent(path: string): FileContent | undefined {
     const entry = disk.entries.get(path);
     return entry === 'directory' ? undefined : entry;
   }
 
   function describeEntry(path: string): FileEntry {
-    const bytes = findBytes(path);
-    return { name: path.slice(path.lastIndexOf('/') + 1), isDirectory: !bytes, byteCount: bytes?.length ?? 0 };
+    const content = findContent(path);
+    const name = path.slice(path.lastIndexOf('/') + 1);
+    return { name, isDirectory: !content, byteCount: content ? getContentByteCount(content) : 0 };
   }
 
   function listTree(path: string): string[] {
@@ -46,15 +47,15 @@ export function createFakeFileSystem(store: PhoneStore, disk: Disk, createUri: U
         .listDescendants(directory)
         .filter((path) => getParentPath(path) === directory)
         .map(describeEntry),
-    readText: async (path) => new TextDecoder('utf-8', { ignoreBOM: true }).decode(disk.readBytes(path)),
+    readText: async (path) => new TextDecoder('utf-8', { ignoreBOM: true }).decode(await disk.loadBytes(path)),
     writeText: (path, text) => disk.writeBytes(path, new TextEncoder().encode(text)),
-    copyFile: async (sourcePath, destinationPath) => disk.writeBytes(destinationPath, disk.readBytes(sourcePath)),
+    copyFile: async (sourcePath, destinationPath) => disk.writeBytes(destinationPath, disk.getContent(sourcePath)),
     async moveFile(sourcePath, destinationPath) {
       if (!disk.entries.has(sourcePath)) throw new Error(`ENOENT: no such file: ${sourcePath}`);
       disk.assertParentExists(destinationPath);
       const additions = listTree(sourcePath).map((path): MapChange<DiskEntry> => [
         destinationPath + path.slice(sourcePath.length),
-        findBytes(path) ?? 'directory',
+        findContent(path) ?? 'directory',
       ]);
       await disk.write([...createRemovals(destinationPath), ...createRemovals(sourcePath), ...additions]);
     },
@@ -64,13 +65,13 @@ export function createFakeFileSystem(store: PhoneStore, disk: Disk, createUri: U
       await disk.writeBytes(destinationPath, bytes);
     },
     remove: (path) => disk.write(createRemovals(path)),
-    getByteCount: async (path) => disk.readBytes(path).length,
+    getByteCount: async (path) => getContentByteCount(disk.getContent(path)),
     getFreeByteCount: async () => (store.getState().isDiskFull ? 0 : FREE_BYTE_COUNT),
     async computeSha256(path) {
-      const digest = new Uint8Array(await crypto.subtle.digest('SHA-256', disk.readBytes(path)));
+      const digest = new Uint8Array(await crypto.subtle.digest('SHA-256', await disk.loadBytes(path)));
       return Array.from(digest, (byte) => byte.toString(16).padStart(2, '0')).join('');
     },
-    getUri: (path) => createUri(path, findBytes(path)),
+    getUri: (path) => createUri(path, findContent(path)),
     createTemporaryFile(bytes) {
       const uri = createUri(`tmp/${temporaryFiles.size}.jpg`, bytes);
       temporaryFiles.set(uri, bytes);

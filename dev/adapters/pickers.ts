@@ -1,6 +1,6 @@
 import type { Documents } from '../../src/platform/documents';
 import type { ImagePicker, ImageSource } from '../../src/platform/image-picker';
-import type { Bytes } from './disk';
+import type { Bytes, Disk } from './disk';
 import type { FakeFileSystem } from './file-system';
 import { type PermissionStatus, type PhoneStore, resolvePermissionPrompt } from './phone-store';
 
@@ -35,12 +35,13 @@ export function createFakeImagePicker(
 
 export function createFakeDocuments(
   store: PhoneStore,
+  disk: Disk,
   fileSystem: FakeFileSystem,
   dialogs: FileDialogs,
 ): FakeDocuments {
   return {
     async shareFile(path, mimeType) {
-      dialogs.shareFile({ name: path.slice(path.lastIndexOf('/') + 1), mimeType, bytes: fileSystem.readBytes(path) });
+      dialogs.shareFile({ name: path.slice(path.lastIndexOf('/') + 1), mimeType, bytes: await disk.loadBytes(path) });
       return true;
     },
     async shareText(text) {

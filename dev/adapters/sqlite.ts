@@ -45,7 +45,7 @@ function runTransaction(database: Database, statements: SqlStatement[]): void {
  */
 async function openConnection(sqlJs: SqlJsStatic, disk: Disk, path: string): Promise<SqliteConnection> {
   disk.assertParentExists(path);
-  const database = new sqlJs.Database(disk.entries.has(path) ? disk.readBytes(path).slice() : null);
+  const database = new sqlJs.Database(disk.entries.has(path) ? (await disk.loadBytes(path)).slice() : null);
   const logDirectory = `${path}-wal`;
   let logEntryCount = 0;
 
@@ -54,8 +54,8 @@ async function openConnection(sqlJs: SqlJsStatic, disk: Disk, path: string): Pro
     return disk.write([[logPath, new TextEncoder().encode(JSON.stringify({ statements, isTransaction }))]]);
   }
 
-  function replayLogEntry(logPath: string): void {
-    const json = new TextDecoder().decode(disk.readBytes(logPath));
+  async function replayLogEntry(logPath: string): Promise<void> {
+    const json = new TextDecoder().decode(await disk.loadBytes(logPath));
     const { statements, isTransaction } = JSON.parse(json) as { statements: SqlStatement[]; isTransaction: boolean };
     if (isTransaction) runTransaction(database, statements);
     else statements.forEach((statement) => runStatement(database, statement));
@@ -67,7 +67,7 @@ async function openConnection(sqlJs: SqlJsStatic, disk: Disk, path: string): Pro
     await disk.write([[path, new Uint8Array(database.export())], ...removals]);
   }
 
-  disk.listDescendants(logDirectory).forEach(replayLogEntry);
+  for (const logPath of disk.listDescendants(logDirectory)) await replayLogEntry(logPath);
   await mergeLog();
 
   return {

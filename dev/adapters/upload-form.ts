@@ -4,6 +4,6 @@ import type { Disk } from './disk';
 export function createUploadForm(disk: Disk, { fields, fileFieldName, path }: FileUploadRequest): FormData {
   const form = new FormData();
   for (const [name, value] of Object.entries(fields)) form.append(name, value);
-  form.append(fileFieldName, new Blob([disk.readBytes(path)], { type: 'application/zip' }), 'upload.zip');
+  form.append(fileFieldName, new Blob([disk.getContent(path)], { type: 'application/zip' }), 'upload.zip');
   return form;
 }

@@ -13,6 +13,12 @@ import { loadIndexedDbMap } from './indexed-db-map';
 import { createBrowserTransport } from './transport';
 
 const DELIVERY_INTERVAL_MS = 250;
+const MAX_PRELOADED_BYTE_COUNT = 32_000;
+
+/** A launch reads every entry, but of a Blob only the handle. */
+function encodeDiskEntry(entry: DiskEntry): DiskEntry {
+  return ArrayBuffer.isView(entry) && entry.length > MAX_PRELOADED_BYTE_COUNT ? new Blob([entry]) : entry;
+}
 
 function createInitialState(): PhoneState {
   const state = createPhoneState({ languageTags: [...navigator.languages] });
@@ -40,7 +46,10 @@ function emitForegroundOnSettingChange({ phoneStore, scheduler }: SimulatedPlatf
 
 export async function createBrowserPlatform(): Promise<SimulatedPlatform> {
   const sqlJsPromise = initSqlJs({ locateFile: () => wasmUrl });
-  const [files, items] = await Promise.all([loadIndexedDbMap<DiskEntry>('files'), loadIndexedDbMap<string>('items')]);
+  const [files, items] = await Promise.all([
+    loadIndexedDbMap('files', encodeDiskEntry),
+    loadIndexedDbMap<string>('items'),
+  ]);
 
   const platform = createSimulatedPlatform({
     store: createStore<PhoneState>()(persist(createInitialState, { name: PHONE_STATE_KEY })),
@@ -49,7 +58,7 @@ export async function createBrowserPlatform(): Promise<SimulatedPlatform> {
     dateTimePicker: { presentation: 'inline', Component: BrowserDateTimePicker },
     dialogs: browserFileDialogs,
     createTransport: createBrowserTransport,
-    createUri: (path, bytes) => (bytes ? getObjectUrl(bytes) : `file:///${path}`),
+    createUri: (path, content) => (content ? getObjectUrl(content) : `file:///${path}`),
     loadSqlJs: () => sqlJsPromise,
   });
 

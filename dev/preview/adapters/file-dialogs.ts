@@ -1,11 +1,11 @@
-import type { Bytes } from '../../adapters/disk';
+import type { Bytes, FileContent } from '../../adapters/disk';
 import type { FileDialogs } from '../../adapters/pickers';
 
-const objectUrls = new WeakMap<Bytes, string>();
+const objectUrls = new WeakMap<FileContent, string>();
 
-export function getObjectUrl(bytes: Bytes): string {
-  const url = objectUrls.get(bytes) ?? URL.createObjectURL(new Blob([bytes]));
-  objectUrls.set(bytes, url);
+export function getObjectUrl(content: FileContent): string {
+  const url = objectUrls.get(content) ?? URL.createObjectURL(new Blob([content]));
+  objectUrls.set(content, url);
   return url;
 }
 
