@@ -1,5 +1,3 @@
-import type { SqlJsStatic } from 'sql.js';
-
 import type { DateTimePicker } from '../../src/platform/date-time-picker';
 import type { Platform } from '../../src/platform/platform';
 import { createFakeArchiver } from './archiver';
@@ -21,6 +19,7 @@ import {
   type FileDialogs,
 } from './pickers';
 import { createFakeScheduler, type FakeScheduler } from './scheduler';
+import type { OpenEngineDatabase } from './sql-engine';
 import { createFakeSqlite } from './sqlite';
 import { createFakeTokenStore, type FakeTokenStore } from './token-store';
 import { createFakeWidgetUpdater, type FakeWidgetUpdater } from './widget-updater';
@@ -51,7 +50,7 @@ export type PlatformEnvironment = {
   pendingLimit?: number;
   createTransport(disk: Disk): Transport;
   createUri: UriFactory;
-  loadSqlJs(): Promise<SqlJsStatic>;
+  openDatabase: OpenEngineDatabase;
 };
 
 export function createSimulatedPlatform(environment: PlatformEnvironment): SimulatedPlatform {
@@ -74,7 +73,7 @@ export function createSimulatedPlatform(environment: PlatformEnvironment): Simul
     links: createFakeLinks(store),
     network: createFakeNetwork(store, environment.createTransport(disk)),
     scheduler: createFakeScheduler(store, clock, environment.pendingLimit),
-    sqlite: createFakeSqlite(disk, environment.loadSqlJs),
+    sqlite: createFakeSqlite(disk, environment.openDatabase),
     tokenStore: createFakeTokenStore(store),
     widgetUpdater: createFakeWidgetUpdater(store, clock),
   };

@@ -28,6 +28,10 @@ export function getContentByteCount(content: FileContent): number {
   return ArrayBuffer.isView(content) ? content.length : content.size;
 }
 
+export async function loadContentBytes(content: FileContent): Promise<Bytes> {
+  return ArrayBuffer.isView(content) ? content : new Uint8Array(await content.arrayBuffer());
+}
+
 export function createDisk(store: PhoneStore, files: PersistentMap<DiskEntry>): Disk {
   function assertFreeSpace(): void {
     if (store.getState().isDiskFull) throw new Error('ENOSPC: no space left on device');
@@ -51,10 +55,7 @@ export function createDisk(store: PhoneStore, files: PersistentMap<DiskEntry>): 
     assertFreeSpace,
     assertParentExists,
     getContent,
-    async loadBytes(path) {
-      const content = getContent(path);
-      return ArrayBuffer.isView(content) ? content : new Uint8Array(await content.arrayBuffer());
-    },
+    loadBytes: async (path) => loadContentBytes(getContent(path)),
     readBytes(path) {
       const content = getContent(path);
       if (!ArrayBuffer.isView(content)) throw new Error(`${path} is not in memory. Use loadBytes.`);

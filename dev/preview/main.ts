@@ -2,6 +2,8 @@ import './base.css';
 
 import { createRoot } from 'react-dom/client';
 
+import { startSqlWorker } from './adapters/start-sql-worker';
+
 const MIN_PANEL_WINDOW_WIDTH = 860;
 
 const container = document.getElementById('root');
@@ -12,6 +14,8 @@ if (window.innerWidth >= MIN_PANEL_WINDOW_WIDTH) {
   const { renderPanel } = await import('./panel/render-panel');
   renderPanel(createRoot(container));
 } else {
+  // Started first, so that it compiles sql.js while the app loads.
+  const openDatabase = startSqlWorker();
   const { renderPhone } = await import('./phone/render-phone');
-  await renderPhone(createRoot(container));
+  await renderPhone(createRoot(container), openDatabase);
 }

@@ -6,6 +6,7 @@ import type { Bytes } from '../../dev/adapters/disk';
 import { createPersistentMap } from '../../dev/adapters/persistent-map';
 import { createPhoneState, type PhoneState } from '../../dev/adapters/phone-store';
 import type { SharedFile } from '../../dev/adapters/pickers';
+import { openSqlJsDatabase } from '../../dev/adapters/sql-engine';
 import { createFakeServer, type FakeServer } from '../../dev/fake-server/create-fake-server';
 import { fakeDateTimePicker } from './fake-date-time-picker';
 import { createFakeTransport } from './fake-transport';
@@ -43,7 +44,7 @@ export function createFakePlatform(options: FakePlatformOptions = {}) {
     pendingLimit,
     createTransport: (disk) => createFakeTransport(server, disk),
     createUri: (path) => `file:///data/${path}`,
-    loadSqlJs: () => initSqlJs(),
+    openDatabase: async (content) => openSqlJsDatabase(await initSqlJs(), content),
   });
 
   return {

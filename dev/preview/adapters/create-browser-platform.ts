@@ -1,11 +1,10 @@
-import initSqlJs from 'sql.js';
-import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 import { persist } from 'zustand/middleware';
 import { createStore } from 'zustand/vanilla';
 
 import { createSimulatedPlatform, type SimulatedPlatform } from '../../adapters/create-simulated-platform';
 import type { DiskEntry } from '../../adapters/disk';
 import { createPhoneState, type PhoneState } from '../../adapters/phone-store';
+import type { OpenEngineDatabase } from '../../adapters/sql-engine';
 import { PHONE_STATE_KEY } from '../preview';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserFileDialogs, getObjectUrl } from './file-dialogs';
@@ -44,8 +43,7 @@ function emitForegroundOnSettingChange({ phoneStore, scheduler }: SimulatedPlatf
   });
 }
 
-export async function createBrowserPlatform(): Promise<SimulatedPlatform> {
-  const sqlJsPromise = initSqlJs({ locateFile: () => wasmUrl });
+export async function createBrowserPlatform(openDatabase: OpenEngineDatabase): Promise<SimulatedPlatform> {
   const [files, items] = await Promise.all([
     loadIndexedDbMap('files', encodeDiskEntry),
     loadIndexedDbMap<string>('items'),
@@ -59,7 +57,7 @@ export async function createBrowserPlatform(): Promise<SimulatedPlatform> {
     dialogs: browserFileDialogs,
     createTransport: createBrowserTransport,
     createUri: (path, content) => (content ? getObjectUrl(content) : `file:///${path}`),
-    loadSqlJs: () => sqlJsPromise,
+    openDatabase,
   });
 
   if (!navigator.onLine) platform.network.setOnline(false);
