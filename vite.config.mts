@@ -16,7 +16,11 @@ export default defineConfig(({ mode }) => {
     plugins: [react()],
     define,
     resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
-    optimizeDeps: { rolldownOptions: { resolve: { extensions }, moduleTypes, transform: { define } } },
+    // The dependency scan does not enter the worker that imports sql.js.
+    optimizeDeps: {
+      include: ['sql.js'],
+      rolldownOptions: { resolve: { extensions }, moduleTypes, transform: { define } },
+    },
     build: {
       outDir: '../../dist/preview',
       emptyOutDir: true,
