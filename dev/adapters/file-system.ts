@@ -2,6 +2,7 @@ import type { FileEntry, FileSystem } from '../../src/platform/file-system';
 import { type Bytes, type Disk, type DiskEntry, type FileContent, getContentByteCount, getParentPath } from './disk';
 import type { MapChange } from './persistent-map';
 import type { PhoneStore } from './phone-store';
+import { computeSha256 } from './sha256';
 
 const FREE_BYTE_COUNT = 32 * 1024 ** 3;
 
@@ -67,10 +68,7 @@ export function createFakeFileSystem(store: PhoneStore, disk: Disk, createUri: U
     remove: (path) => disk.write(createRemovals(path)),
     getByteCount: async (path) => getContentByteCount(disk.getContent(path)),
     getFreeByteCount: async () => (store.getState().isDiskFull ? 0 : FREE_BYTE_COUNT),
-    async computeSha256(path) {
-      const digest = new Uint8Array(await crypto.subtle.digest('SHA-256', await disk.loadBytes(path)));
-      return Array.from(digest, (byte) => byte.toString(16).padStart(2, '0')).join('');
-    },
+    computeSha256: async (path) => computeSha256(await disk.loadBytes(path)),
     getUri: (path) => createUri(path, findContent(path)),
     createTemporaryFile(bytes) {
       const uri = createUri(`tmp/${temporaryFiles.size}.jpg`, bytes);

@@ -1,7 +1,10 @@
 import type { FileUploadRequest } from '../../src/platform/network';
 import type { Disk } from './disk';
 
-export function createUploadForm(disk: Disk, { fields, fileFieldName, path }: FileUploadRequest): FormData {
+export function createUploadForm(
+  disk: Pick<Disk, 'readBytes'>,
+  { fields, fileFieldName, path }: FileUploadRequest,
+): FormData {
   const form = new FormData();
   for (const [name, value] of Object.entries(fields)) form.append(name, value);
   form.append(fileFieldName, new Blob([disk.getContent(path)], { type: 'application/zip' }), 'upload.zip');

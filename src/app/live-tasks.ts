@@ -1,7 +1,7 @@
+import type { RequestKind } from '../domain/request-kind';
 import type { SocketEventType } from '../services/event-socket';
 import { refreshDepotHolidays, synchronizeHolidays } from '../services/holiday-sync';
 import { synchronizeSwaps } from '../services/swaps/swap-sync';
-import type { RequestKind } from '../storage/tables/queued-requests';
 import type { SyncTask } from './sync-tasks';
 
 export type ChangeEventType = Exclude<SocketEventType, 'ready'>;

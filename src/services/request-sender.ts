@@ -1,10 +1,8 @@
-import { z } from 'zod';
-
 import { ApiError } from '../api/errors';
-import { zSwapOffer, zUpdateHolidaysResponse } from '../api/generated/zod.gen';
+import { sendWriteRequest } from '../api/write-requests';
 import type { Account } from '../state/account';
 import { countUnsentRequests, listRequests, settleRequest } from '../state/request-queue';
-import type { QueuedRequest, RequestKind, RequestOutcome } from '../storage/tables/queued-requests';
+import type { QueuedRequest, RequestOutcome } from '../storage/tables/queued-requests';
 import { getRetryDelayMs } from './backoff';
 import { coalesceRuns } from './coalesce-runs';
 import { getErrorMessage } from './error-message';
@@ -12,15 +10,6 @@ import { reportError } from './report-error';
 import { uploadSharedDays } from './shared-days';
 
 const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
-
-/** A response is parsed only to tell the server's answer from a Wi-Fi portal's. */
-const RESPONSE_SCHEMAS: Record<RequestKind, z.ZodType> = {
-  'offer-swap': zSwapOffer,
-  'accept-swap': zSwapOffer,
-  'decline-swap': z.void(),
-  'cancel-swap': zSwapOffer,
-  'save-holidays': zUpdateHolidaysResponse,
-};
 
 /** Sends the pending requests in order. Rejects at the first one that has to be retried, which stays pending. */
 export const sendQueuedRequests = coalesceRuns(async (account) => {
@@ -66,15 +55,9 @@ export function getFailureMessage({ outcome }: QueuedRequest): string | null {
   return getErrorMessage(new ApiError(outcome.httpStatus, outcome.code, outcome.detail));
 }
 
-async function sendRequest(
-  { api, platform }: Account,
-  { id, kind, method, path, body }: QueuedRequest,
-): Promise<RequestOutcome> {
+async function sendRequest({ api, platform }: Account, request: QueuedRequest): Promise<RequestOutcome> {
   try {
-    // Serialising parsed JSON.stringify output gives the same bytes, which the idempotency check compares.
-    const parsedBody: unknown = body === null ? undefined : JSON.parse(body);
-    const headers = { 'Idempotency-Key': id };
-    await api.request({ method, path, headers, body: parsedBody, schema: RESPONSE_SCHEMAS[kind] });
+    await sendWriteRequest(api, request, request.id);
     return { status: 'sent' };
   } catch (error) {
     if (!isRefusal(error)) throw error;

@@ -1,6 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 
 import type { HolidayChanges } from '../api/generated/types.gen';
+import { buildHolidaysRequest } from '../api/write-requests';
 import type { Holiday } from '../domain/holiday';
 import { createSerialQueue } from '../storage/serial-queue';
 import { buildDeleteStatement, buildPutStatement } from '../storage/table';
@@ -68,11 +69,11 @@ export function mergeServerHolidays(
   });
 }
 
-function queueChanges(account: Account, subjectId: string, body: HolidayChanges): Promise<void> {
+function queueChanges(account: Account, holidayId: string, changes: HolidayChanges): Promise<void> {
   return enqueuePlanChange(async () => {
-    await enqueueRequest(account, { kind: 'save-holidays', subjectId, method: 'PUT', path: '/holidays', body });
+    await enqueueRequest(account, buildHolidaysRequest(holidayId, changes));
     await storePlan(account, account.store.getState().holidays);
-    await discardRefusedChanges(account, subjectId);
+    await discardRefusedChanges(account, holidayId);
   });
 }
 

@@ -1,6 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 import { useStore } from 'zustand';
 
+import type { WriteRequest } from '../api/write-requests';
 import type { SqlStatement } from '../platform/sqlite';
 import { buildDeleteStatement, buildPutStatement } from '../storage/table';
 import {
@@ -13,14 +14,11 @@ import {
 import type { Account } from './account';
 import { useAccount } from './context';
 
-export type NewRequest = Pick<QueuedRequest, 'kind' | 'subjectId' | 'method' | 'path'> & { body?: object };
-
 /** Resolves once the request is stored. `services/request-sender` sends it. */
-export function enqueueRequest(account: Account, { body, ...fields }: NewRequest): Promise<void> {
+export function enqueueRequest(account: Account, writeRequest: WriteRequest): Promise<void> {
   const request: QueuedRequest = {
-    ...fields,
+    ...writeRequest,
     id: createUuid(),
-    body: body === undefined ? null : JSON.stringify(body),
     createdAt: account.platform.clock.now(),
     outcome: { status: 'pending' },
   };

@@ -1,4 +1,5 @@
 import type { SwapOffer, SwapOfferCreate, SwapSide } from '../api/generated/types.gen';
+import { buildOfferActionRequest, buildOfferRequest, type OfferAction } from '../api/write-requests';
 import type { IsoDate } from '../domain/dates';
 import { resolveDay } from '../domain/resolve-days';
 import { type DayOverride, normalizeRotation } from '../domain/rotation';
@@ -14,8 +15,7 @@ import { selectCalendarInputs } from './selectors';
 export type NewOffer = Omit<SwapOfferCreate, keyof SwapSide>;
 
 export async function sendOffer(account: Account, offer: NewOffer): Promise<void> {
-  const body: SwapOfferCreate = { ...offer, ...getOwnSide(account, offer.date) };
-  await enqueueRequest(account, { kind: 'offer-swap', subjectId: offer.id, method: 'POST', path: '/swaps', body });
+  await enqueueRequest(account, buildOfferRequest({ ...offer, ...getOwnSide(account, offer.date) }));
 }
 
 /** Changes no day: the override is written when the server reports the swap as accepted. */
@@ -46,12 +46,11 @@ export function resolveSwapConflict(account: Account, conflict: DayOverride, cho
 async function enqueueOfferAction(
   account: Account,
   offerId: string,
-  action: 'accept' | 'decline' | 'cancel',
-  body?: SwapSide,
+  action: OfferAction,
+  side: SwapSide | null = null,
 ): Promise<void> {
   await dismissFailedRequests(account, offerId);
-  const path = `/swaps/${offerId}/${action}`;
-  await enqueueRequest(account, { kind: `${action}-swap`, subjectId: offerId, method: 'POST', path, body });
+  await enqueueRequest(account, buildOfferActionRequest(offerId, action, side));
 }
 
 function getOwnSide(account: Account, date: IsoDate): SwapSide {

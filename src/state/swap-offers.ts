@@ -4,6 +4,7 @@ import { zSwapOfferCreate } from '../api/generated/zod.gen';
 import type { ResourceQuery } from '../api/query-client';
 import { createSwapOffersQuery, SWAP_OFFERS_QUERY_KEY } from '../api/swaps';
 import { addDays, type IsoDate } from '../domain/dates';
+import { SWAP_REQUEST_KINDS } from '../domain/request-kind';
 import { REST_ROTATION, type Rotation } from '../domain/rotation';
 import type { QueuedRequest } from '../storage/tables/queued-requests';
 import type { Account } from './account';
@@ -11,7 +12,6 @@ import { listRequests } from './request-queue';
 import { getToday } from './selectors';
 
 const HISTORY_DAYS = 30;
-const SWAP_REQUEST_KINDS = ['offer-swap', 'accept-swap', 'decline-swap', 'cancel-swap'] as const;
 
 export type SwapScope = SwapOffer['scope'];
 export type SwapRequest = QueuedRequest & { kind: (typeof SWAP_REQUEST_KINDS)[number] };

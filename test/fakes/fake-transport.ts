@@ -3,7 +3,10 @@ import type { Transport } from '../../dev/adapters/network';
 import { createUploadForm } from '../../dev/adapters/upload-form';
 import type { FakeServer } from '../../dev/fake-server/create-fake-server';
 
-export function createFakeTransport(server: FakeServer, disk: Disk): Transport {
+export function createFakeTransport(
+  server: Pick<FakeServer, 'fetch' | 'openSocket'>,
+  disk: Pick<Disk, 'readBytes' | 'writeBytes'>,
+): Transport {
   return {
     apiUrl: 'https://api.example.com',
     fetch: (url, init) => server.fetch(url, init),

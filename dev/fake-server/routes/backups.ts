@@ -1,5 +1,6 @@
 import type * as Api from '../../../src/api/generated/types.gen';
 import { zBackupMetadata } from '../../../src/api/generated/zod.gen';
+import { computeSha256 } from '../../adapters/sha256';
 import type { ServerContext } from '../context';
 import { defineRoute, HttpError, requireFound, type Route, type RouteRequest } from '../route';
 
@@ -36,9 +37,13 @@ export function createBackupsResource({ clock }: ServerContext): BackupsResource
     const userId = authenticate().user.id;
     const metadata = zBackupMetadata.parse(JSON.parse(body.get('metadata') as string));
     const bytes = new Uint8Array(await (body.get('file') as Blob).arrayBuffer());
+    if ((await computeSha256(bytes)) !== metadata.sha256) {
+      throw new HttpError(422, 'checksum_mismatch', 'The file differs from metadata.sha256');
+    }
     const ownBackups = listBackups(userId);
     const existingBackup = ownBackups.find(({ response }) => response.id === path.backup_id);
-    if (existingBackup) return existingBackup;
+    if (existingBackup?.response.metadata.sha256 === metadata.sha256) return existingBackup;
+    if (existingBackup) throw new HttpError(409, 'backup_conflict', 'A different backup has this id');
 
     const obsoleteBackups = ownBackups
       .filter(({ response }) => query.prune !== 'false' && response.metadata.installationId === metadata.installationId)

@@ -1,6 +1,6 @@
 import type * as Api from '../../../src/api/generated/types.gen';
 import { createDepot, type ServerContext } from '../context';
-import { defineRoute, type Route } from '../route';
+import { defineRoute, requireFound, type Route } from '../route';
 
 export type DepotsResource = {
   routes: Route[];
@@ -10,7 +10,7 @@ export type DepotsResource = {
   addDepot(fields: Partial<Api.DepotResponse>): Api.DepotResponse;
 };
 
-export function createDepotsResource({ defaultDepot, depots }: ServerContext): DepotsResource {
+export function createDepotsResource({ clock, defaultDepot, depots }: ServerContext): DepotsResource {
   const publicHolidays: Api.PublicHoliday[] = [];
 
   const routes = [
@@ -21,11 +21,13 @@ export function createDepotsResource({ defaultDepot, depots }: ServerContext): D
     defineRoute<Api.ListPublicHolidaysData, Api.PublicHolidaysResponse>(
       'GET',
       '/depots/{depot_id}/public-holidays',
-      ({ authenticate, query }) => {
+      ({ authenticate, path, query }) => {
         authenticate();
+        requireFound(depots.find(({ id }) => id === path.depot_id));
+        const year = new Date(clock.now()).getUTCFullYear();
         return {
-          fromYear: Number(query.fromYear ?? 2016),
-          toYear: Number(query.toYear ?? 2036),
+          fromYear: Number(query.fromYear ?? year - 10),
+          toYear: Number(query.toYear ?? year + 10),
           holidays: publicHolidays,
         };
       },

@@ -1,9 +1,13 @@
 import type * as Api from '../../../src/api/generated/types.gen';
-import { addDays } from '../../../src/domain/dates';
+import { addDays, getDaysBetween } from '../../../src/domain/dates';
 import { getDateAt } from '../../../src/domain/time-zone';
-import type { ServerContext } from '../context';
+import { listColleagues, type ServerContext } from '../context';
 import { defineRoute, HttpError, type Route } from '../route';
 import { cancelOffersOfUnavailableDays } from './swap-lifecycle';
+import { toColleague } from './swap-records';
+
+/** A candidate's days on each side of the offered date, for the rest check. */
+const ADJACENT_DAYS = 7;
 
 export type FakeSharing = {
   isSwapFinderEnabled: boolean;
@@ -52,7 +56,19 @@ export function createSharingResource(context: ServerContext): SharingResource {
     return getStatus(user);
   }
 
+  function toCandidate(colleague: Api.UserResponse, date: string): Api.SwapCandidate | null {
+    const { isSwapFinderEnabled, days, uploadedAt } = getSharing(colleague.id);
+    if (!isSwapFinderEnabled || uploadedAt === null || !days.some((day) => day.date === date)) return null;
+    const adjacentDays = days.filter((day) => Math.abs(getDaysBetween(date, day.date)) <= ADJACENT_DAYS);
+    return { colleague: toColleague(colleague), days: adjacentDays, uploadedAt };
+  }
+
   const routes = [
+    defineRoute<Api.ListSwapCandidatesData, Api.SwapCandidate[]>('GET', '/swap-candidates', (request) =>
+      listColleagues(context, request.authenticate().user).flatMap(
+        (colleague) => toCandidate(colleague, request.query.date ?? '') ?? [],
+      ),
+    ),
     defineRoute<Api.GetSharingStatusData, Api.SharingStatus>('GET', '/sharing', ({ authenticate }) =>
       getStatus(authenticate().user),
     ),

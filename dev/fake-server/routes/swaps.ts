@@ -10,8 +10,6 @@ export type SwapsResource = {
   routes: Route[];
   /** Oldest first. */
   offers: FakeOffer[];
-  /** The answer of `GET /swap-candidates` for any date. */
-  candidates: Api.SwapCandidate[];
   /** By default a swap offered to the whole depot. These three skip the checks of the routes. */
   addOffer(fields: OfferFields): FakeOffer;
   acceptOffer(offer: FakeOffer, recipient: Api.UserResponse, rotation: Api.Rotation): void;
@@ -19,26 +17,20 @@ export type SwapsResource = {
 };
 
 export function createSwapsResource(context: ServerContext): SwapsResource {
-  const candidates: Api.SwapCandidate[] = [];
   return {
-    routes: [...createReadRoutes(context, candidates), ...createWriteRoutes(context)],
+    routes: [...createReadRoutes(context), ...createWriteRoutes(context)],
     offers: context.offers,
-    candidates,
     addOffer: (fields) => addOffer(context, fields),
     acceptOffer: (offer, recipient, rotation) => acceptOffer(context, offer, recipient, rotation),
     closeOffer: (offer, status) => closeOffer(context, offer, status),
   };
 }
 
-function createReadRoutes(context: ServerContext, candidates: Api.SwapCandidate[]): Route[] {
+function createReadRoutes(context: ServerContext): Route[] {
   return [
     defineRoute<Api.ListColleaguesData, Api.ColleagueList>('GET', '/colleagues', ({ authenticate }) => {
       const { user } = authenticate();
       return { ownInitials: user.initials, colleagues: listColleagues(context, user).map(toColleague) };
-    }),
-    defineRoute<Api.ListSwapCandidatesData, Api.SwapCandidate[]>('GET', '/swap-candidates', ({ authenticate }) => {
-      authenticate();
-      return candidates;
     }),
     defineRoute<Api.ListSwapOffersData, Api.SwapOfferPage>('GET', '/swaps', ({ authenticate, query }) => {
       const { user } = authenticate();

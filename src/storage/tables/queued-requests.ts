@@ -1,9 +1,8 @@
 import { z } from 'zod';
 
+import { REQUEST_KINDS, type RequestKind } from '../../domain/request-kind';
 import type { SqliteConnection, SqlStatement } from '../../platform/sqlite';
 import { createJsonColumn, selectRows, type Table } from '../table';
-
-const requestKindSchema = z.enum(['offer-swap', 'accept-swap', 'decline-swap', 'cancel-swap', 'save-holidays']);
 
 const outcomeSchema = z.discriminatedUnion('status', [
   z.object({ status: z.literal('pending') }),
@@ -16,8 +15,6 @@ const outcomeSchema = z.discriminatedUnion('status', [
     detail: z.string(),
   }),
 ]);
-
-export type RequestKind = z.infer<typeof requestKindSchema>;
 
 /** A `sent` request stays until its feature has fetched the result, and a `failed` one until the user has seen it. */
 export type RequestOutcome = z.infer<typeof outcomeSchema>;
@@ -41,7 +38,7 @@ export const queuedRequestTable: Table<QueuedRequest> = {
   name: 'queued_requests',
   schema: z.object({
     id: z.string(),
-    kind: requestKindSchema,
+    kind: z.enum(REQUEST_KINDS),
     subjectId: z.string(),
     method: z.enum(['POST', 'PUT']),
     path: z.string(),

@@ -40,6 +40,11 @@ export const DAY = 24 * HOUR;
 export const CYCLE_START_DATE = '2026-03-02';
 const DAILY_MINUTES = 420;
 
+const SUMMER_TIMES = Array.from({ length: 15 }, (_, index) => ({
+  startAt: getClockChangeInstant(2026 + index, 3),
+  endAt: getClockChangeInstant(2026 + index, 10),
+}));
+
 export function shiftDate(date: string, dayCount: number) {
   return new Date(Date.parse(date) + dayCount * DAY).toISOString().slice(0, 10);
 }
@@ -149,7 +154,7 @@ function hasConfirmedHoliday({ holidays }: PersonalModel, date: string) {
 function countNightMinutes(startAt: number, endAt: number) {
   let minutes = 0;
   for (let instant = startAt; instant < endAt; instant += 10 * MINUTE) {
-    const hour = Math.floor((instant + getUtcOffset(instant)) / HOUR) % 24;
+    const hour = ((instant + getUtcOffset(instant)) % DAY) / HOUR;
     if (hour >= 22 || hour < 6) minutes += 10;
   }
   return minutes;
@@ -161,12 +166,12 @@ function getInstant(date: string, time: string) {
   return winterInstant - getUtcOffset(winterInstant - HOUR);
 }
 
-/** Summer time lasts from 01:00 UTC on the last Sunday of March to the same time in October. */
 function getUtcOffset(instant: number) {
-  const year = new Date(instant).getUTCFullYear();
-  const [startAt, endAt] = [2, 9].map((monthIndex) => {
-    const lastDay = new Date(Date.UTC(year, monthIndex, 31, 1));
-    return lastDay.getTime() - lastDay.getUTCDay() * DAY;
-  });
-  return startAt! <= instant && instant < endAt! ? HOUR : 0;
+  return SUMMER_TIMES.some(({ startAt, endAt }) => startAt <= instant && instant < endAt) ? HOUR : 0;
+}
+
+/** 01:00 UTC on the last Sunday of a month that has 31 days. */
+function getClockChangeInstant(year: number, month: number) {
+  const lastDay = new Date(Date.UTC(year, month - 1, 31, 1));
+  return lastDay.getTime() - lastDay.getUTCDay() * DAY;
 }

@@ -171,10 +171,9 @@ describe('Offer a day', () => {
   test('choosing a colleague in the finder shows what the user would get', async () => {
     await openOfferForm({
       async arrange(testAccount) {
-        const { id, initials } = addColleague(testAccount);
+        const sharing = testAccount.platform.server.sharing.getSharing(addColleague(testAccount).id);
         const days = [{ date: SWAP_DATE, rotation: { ...COLLEAGUE_ROTATION, description: '' as const } }];
-        const uploadedAt = '2026-03-04T09:00:00Z';
-        testAccount.platform.server.swaps.candidates.push({ colleague: { id, initials }, days, uploadedAt });
+        Object.assign(sharing, { isSwapFinderEnabled: true, days, uploadedAt: '2026-03-04T09:00:00Z' });
       },
     });
 
