@@ -2,7 +2,7 @@ import type { FileUploadRequest } from '../../src/platform/network';
 import type { Disk } from './disk';
 
 export function createUploadForm(
-  disk: Pick<Disk, 'readBytes'>,
+  disk: Pick<Disk, 'getContent'>,
   { fields, fileFieldName, path }: FileUploadRequest,
 ): FormData {
   const form = new FormData();

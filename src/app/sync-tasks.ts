@@ -1,20 +1,20 @@
+import { renewToken } from '../services/account/token-renewal';
+import { synchronizeAlarms } from '../services/alarms/alarm-sync';
 import { markBackupDue } from '../services/backups/backup-due';
 import { backUpIfDue } from '../services/backups/run-backup';
-import { refreshSchedules } from '../services/schedules/schedule-refresh';
-import { refreshPublicHolidays } from '../state/public-holidays';
-import { synchronizeAlarms } from '../services/alarms/alarm-sync';
 import { updateCalendarExport } from '../services/calendar-export/calendar-export';
-import { applyDeferredSwaps } from '../services/swaps/accepted-swaps';
 import { synchronizeHolidays } from '../services/holiday-sync';
-import { cancelOffersOfChangedDays } from '../services/swaps/offer-cancellation';
 import { refreshReferenceTables, refreshTimetable } from '../services/reference-sync';
 import { sendQueuedRequests } from '../services/request-sender';
+import { refreshSchedules } from '../services/schedules/schedule-refresh';
 import { synchronizeSharing, uploadSharedDays } from '../services/shared-days';
+import { applyDeferredSwaps } from '../services/swaps/accepted-swaps';
+import { cancelOffersOfChangedDays } from '../services/swaps/offer-cancellation';
 import { synchronizeSwaps } from '../services/swaps/swap-sync';
-import { renewToken } from '../services/account/token-renewal';
 import { synchronizeWidgets } from '../services/widgets/widget-sync';
 import type { Account } from '../state/account';
 import { removeOrphanedPhotoFiles } from '../state/photo-actions';
+import { refreshPublicHolidays } from '../state/public-holidays';
 import type { AppRuntime } from '../state/runtime';
 
 /** A task is idempotent, does nothing costly when nothing is due, and keeps its own runs from overlapping. */

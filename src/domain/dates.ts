@@ -127,10 +127,6 @@ export function findEffective<Item extends { validFrom: IsoDate }>(items: readon
   return items.reduce<Item | null>((effective, item) => (item.validFrom <= date ? item : effective), null);
 }
 
-export function isClockTime(text: string): boolean {
-  return /^([01]\d|2[0-3]):[0-5]\d$/.test(text);
-}
-
 /** "06:20" gives 380. */
 export const toMinuteOfDay = memoize(
   (time: ClockTime): number => Number(time.slice(0, 2)) * MINUTES_PER_HOUR + Number(time.slice(3, 5)),

@@ -1,4 +1,4 @@
-import type { DateRange, IsoDate } from './dates';
+import type { DateRange } from './dates';
 
 export type Holiday = DateRange & {
   id: string;
@@ -7,5 +7,3 @@ export type Holiday = DateRange & {
   /** A UUID that the client generates for each edit. */
   revision: string;
 };
-
-export type PublicHoliday = { date: IsoDate; name: string };

@@ -18,16 +18,6 @@ export type AssignmentVersions = {
 
 const cycleCache = new WeakMap<ScheduleVersion, Rotation[]>();
 
-/** The rotation week that contains `date`, counted from 0. */
-export function getWeekIndex(
-  version: Pick<ScheduleVersion, 'weekCount' | 'weekStartsOn'>,
-  anchor: Anchor,
-  date: IsoDate,
-): number {
-  const dayOffset = getDaysBetween(getWeekStart(anchor.anchorDate, version.weekStartsOn), date);
-  return modulo(anchor.anchorWeekIndex + Math.floor(dayOffset / DAYS_PER_WEEK), version.weekCount);
-}
-
 /** One rotation for each day of the cycle, from the first day of week 1. A day without a template is a rest day. */
 export function getCycle(version: ScheduleVersion): readonly Rotation[] {
   let cycle = cycleCache.get(version);

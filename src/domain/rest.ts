@@ -22,7 +22,7 @@ export type DayRest = {
   conflicts: RestPeriod[];
 };
 
-export function getMinimumRestMinutes(restType: RestType, limits: RestLimits): number {
+function getMinimumRestMinutes(restType: RestType, limits: RestLimits): number {
   return restType === 'away' ? limits.minAwayRestMinutes : limits.minHeadquartersRestMinutes;
 }
 

@@ -13,7 +13,7 @@ export type WorkDay = Shift | (DatedRotation & { kind: 'spare' });
 
 const NEXT_SHIFT_SEARCH_DAYS = 90;
 
-export function listWorkDays(days: readonly Pick<ResolvedDay, 'date' | 'actual'>[]): WorkDay[] {
+function listWorkDays(days: readonly Pick<ResolvedDay, 'date' | 'actual'>[]): WorkDay[] {
   return days.flatMap(({ date, actual }) =>
     actual.kind === 'shift' || actual.kind === 'spare' ? [{ ...actual, date }] : [],
   );

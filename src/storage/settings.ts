@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { MAX_LEAD_MINUTES } from '../domain/alarms';
 import { DEFAULT_WORKING_TIME_LIMITS } from '../domain/working-time-limits';
 import type { KeyValueStore } from '../platform/key-value-store';
 import { getSettingsKey } from './account-locations';
@@ -20,7 +21,7 @@ export const settingsSchema = z.object({
   language: z.enum(['en', 'pt', 'system']).default('system'),
   textScale: z.number().min(0.8).max(1.6).default(1),
   calendarView: z.enum(['month', 'agenda']).default('month'),
-  defaultLeadMinutes: z.number().min(0).max(240).default(60),
+  defaultLeadMinutes: z.number().min(0).max(MAX_LEAD_MINUTES).default(60),
   /** "HH:mm", or null when the evening reminder is off. */
   eveningReminderTime: z.string().nullable().default(null),
   workingTimeLimits: workingTimeLimitsSchema.default(DEFAULT_WORKING_TIME_LIMITS),

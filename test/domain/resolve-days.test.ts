@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { addDays, getWeekday, getYearRange } from '../../src/domain/dates';
-import { getWeekIndex } from '../../src/domain/planned-days';
+import { addDays, getDaysBetween, getWeekday, getWeekStart, getYearRange } from '../../src/domain/dates';
+import { modulo } from '../../src/domain/numbers';
 import { resolveDay, resolveDays } from '../../src/domain/resolve-days';
 import { REST_ROTATION } from '../../src/domain/rotation';
 import {
@@ -76,10 +76,10 @@ describe('rotation week', () => {
           assignments: [assignment],
           scheduleVersions: [createScheduleVersion({ ...cycle, templates })],
         });
+        const weeksFromAnchor = Math.floor(getDaysBetween(getWeekStart(anchorDate, cycle.weekStartsOn), date) / 7);
+        const weekIndex = modulo(assignment.anchorWeekIndex + weeksFromAnchor, cycle.weekCount);
 
-        expect(resolveDay(inputs, date).planned?.rotation.code).toBe(
-          `${getWeekIndex(cycle, assignment, date)}/${getWeekday(date)}`,
-        );
+        expect(resolveDay(inputs, date).planned?.rotation.code).toBe(`${weekIndex}/${getWeekday(date)}`);
       }),
       PROPERTY_OPTIONS,
     );

@@ -5,7 +5,7 @@ import type { FakeServer } from '../../dev/fake-server/create-fake-server';
 
 export function createFakeTransport(
   server: Pick<FakeServer, 'fetch' | 'openSocket'>,
-  disk: Pick<Disk, 'readBytes' | 'writeBytes'>,
+  disk: Pick<Disk, 'getContent' | 'writeBytes'>,
 ): Transport {
   return {
     apiUrl: 'https://api.example.com',

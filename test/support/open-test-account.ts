@@ -1,3 +1,6 @@
+import type { UserResponse } from '../../src/api/generated/types.gen';
+import type { DayOverride } from '../../src/domain/rotation';
+import type { ScheduleVersion } from '../../src/domain/schedule';
 import { initializeI18n } from '../../src/shared/i18n/i18n';
 import type { Account } from '../../src/state/account';
 import { commitPersonalChange } from '../../src/state/commit';
@@ -5,9 +8,6 @@ import { type AppRuntime, createRuntime } from '../../src/state/runtime';
 import { restoreSession, startSession } from '../../src/state/session-actions';
 import { updateSettings } from '../../src/state/settings-actions';
 import type { Settings } from '../../src/storage/settings';
-import type { UserResponse } from '../../src/api/generated/types.gen';
-import type { DayOverride } from '../../src/domain/rotation';
-import type { ScheduleVersion } from '../../src/domain/schedule';
 import { buildPutStatement } from '../../src/storage/table';
 import { assignmentTable, overrideTable, scheduleVersionTable } from '../../src/storage/tables/schedules';
 import { createAssignment, createScheduleVersion } from '../factories/calendar';
@@ -25,14 +25,14 @@ export type TestAccountOptions = FakePlatformOptions & {
 
 export type TestAccount = { platform: FakePlatform; runtime: AppRuntime; account: Account };
 
-const runtimes: AppRuntime[] = [];
+const runtimes = new Set<AppRuntime>();
 
 afterEach(async () => {
-  await Promise.all(runtimes.splice(0).map((runtime) => runtime.sessionStore.getState().account?.close()));
+  await Promise.all([...runtimes].map(stopRuntime));
 });
 
 export function closeAfterTest(runtime: AppRuntime) {
-  runtimes.push(runtime);
+  runtimes.add(runtime);
   return runtime;
 }
 
@@ -69,7 +69,7 @@ export async function restartTestAccount({ platform, runtime }: TestAccount): Pr
 }
 
 export async function stopRuntime(runtime: AppRuntime) {
-  runtimes.splice(runtimes.indexOf(runtime), 1);
+  runtimes.delete(runtime);
   await runtime.sessionStore.getState().account?.close();
 }
 

@@ -8,7 +8,7 @@ import type { TestAccount } from './open-test-account';
 
 /** A Tuesday, on which the default schedule has PLANNED_ROTATION. Monday and Wednesday are 07:00–15:00 too. */
 export const SWAP_DATE = '2026-03-10';
-export const PLANNED_ROTATION = createRotation({ code: '402' });
+const PLANNED_ROTATION = createRotation({ code: '402' });
 export const COLLEAGUE_ROTATION = parseRotation('09:00-17:00', { code: '155' });
 /** Leaves 9 h 30 before the next day's shift. */
 export const LATE_ROTATION = parseRotation('14:10-21:30', { code: '216' });

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { refuseSocket } from '../../../dev/adapters/network';
-import type { Bytes } from '../../../dev/adapters/disk';
+import type { FileContent } from '../../../dev/adapters/disk';
 import { createFakeServer } from '../../../dev/fake-server/create-fake-server';
 import type { Network } from '../../../src/platform/network';
 import { createScheduleVersion } from '../../../test/factories/calendar';
@@ -16,7 +16,7 @@ export type DepotChoice = 'own' | 'other';
 export type Backend = {
   network: Network;
   /** The phone's files by path, for uploads and downloads. */
-  files: Map<string, Bytes>;
+  files: Map<string, FileContent>;
   issueCode(depot: DepotChoice): Promise<string>;
 };
 
@@ -40,10 +40,10 @@ async function createRealBackend(): Promise<Backend> {
 }
 
 function createPhone(sendRequest: (url: string, init?: RequestInit) => Promise<Response>) {
-  const files = new Map<string, Bytes>();
+  const files = new Map<string, FileContent>();
   const transport = createFakeTransport(
     { fetch: sendRequest, openSocket: refuseSocket },
-    { readBytes: (path) => files.get(path)!, writeBytes: async (path, bytes) => void files.set(path, bytes) },
+    { getContent: (path) => files.get(path)!, writeBytes: async (path, content) => void files.set(path, content) },
   );
   return { files, network: { ...transport, apiUrl: API_URL, status: { subscribe: () => () => {} } } };
 }

@@ -9,7 +9,7 @@ import { formatDate } from '../../shared/i18n/format-date';
 import { formatPlaces, formatShiftTimes } from '../../shared/rotation/day-texts';
 import type { ImmediateNotification } from '../notifications/show-notification';
 
-export const SNOOZE_MINUTES = 5;
+const SNOOZE_MINUTES = 5;
 /** Long enough to lock the phone, which is how a real alarm finds it. */
 export const TEST_ALARM_DELAY_SECONDS = 10;
 

@@ -12,7 +12,7 @@ import { getDayColors } from '../../shared/rotation/day-colors';
 import { describeDay, getDayCode, hasOwnSpareCode } from '../../shared/rotation/day-texts';
 import { type Colors, darkColors, lightColors } from '../../shared/theme/colors';
 
-export const WIDGET_HORIZON_DAYS = 60;
+const WIDGET_HORIZON_DAYS = 60;
 
 type DayContent = Omit<WidgetContent, 'heading'>;
 type ServiceTexts = Pick<WidgetContent, 'code' | 'headline' | 'place' | 'footer'>;

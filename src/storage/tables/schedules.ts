@@ -4,7 +4,7 @@ import type { DayOverride } from '../../domain/rotation';
 import type { ScheduleAssignment, ScheduleVersion } from '../../domain/schedule';
 import { createJsonColumn, type Table } from '../table';
 
-export const rotationSchema = z.object({
+const rotationSchema = z.object({
   code: z.string(),
   startTime: z.string().nullable(),
   startPlace: z.string(),
