@@ -9,6 +9,7 @@ from collections.abc import Callable
 from datetime import timedelta
 
 from celery import Celery, signals
+from celery.beat import PersistentScheduler, ScheduleEntry
 from sqlalchemy import inspect, text
 from sqlalchemy.orm import Session
 
@@ -22,6 +23,16 @@ from turnout.logs import configure_logging
 from turnout.mail.delivery import send_pending_emails
 from turnout.sharing.service import purge_shared_days
 from turnout.swaps.lifecycle import expire_offers, purge_offers
+
+
+class ReconnectingScheduler(PersistentScheduler):
+    """Opens a connection for each message. Celery keeps one, and never replaces it after a failed reconnection."""
+
+    def apply_async(
+        self, entry: ScheduleEntry, producer: object = None, advance: bool = True, **kwargs: object
+    ) -> object:
+        with self.app.connection_for_write() as connection:
+            return super().apply_async(entry, self.app.amqp.Producer(connection), advance, **kwargs)
 
 
 def purge_consumed_messages(session: Session) -> None:
@@ -63,7 +74,9 @@ def register_periodic_task(celery: Celery, function: Callable[[Session], object]
 
 def create_worker() -> Celery:
     celery = Celery("turnout", broker=get_broker_url())
-    celery.conf.update(task_ignore_result=True, broker_connection_max_retries=None)
+    celery.conf.update(
+        task_ignore_result=True, broker_connection_max_retries=None, beat_scheduler=ReconnectingScheduler
+    )
     for function, interval in PERIODIC_TASKS.items():
         register_periodic_task(celery, function, interval)
     return celery

@@ -4,7 +4,13 @@ from threading import Event
 
 import pytest
 
-from tests.faults.postgresql import query_scalar, terminate_connections, wait_until
+from tests.faults.postgresql import (
+    block_writes,
+    query_scalar,
+    terminate_connections,
+    wait_for_blocked_write,
+    wait_until,
+)
 from tests.mail.smtp import RecordingHandler, run_smtp_server
 from tests.processes import run_worker
 from turnout.database import open_session
@@ -59,12 +65,14 @@ def test_message_of_a_killed_worker_is_delivered_once_after_a_restart(mailbox, t
     assert mailbox.list_recipients() == ["rita@example.com"]
 
 
-def test_worker_continues_after_it_loses_its_connections(mailbox, tmp_path):
+def test_worker_continues_after_it_loses_its_connections_while_scheduling(mailbox, tmp_path):
     queue_message("before@example.com")
     with run_worker(tmp_path):
         wait_for_empty_queue()
 
-        terminate_connections()
+        with block_writes("kombu_message"):
+            wait_for_blocked_write()
+            terminate_connections()
         queue_message("after@example.com")
         wait_for_empty_queue()
 

@@ -2,7 +2,7 @@ from datetime import date
 
 import pytest
 
-from turnout.importers.values import parse_date, parse_time, parse_weekday, parse_weekdays
+from turnout.importers.values import parse_date, parse_dates, parse_time, parse_weekday, parse_weekdays
 
 
 @pytest.mark.parametrize("text", ["06:20", "6:20", "06.20", "0620", "620", "6h20", "06:20:00", "6:20 AM"])
@@ -62,3 +62,11 @@ def test_date_with_two_readings_is_refused():
 def test_invalid_date_is_refused(text):
     with pytest.raises(ValueError, match="is not a date"):
         parse_date(text)
+
+
+def test_list_of_dates_accepts_month_names():
+    assert parse_dates("25 Dec 2026, 2026-05-01 1 January 2027") == [
+        date(2026, 5, 1),
+        date(2026, 12, 25),
+        date(2027, 1, 1),
+    ]

@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from sqlalchemy import delete, select
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, selectinload
 
 from turnout.accounts.auth_sessions import revoke_all_auth_sessions
 from turnout.accounts.errors import AccountDeactivatedError, IncorrectPasswordError, InvalidCredentialsError
@@ -16,7 +16,9 @@ from turnout.websocket.publisher import revalidate_sockets
 
 def lock_user_by_email(session: Session, email: str) -> User | None:
     """Lock the row, so that a sign-in cannot outlive a concurrent password reset or deactivation."""
-    return session.scalar(select(User).where(User.email == email.lower()).with_for_update(key_share=True))
+    # A lazy load would run during serialisation, where Pydantic turns a lost connection into a ValidationError.
+    query = select(User).where(User.email == email.lower()).options(selectinload(User.depot))
+    return session.scalar(query.with_for_update(key_share=True))
 
 
 def authenticate_user(session: Session, email: str, password: str) -> User:

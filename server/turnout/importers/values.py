@@ -20,6 +20,7 @@ _COMPACT_DATE = re.compile(r"(\d{4})(\d\d)(\d\d)")
 _YEAR_FIRST_DATE = re.compile(r"(\d{4})[-/.](\d\d?)[-/.](\d\d?)(?:[ T]00:00(?::00)?)?")
 _YEAR_LAST_DATE = re.compile(r"(\d\d?)[-/.](\d\d?)[-/.](\d{4})")
 _NAMED_MONTH_DATE = re.compile(r"(\d\d?)[ -]([a-z]{3})[a-z]*[ -](\d{4})")
+_DATE_LIST_ITEM = re.compile(r"\d\d? [A-Za-z]+ \d{4}|[^\s,;]+")  # "25 Dec 2026" has spaces, which also separate dates.
 _MONTH_PREFIXES = ("jan", "feb", "mar", "apr", "may", "jun", "jul", "aug", "sep", "oct", "nov", "dec")
 _TRUE_WORDS = frozenset({"true", "t", "yes", "y", "1", "x"})
 _FALSE_WORDS = frozenset({"false", "f", "no", "n", "0"})
@@ -81,7 +82,7 @@ def parse_weekdays(text: str) -> list[int]:
     if text.casefold() in {"daily", "every day"}:
         return list(range(1, 8))
     weekdays: set[int] = set()
-    for item in _split_list(re.sub(RANGE_SEPARATOR, "-", text)):
+    for item in re.findall(r"[^\s,;]+", re.sub(RANGE_SEPARATOR, "-", text)):
         first_text, _, last_text = item.partition("-")
         first, last = parse_weekday(first_text), parse_weekday(last_text or first_text)
         weekdays.update((first - 1 + offset) % 7 + 1 for offset in range((last - first) % 7 + 1))
@@ -108,8 +109,4 @@ def parse_date(text: str) -> date:
 
 
 def parse_dates(text: str) -> list[date]:
-    return sorted({parse_date(item) for item in _split_list(text)})
-
-
-def _split_list(text: str) -> list[str]:
-    return re.findall(r"[^\s,;]+", text)
+    return sorted({parse_date(item) for item in _DATE_LIST_ITEM.findall(text)})
