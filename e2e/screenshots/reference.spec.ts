@@ -1,4 +1,4 @@
-import { getButton, openTab, pressButton, selectOption } from '../support/controls';
+import { waitForText, getButton, openTab, pressButton, selectOption } from '../support/controls';
 import type { Page } from '@playwright/test';
 
 import { captureScreen } from '../support/capture-screen';
@@ -20,11 +20,13 @@ test('timetables', async ({ page }) => {
   await pressButton(page, translate('reference:pin', { name: 'Central' }));
   await captureScreen(page, 'reference-trains');
   await page.getByRole('searchbox').fill('4412');
+  await page.getByRole('heading', { name: /^4412/ }).waitFor();
   await captureScreen(page, 'reference-train');
   await page.getByRole('searchbox').fill('44');
   await getButton(page, /^4400/).waitFor();
   await captureScreen(page, 'reference-results');
   await page.getByRole('searchbox').fill('xyz');
+  await waitForText(page, translate('reference:noMatch.message'));
   await captureScreen(page, 'reference-no-match');
   await page.getByRole('searchbox').fill('north');
   await pressButton(page, /^North Junction/);

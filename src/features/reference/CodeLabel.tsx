@@ -13,5 +13,5 @@ export function CodeLabel({ code }: { code: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  code: { minWidth: 54, maxWidth: '40%' },
+  code: { minWidth: 50, maxWidth: '40%' },
 });

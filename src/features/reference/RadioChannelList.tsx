@@ -29,7 +29,7 @@ export function RadioChannelList({ query }: { query: string }): ReactElement {
       <ListRow
         title={title}
         subtitle={joinDetails(details.filter((text) => text !== sectionTitle))}
-        trailing={<Badge label={t('radio.shortChannel', { channel: item.channel })} />}
+        value={<Badge label={t('radio.shortChannel', { channel: item.channel })} />}
         control={<PinButton entryId={id} name={title} />}
       />
     );

@@ -61,7 +61,7 @@ export function AssignmentRow({ assignment, isFirst, isCurrent, nextValidFrom }:
       <ListRow
         title={assignment.scheduleName}
         subtitle={period === null ? anchor : `${period}\n${anchor}`}
-        trailing={isCurrent && <Badge label={t('history.current')} />}
+        value={isCurrent ? <Badge label={t('history.current')} /> : undefined}
         onPress={isOnlyAssignment ? openCorrection : () => setIsMenuOpen(true)}
       />
       <OptionSheet

@@ -14,6 +14,9 @@ import { saveAssignment } from '../../state/schedule-actions';
 import { summarizeAssignment } from './assignment-summary';
 import type { ScheduleDraft } from './schedule-draft';
 
+/** The footer does not scroll, so larger text would hide the weeks on a small phone. */
+const MAX_FOOTER_FONT_SCALE = 1.2;
+
 type SetupFooterProps = {
   mode: ScheduleDraft['mode'];
   /** Null until a week is chosen. */
@@ -59,6 +62,7 @@ export function SetupFooter({ mode, assignment, versions, isDirty, isDisabled }:
         weight="medium"
         color={assignment ? 'primary' : 'secondary'}
         align="center"
+        maxFontSizeMultiplier={MAX_FOOTER_FONT_SCALE}
         role="status"
         aria-live="polite"
       >
@@ -71,7 +75,7 @@ export function SetupFooter({ mode, assignment, versions, isDirty, isDisabled }:
         onPress={submitAssignment}
       />
       {mode === 'first' && backupTarget === 'account' && (
-        <Text variant="footnote" color="secondary" align="center">
+        <Text variant="footnote" color="secondary" align="center" maxFontSizeMultiplier={MAX_FOOTER_FONT_SCALE}>
           {t('setup.backupNotice')}
         </Text>
       )}

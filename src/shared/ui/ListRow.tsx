@@ -1,22 +1,26 @@
 import { RowChevron } from './RowChevron';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { useWindowDimensions, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { spacing } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { RowContainer } from './RowContainer';
 import { Text } from './Text';
 
+/** The share of the row that a title with a subtitle keeps beside a value, at the default font scale. */
+const LABELS_WIDTH_PERCENT = 50;
+
 export type ListRowProps = Pick<ViewProps, 'role' | 'aria-label' | 'aria-checked' | 'style' | 'testID'> & {
   title: string;
   subtitle?: string;
-  value?: string;
+  /** It moves under the labels when it does not fit beside them. */
+  value?: string | ReactElement;
   /** "strong" is for amounts. */
   valueVariant?: 'default' | 'strong';
   variant?: 'default' | 'strong' | 'accent' | 'danger';
   icon?: IconName;
   leading?: ReactNode;
-  /** Static content after the value, such as a badge. */
+  /** Small static content that stays at the end of the row, such as a check mark. */
   trailing?: ReactNode;
   /** A separate control, such as a Switch. It stays outside the row's own press target. */
   control?: ReactNode;
@@ -52,13 +56,13 @@ function ListRowBody({
 }: Omit<ListRowProps, 'control'>): ReactElement {
   const titleColor = variant === 'accent' || variant === 'danger' ? variant : 'primary';
   const isChevronVisible = hasChevron ?? (containerProps.onPress !== undefined && titleColor === 'primary');
-  const isValueStrong = valueVariant === 'strong';
+  const { fontScale } = useWindowDimensions();
   return (
     <RowContainer {...containerProps}>
       {icon && <Icon name={icon} size={22} color={variant === 'danger' ? 'danger' : 'accent'} />}
       {leading}
       <View style={styles.content}>
-        <View style={[styles.labels, subtitle ? styles.wrappingLabels : null]}>
+        <View style={[styles.labels, subtitle ? { flexBasis: `${LABELS_WIDTH_PERCENT * fontScale}%` } : null]}>
           <Text
             color={titleColor}
             weight={variant === 'strong' ? 'semibold' : 'regular'}
@@ -72,16 +76,7 @@ function ListRowBody({
             </Text>
           ) : null}
         </View>
-        {value ? (
-          <Text
-            isTabular
-            color={isValueStrong ? 'primary' : 'secondary'}
-            weight={isValueStrong ? 'semibold' : 'regular'}
-            style={styles.value}
-          >
-            {value}
-          </Text>
-        ) : null}
+        {typeof value === 'string' ? <RowValue text={value} isStrong={valueVariant === 'strong'} /> : value}
       </View>
       {trailing}
       {isChevronVisible && <RowChevron />}
@@ -89,8 +84,20 @@ function ListRowBody({
   );
 }
 
+function RowValue({ text, isStrong }: { text: string; isStrong: boolean }): ReactElement | null {
+  return text === '' ? null : (
+    <Text
+      isTabular
+      color={isStrong ? 'primary' : 'secondary'}
+      weight={isStrong ? 'semibold' : 'regular'}
+      style={styles.value}
+    >
+      {text}
+    </Text>
+  );
+}
+
 const styles = StyleSheet.create({
-  // A value that does not fit beside the labels moves under them.
   content: {
     flex: 1,
     flexDirection: 'row',
@@ -100,8 +107,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
   },
   labels: { flexGrow: 1, flexShrink: 1 },
-  wrappingLabels: { flexBasis: '50%' },
   value: { flexShrink: 1 },
   controlRow: { gap: 0, paddingLeft: 0, paddingVertical: 0 },
-  bodyBesideControl: { flex: 1, paddingRight: spacing.md },
+  bodyBesideControl: { flex: 1, paddingRight: spacing.sm },
 });

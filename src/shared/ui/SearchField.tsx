@@ -29,6 +29,7 @@ export function SearchField({ label, style, ...inputProps }: SearchFieldProps): 
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
+        maxFontSizeMultiplier={1.3}
         {...inputProps}
       />
       {inputProps.value !== '' && (

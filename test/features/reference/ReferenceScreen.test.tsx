@@ -53,6 +53,23 @@ test('an expired timetable names its last date', async () => {
   expect(await screen.findByText(/has expired.*31 Dec 2026/)).toBeOnTheScreen();
 });
 
+test('a radio channel under the heading of its line does not repeat the line', async () => {
+  await openReference();
+
+  await userEvent.press(screen.getByRole('radio', { name: 'Radio' }));
+
+  expect(await screen.findAllByText('Harbour Line')).toEqual([screen.getByRole('heading', { name: 'Harbour Line' })]);
+});
+
+test('a radio channel among search results names its line', async () => {
+  await openReference();
+  await userEvent.press(screen.getByRole('radio', { name: 'Radio' }));
+
+  typeQuery('central');
+
+  expect(await screen.findByText('Harbour Line')).not.toHaveProp('role', 'heading');
+});
+
 test('a contact is called without the bracketed trunk prefix', async () => {
   const { platform } = await openReference();
   await userEvent.press(screen.getByRole('radio', { name: 'Contacts' }));

@@ -1,3 +1,5 @@
+import i18next from 'i18next';
+
 import {
   formatDate,
   formatDateRange,
@@ -54,4 +56,12 @@ test.each([
   ['2025-12-31T10:00Z', '31 Dec 2025 at 10:00'],
 ])('on 2 July in Lisbon, the timestamp %s is "%s"', (instant, expected) => {
   expect(formatTimestamp(Date.parse(instant), Date.parse('2026-07-02T09:00Z'), 'Europe/Lisbon')).toBe(expected);
+});
+
+test('a weekday inside a Portuguese sentence is in lower case', () => {
+  initializeI18n('pt');
+
+  const text = i18next.t('day:rest.since', { date: formatDate('2026-03-03'), time: '17:40' });
+
+  expect(text).toBe('Desde ter, 3 mar, 17:40');
 });

@@ -71,7 +71,7 @@ export function EstimateRows({ accounting, onPress }: EstimateRowsProps): ReactE
       <ListRow
         variant="strong"
         title={t('accounting.net')}
-        trailing={
+        value={
           <Text color="accent" weight="bold" isTabular>
             {formatMoney(accounting.netAmount, currency)}
           </Text>

@@ -45,7 +45,7 @@ export function PayRulesScreen({ navigation }: RootScreenProps<'PayRules'>): Rea
           <ListRow
             variant="strong"
             title={t('rules.from', { date: formatRulesDate(rules.validFrom) })}
-            trailing={<StatusBadge status={getStatus(rules)} />}
+            value={<StatusBadge status={getStatus(rules)} />}
             control={
               <IconButton
                 icon="edit"
@@ -63,7 +63,7 @@ export function PayRulesScreen({ navigation }: RootScreenProps<'PayRules'>): Rea
           variant="strong"
           title={t('rules.defaults')}
           subtitle={firstRules && t('rules.before', { date: formatRulesDate(firstRules.validFrom) })}
-          trailing={<StatusBadge status={getStatus(DEFAULT_PAY_RULES)} />}
+          value={<StatusBadge status={getStatus(DEFAULT_PAY_RULES)} />}
         />
         <RuleRows rules={DEFAULT_PAY_RULES} />
       </RowGroup>

@@ -1,7 +1,7 @@
 import type { FormikProps } from 'formik';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions, StyleSheet, View } from 'react-native';
 
 import type { MonthAccounting } from '../../../domain/accounting';
 import type { PayslipLine } from '../../../domain/payslip';
@@ -20,6 +20,9 @@ import { useOutlineStyle } from '../use-outline-style';
 import type { PayslipFormValues } from './payslip-form';
 import { describeDifference } from './payslip-texts';
 
+/** Points at the default font scale. The result moves under the field when both do not fit. */
+const MIN_WIDTHS = { field: 100, result: 125 };
+
 type ExpectedRowProps = { line: PayslipLine; accounting: MonthAccounting };
 
 type PayslipLineCardProps = ExpectedRowProps & { form: FormikProps<PayslipFormValues> };
@@ -28,6 +31,7 @@ export function PayslipLineCard({ line, accounting, form }: PayslipLineCardProps
   const { t } = useTranslation('pay');
   const currency = useCurrency();
   const outlineStyle = useOutlineStyle();
+  const { fontScale } = useWindowDimensions();
   const field = bindTextField(form, line.id);
 
   function getTitle(): string {
@@ -44,9 +48,9 @@ export function PayslipLineCard({ line, accounting, form }: PayslipLineCardProps
           value={form.values[line.id] ?? ''}
           label={t('payslip.paid')}
           aria-label={t('payslip.paidFor', { line: getTitle() })}
-          style={styles.field}
+          style={[styles.field, { flexBasis: MIN_WIDTHS.field * fontScale }]}
         />
-        <View style={styles.result}>
+        <View style={[styles.result, { flexBasis: MIN_WIDTHS.result * fontScale }]}>
           {line.difference === null ? (
             <Button
               variant="text"
@@ -85,7 +89,7 @@ function ExpectedRow({ line, accounting }: ExpectedRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  paidRow: { paddingVertical: spacing.md },
-  field: { flex: 1 },
-  result: { flex: 1.25, alignItems: 'flex-end' },
+  paidRow: { flexWrap: 'wrap', paddingVertical: spacing.md },
+  field: { flexGrow: 1, flexShrink: 1 },
+  result: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-end' },
 });

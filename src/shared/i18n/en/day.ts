@@ -51,5 +51,5 @@ export const day = {
       'equal-times': 'The end must come after the start',
     },
   },
-  picker: { title: 'Rotations', search: 'Code, time or place', empty: 'No rotation matches.' },
+  picker: { title: 'Rotations', search: 'Search code, time or place', empty: 'No rotation matches.' },
 };

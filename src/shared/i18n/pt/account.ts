@@ -46,7 +46,7 @@ export const account: typeof english = {
     serverTitle: 'Eliminado do servidor',
     serverMessage: 'A conta, as cópias de segurança, as férias, as propostas de troca e as rotações partilhadas.',
     phoneTitle: 'Eliminado deste telemóvel',
-    phoneMessage: 'As alterações, notas, fotografias, lançamentos, alarmes e cópias de segurança.',
+    phoneMessage: 'As alterações, notas, fotos, lançamentos, alarmes e cópias de segurança.',
     passwordHint: 'Para confirmar a sua identidade',
     submit: 'Eliminar a minha conta',
     confirmTitle: 'Eliminar a conta e todos os dados?',

@@ -86,7 +86,7 @@ export const common: typeof english = {
       swap: 'trocado',
       restAway: 'descanso fora da sede',
       note: 'tem nota',
-      photo: 'tem fotografia',
+      photo: 'tem foto',
       tag: 'tem etiqueta',
     },
     conflict: 'descanso insuficiente',

@@ -17,8 +17,7 @@ export const settings: typeof english = {
     disclaimer: 'Aviso legal',
     data: 'Os seus dados',
     privateTitle: 'Privado',
-    privateMessage:
-      'As notas, fotografias, ausências e remunerações ficam neste telemóvel e nas suas cópias de segurança.',
+    privateMessage: 'As notas, fotos, ausências e remunerações ficam neste telemóvel e nas suas cópias de segurança.',
     sharedTitle: 'Visível para os colegas',
     sharedMessage: 'As suas iniciais, as propostas de troca, e as férias e rotações que decidir partilhar.',
   },
