@@ -7,19 +7,17 @@ const OUTPUT_PATH = 'src/shared/ui/icon-paths.gen.ts';
 
 /** File names in SOURCE_DIRECTORY. The suffix "-fill" selects the filled variant. */
 const ICON_NAMES = `
-  account_circle add add_a_photo alarm alarm-fill alarm_off alarm_on arrow_back arrow_forward backup badge bar_chart
-  bar_chart-fill battery_alert beach_access bedtime block bolt calculate calendar_add_on calendar_month
-  calendar_month-fill calendar_view_month call cancel celebration cell_tower check check_circle check_circle-fill
-  chevron_left chevron_right close cloud_done cloud_download cloud_off cloud_upload contacts content_copy contrast dark_mode
-  date_range delete description devices download edit edit-fill edit_calendar error error-fill event event_available
-  event_busy event_repeat filter_list flag folder_open format_size grid_view group help history hotel hotel-fill
-  hourglass_empty image info ios_share keep keep-fill key keyboard_arrow_down keyboard_arrow_up language light_mode link
-  link_off list location_on lock logout mail menu_book menu_book-fill mobile more_horiz more_horiz-fill more_time
-  notifications notifications_active notifications_off open_in_new payments percent person person_search photo_camera
-  photo_camera-fill photo_library public radio_button_checked radio_button_unchecked receipt_long refresh remove route
-  rss_feed rule save schedule search search_off sell sell-fill send settings settings_backup_restore share shield snooze
-  sticky_note_2 sticky_note_2-fill swap_horiz sync sync_problem tag timer today train tune undo upload view_agenda
-  visibility visibility_off volume_off volume_up warning warning-fill weekend widgets work
+  add alarm alarm-fill alarm_off bar_chart bar_chart-fill battery_alert beach_access bedtime block calendar_add_on
+  calendar_month calendar_month-fill calendar_view_month call cell_tower check check_circle check_circle-fill
+  chevron_left chevron_right close cloud_done cloud_off cloud_upload contacts content_copy contrast dark_mode date_range
+  delete devices edit edit-fill error error-fill event event_available event_busy event_repeat filter_list flag
+  folder_open format_size group help history hotel-fill hourglass_empty image info ios_share keep keep-fill key
+  keyboard_arrow_down keyboard_arrow_up language light_mode link link_off list location_on lock logout mail menu_book
+  menu_book-fill mobile more_horiz more_horiz-fill more_time notifications_active notifications_off open_in_new payments
+  percent person person_search photo_camera photo_camera-fill photo_library public radio_button_checked
+  radio_button_unchecked receipt_long refresh remove route schedule search search_off sell sell-fill settings
+  settings_backup_restore share snooze sticky_note_2 sticky_note_2-fill swap_horiz sync sync_problem timer today train
+  view_agenda visibility visibility_off volume_off volume_up warning warning-fill
 `
   .trim()
   .split(/\s+/);
