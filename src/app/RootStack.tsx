@@ -54,7 +54,7 @@ export function RootStack(): ReactElement {
   const theme = useTheme();
   return (
     <Stack.Navigator screenOptions={createStackOptions(theme)}>
-      <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
+      <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false, title: t('appName') }} />
       <Stack.Screen name="DayDetail" component={DayDetailScreen} />
       <Stack.Screen
         name="WorkingTimeLimits"

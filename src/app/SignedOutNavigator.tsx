@@ -14,13 +14,17 @@ import { createStackOptions } from './screen-options';
 const Stack = createNativeStackNavigator<SignedOutStackParamList>();
 
 export function SignedOutNavigator(): ReactElement {
-  const { t } = useTranslation('activation');
+  const { t } = useTranslation(['activation', 'common']);
   const theme = useTheme();
   const headerStyle = { backgroundColor: theme.colors.background.screen };
   return (
     <NavigationContainer theme={navigationThemes[theme.colorScheme]}>
       <Stack.Navigator screenOptions={{ ...createStackOptions(theme), headerStyle }}>
-        <Stack.Screen name="Activation" component={ActivationScreen} options={{ headerShown: false }} />
+        <Stack.Screen
+          name="Activation"
+          component={ActivationScreen}
+          options={{ headerShown: false, title: t('common:appName') }}
+        />
         <Stack.Screen name="PasswordReset" component={PasswordResetScreen} options={{ title: t('reset.title') }} />
         <Stack.Screen name="NewPassword" component={NewPasswordScreen} options={{ title: t('reset.codeTitle') }} />
       </Stack.Navigator>
