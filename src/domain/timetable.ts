@@ -1,4 +1,7 @@
-import { addDays, DAYS_PER_WEEK, getDaysBetween, getWeekday, type IsoDate, MINUTES_PER_DAY } from './dates';
+import { addDays, countDays, DAYS_PER_WEEK, getDaysBetween, getWeekday, type IsoDate, MINUTES_PER_DAY } from './dates';
+
+/** Public holidays remove about 4% of a service's days, and weekends about 29%. */
+const MAX_REMOVED_DATE_RATIO = 0.25;
 
 /** Times are minutes from midnight of the service day, so 1543 is 01:43 on the next day. */
 export type TripStop = { station: string; arrival: number | null; departure: number | null };
@@ -30,6 +33,14 @@ export function runsOnDate(service: ServiceDates, date: IsoDate): boolean {
     service.weekdays.includes(getWeekday(date)) &&
     !service.removedDates.includes(date)
   );
+}
+
+/** False when `weekdays` misdescribes the service: some feeds list all seven days and then remove most of the dates. */
+export function hasWeeklyPattern({ weekdays, startDate, endDate, removedDates }: ServiceDates): boolean {
+  if (weekdays.length === 0) return false;
+  if (startDate === null || endDate === null) return true;
+  const scheduledDayCount = (countDays({ startDate, endDate }) / DAYS_PER_WEEK) * weekdays.length;
+  return removedDates.length <= scheduledDayCount * MAX_REMOVED_DATE_RATIO;
 }
 
 export function selectVariants(trips: Trip[], date: IsoDate): VariantSelection {

@@ -1,5 +1,6 @@
 import {
   findLastServiceDate,
+  hasWeeklyPattern,
   listStationCalls,
   listTrainNumberCandidates,
   runsOnDate,
@@ -23,6 +24,15 @@ describe('runsOnDate', () => {
   ])('on %s', (_name, date, expected) => {
     expect(runsOnDate(trip, date)).toBe(expected);
   });
+});
+
+test.each([
+  [['2026-03-05'], true],
+  [['2026-03-07', '2026-03-08'], false],
+])('a daily week without %j has a weekly pattern: %s', (removedDates, expected) => {
+  const trip = createTrip({ startDate: '2026-03-02', endDate: '2026-03-08', removedDates });
+
+  expect(hasWeeklyPattern(trip)).toBe(expected);
 });
 
 describe('selectVariants', () => {

@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 
 import { DAYS_PER_WEEK, type IsoDate, MINUTES_PER_DAY, toClockTime } from '../../domain/dates';
-import type { ServiceDates } from '../../domain/timetable';
+import { hasWeeklyPattern, type ServiceDates } from '../../domain/timetable';
 import { formatDate, formatWeekday } from '../../shared/i18n/format-date';
 
 const MAX_LISTED_DATES = 4;
@@ -13,8 +13,9 @@ export function formatStopTime(minutes: number): string {
 }
 
 /** "Daily", "Mon–Fri", "Sat, Sun" or "Certain dates". */
-export function describeWeekdays({ weekdays }: ServiceDates): string {
-  if (weekdays.length === 0) return t('reference:service.certainDates');
+export function describeWeekdays(service: ServiceDates): string {
+  if (!hasWeeklyPattern(service)) return t('reference:service.certainDates');
+  const { weekdays } = service;
   if (weekdays.length === DAYS_PER_WEEK) return t('reference:service.daily');
   const [first, last] = [Math.min(...weekdays), Math.max(...weekdays)];
   const isSpan = weekdays.length > 2 && last - first + 1 === weekdays.length;
