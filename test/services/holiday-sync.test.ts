@@ -109,10 +109,15 @@ test('an unchanged plan leaves the store alone', async () => {
 });
 
 describe('a stale edit', () => {
-  test("is refused, and the plan shows the other phone's version", async () => {
-    const { account, otherVersion, refusedRequest } = await openAccountWithConflict();
+  test('is refused', async () => {
+    const { refusedRequest } = await openAccountWithConflict();
 
     expect(refusedRequest.outcome).toMatchObject({ httpStatus: 409, code: 'holiday_conflict' });
+  });
+
+  test("leaves the other phone's version in the plan", async () => {
+    const { account, otherVersion } = await openAccountWithConflict();
+
     expect(getHolidays(account)).toEqual([otherVersion]);
   });
 

@@ -1,3 +1,5 @@
+import { timeoutManager } from '@tanstack/react-query';
+
 import type { UserResponse } from '../../src/api/generated/types.gen';
 import type { DayOverride } from '../../src/domain/rotation';
 import type { ScheduleVersion } from '../../src/domain/schedule';
@@ -24,6 +26,14 @@ export type TestAccountOptions = FakePlatformOptions & {
 };
 
 export type TestAccount = { platform: FakePlatform; runtime: AppRuntime; account: Account };
+
+// A query that settles after its account has closed starts a gcTime timer of minutes, which must not keep Jest running.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: (timeout) => clearTimeout(timeout),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearInterval: (interval) => clearInterval(interval),
+});
 
 const runtimes = new Set<AppRuntime>();
 

@@ -13,8 +13,16 @@ import {
   type TestAccountOptions,
 } from './open-test-account';
 
+function setActEnvironment(isActEnvironment: boolean) {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: isActEnvironment });
+}
+
+afterEach(() => setActEnvironment(true));
+
 /** Launches the whole app on `platform`, as its entry point does. */
 export async function launchApp(platform: FakePlatform) {
+  // Sync tasks update the screens at any time, as on a phone, so no act() can enclose them. Await results with findBy.
+  setActEnvironment(false);
   const runtime = closeAfterTest(createAppRuntime(platform));
   await waitForSession(runtime);
   await renderAsync(<App runtime={runtime} />);

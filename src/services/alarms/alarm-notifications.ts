@@ -6,6 +6,7 @@ import type { NotificationPlan, PlannedReminder } from '../../domain/notificatio
 import { getClockTimeAt } from '../../domain/time-zone';
 import type { NotificationEvent, ScheduledNotification } from '../../platform/scheduler';
 import { formatDate } from '../../shared/i18n/format-date';
+import { joinDetails } from '../../shared/i18n/join-details';
 import { formatPlaces, formatShiftTimes } from '../../shared/rotation/day-texts';
 import type { ImmediateNotification } from '../notifications/show-notification';
 
@@ -64,7 +65,7 @@ export function describeMissedAlarm(alarm: PlannedAlarm, timeZone: string): stri
 
 function createAlarmNotification(alarm: PlannedAlarm): ScheduledNotification {
   const { id, date, fireAt, rotation } = alarm;
-  const body = joinDetails(alarm, [formatShiftTimes(rotation), formatPlaces(rotation)]);
+  const body = formatAlarmBody(alarm, [formatShiftTimes(rotation), formatPlaces(rotation)]);
   return { id, kind: 'alarm', date, fireAt, title: describeShiftStart(alarm), body };
 }
 
@@ -83,9 +84,9 @@ function createEveningReminder({ id, fireAt, alarm }: PlannedReminder, timeZone:
     alarm.status === 'disabled'
       ? t('alarms:day.off')
       : t('alarms:day.at', { time: getClockTimeAt(alarm.fireAt, timeZone) });
-  return { id, kind: 'reminder', date: alarm.date, fireAt, title, body: joinDetails(alarm, [alarmText]) };
+  return { id, kind: 'reminder', date: alarm.date, fireAt, title, body: formatAlarmBody(alarm, [alarmText]) };
 }
 
-function joinDetails({ isUnconfirmed }: PlannedAlarm, details: string[]): string {
-  return [...details, isUnconfirmed ? t('alarms:state.unconfirmed') : ''].filter(Boolean).join(' · ');
+function formatAlarmBody({ isUnconfirmed }: PlannedAlarm, details: string[]): string {
+  return joinDetails([...details, isUnconfirmed ? t('alarms:state.unconfirmed') : '']);
 }

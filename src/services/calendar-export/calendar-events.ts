@@ -13,6 +13,7 @@ import {
 import type { ResolvedDay } from '../../domain/resolved-day';
 import { toInstant } from '../../domain/time-zone';
 import type { CalendarEvent, CalendarEventDraft } from '../../platform/device-calendar';
+import { joinDetails } from '../../shared/i18n/join-details';
 import { formatPlaces, hasOwnSpareCode } from '../../shared/rotation/day-texts';
 import type { Account } from '../../state/account';
 import { selectTimeZone } from '../../state/selectors';
@@ -39,7 +40,7 @@ export function createEventDraft(
   }
   return {
     ...texts,
-    title: [t('rotation.spareDay'), hasOwnSpareCode(rotation) ? rotation.code : ''].filter(Boolean).join(' · '),
+    title: joinDetails([t('rotation.spareDay'), hasOwnSpareCode(rotation) ? rotation.code : '']),
     startAt: toInstant(date, '00:00', timeZone),
     endAt: toInstant(addDays(date, 1), '00:00', timeZone),
     isAllDay: true,

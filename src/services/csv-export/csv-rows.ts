@@ -13,6 +13,7 @@ import type { MeasuredDay, TotalsInputs } from '../../domain/day-figures';
 import { isHourlyUnit } from '../../domain/pay-rules';
 import type { ActualDay } from '../../domain/resolved-day';
 import { calculateMonthTotals } from '../../domain/totals';
+import { joinDetails } from '../../shared/i18n/join-details';
 import { formatPlaces, getDayTitle } from '../../shared/rotation/day-texts';
 
 export const TEXT_COLUMNS = ['date', 'type', 'code', 'description', 'startTime', 'endTime', 'status'] as const;
@@ -69,7 +70,7 @@ function buildServiceCells(day: ActualDay): CsvRow {
       return {
         type: i18next.t('summary:export.shift'),
         code: day.rotation.code,
-        description: [formatPlaces(day.rotation), day.rotation.description].filter(Boolean).join(' · '),
+        description: joinDetails([formatPlaces(day.rotation), day.rotation.description]),
         startTime: day.rotation.startTime ?? '',
         endTime: day.rotation.endTime ?? '',
       };

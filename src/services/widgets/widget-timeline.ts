@@ -8,6 +8,7 @@ import { isEndOnNextDay, isTimedRotation } from '../../domain/rotation';
 import { getDateAt, toInstant } from '../../domain/time-zone';
 import type { WidgetColors, WidgetContent, WidgetTimelineEntry } from '../../platform/widget-updater';
 import { formatDate } from '../../shared/i18n/format-date';
+import { joinDetails } from '../../shared/i18n/join-details';
 import { getDayColors } from '../../shared/rotation/day-colors';
 import { describeDay, getDayCode, hasOwnSpareCode } from '../../shared/rotation/day-texts';
 import { type Colors, darkColors, lightColors } from '../../shared/theme/colors';
@@ -62,7 +63,7 @@ function createDayContent({ date, actual, planned, override }: ResolvedDay): Day
   return {
     ...texts,
     ...getColorSchemes(actual),
-    footer: [texts.footer, remark].filter(Boolean).join(' · '),
+    footer: joinDetails([texts.footer, remark]),
     dateText: formatDate(date),
     accessibilityLabel: describeDay(date, actual, { remarks: [texts.place, remark] }),
     url: getDayUrl(date, actual),
