@@ -5,6 +5,7 @@ import signal
 import socket
 import subprocess
 import sys
+import time
 from contextlib import contextmanager
 from dataclasses import dataclass
 
@@ -15,6 +16,13 @@ TIMEOUT_SECONDS = 60
 class ApiProcess:
     process: subprocess.Popen
     address: str
+
+
+def wait_until(predicate):
+    deadline = time.monotonic() + TIMEOUT_SECONDS
+    while not predicate():
+        assert time.monotonic() < deadline, f"The condition is still false after {TIMEOUT_SECONDS} s"
+        time.sleep(0.05)
 
 
 def kill_process(process):

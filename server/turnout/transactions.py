@@ -15,8 +15,8 @@ async def run_in_transaction(
 ) -> Result:
     """Call a synchronous service function from an asynchronous handler."""
 
-    def run() -> Result:
+    def run_function() -> Result:
         with open_session() as session:
             return function(session, *args, **kwargs)
 
-    return await run_in_threadpool(run)
+    return await run_in_threadpool(run_function)

@@ -8,7 +8,7 @@ import httpx
 import pytest
 from websockets.sync.client import connect
 
-from tests.processes import TIMEOUT_SECONDS, run_api
+from tests.processes import TIMEOUT_SECONDS, run_api, wait_until
 
 
 @pytest.fixture(scope="module")
@@ -37,13 +37,18 @@ def test_event_reaches_a_client_of_another_process(server_address, sender, recip
         assert json.loads(websocket.recv(TIMEOUT_SECONDS)) == {"type": "swapChanged", "offerId": offer["id"]}
 
 
-def test_log_contains_neither_the_feed_secret_nor_the_socket_token(server_address, log_path, sender):
+def test_log_omits_the_feed_secret(server_address, log_path, sender):
     feed_path = sender.create_feed()
 
     httpx.get(f"http://{server_address}{feed_path}", timeout=TIMEOUT_SECONDS, trust_env=False).raise_for_status()
+
+    wait_until(lambda: "/feeds/" in log_path.read_text())
+    assert PurePosixPath(feed_path).stem not in log_path.read_text()
+
+
+def test_log_omits_the_socket_token(server_address, log_path, sender):
     with open_socket(server_address, sender.token):
         log = log_path.read_text()
 
-    assert "/feeds/" in log
-    assert PurePosixPath(feed_path).stem not in log
+    assert "/ws" in log
     assert sender.token not in log

@@ -1,11 +1,10 @@
 """Stops a transaction at a known statement, and drops connections. Only the test's own database is affected."""
 
-import time
 from contextlib import contextmanager
 
 from sqlalchemy import NullPool, create_engine, text
 
-from tests.processes import TIMEOUT_SECONDS
+from tests.processes import TIMEOUT_SECONDS, wait_until
 from turnout.config import get_settings
 
 CONTROL_APPLICATION_NAME = "turnout-fault-injection"
@@ -23,13 +22,6 @@ def open_control_connection():
 def query_scalar(query):
     with open_control_connection() as connection:
         return connection.scalar(text(query))
-
-
-def wait_until(predicate):
-    deadline = time.monotonic() + TIMEOUT_SECONDS
-    while not predicate():
-        assert time.monotonic() < deadline, f"The condition is still false after {TIMEOUT_SECONDS} s"
-        time.sleep(0.05)
 
 
 @contextmanager

@@ -9,10 +9,9 @@ from tests.faults.postgresql import (
     query_scalar,
     terminate_connections,
     wait_for_blocked_write,
-    wait_until,
 )
 from tests.mail.smtp import RecordingHandler, run_smtp_server
-from tests.processes import run_worker
+from tests.processes import run_worker, wait_until
 from turnout.database import open_session
 from turnout.mail.service import queue_email
 

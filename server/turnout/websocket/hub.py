@@ -60,7 +60,7 @@ class EventHub:
     async def listen_forever(self) -> None:
         while True:
             try:
-                await self._listen()
+                await self._receive_notifications()
             except psycopg.Error as error:
                 logger.warning("listener_disconnected", error=str(error))
             # Notifications sent until the next LISTEN are lost, so every client must reconnect and fetch again.
@@ -69,7 +69,7 @@ class EventHub:
                 subscription.queue.put_nowait(Command.DISCONNECT)
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
-    async def _listen(self) -> None:
+    async def _receive_notifications(self) -> None:
         url = get_settings().sqlalchemy_url.set(drivername="postgresql").render_as_string(hide_password=False)
         connection = await psycopg.AsyncConnection.connect(
             url,
@@ -85,9 +85,9 @@ class EventHub:
             await connection.execute(f"LISTEN {CHANNEL}")
             self._is_listening.set()
             async for notify in connection.notifies():
-                self._dispatch(notify.payload)
+                self._dispatch_notification(notify.payload)
 
-    def _dispatch(self, payload: str) -> None:
+    def _dispatch_notification(self, payload: str) -> None:
         try:
             notification = Notification.model_validate_json(payload)
         except ValidationError:

@@ -30,11 +30,11 @@ async def stream_events(websocket: WebSocket) -> None:
     await websocket.accept()
     with suppress(WebSocketDisconnect):
         token = await _receive_token(websocket)
-        user_id, depot_id = await asyncio.to_thread(_authenticate, token)
+        user_id, depot_id = await asyncio.to_thread(_authenticate_socket, token)
         await _wait_for_listener(hub)
         with hub.subscribe(user_id, depot_id) as subscription:
             # Detects a revocation between the first check and the subscription.
-            await _revalidate(token, subscription)
+            await _revalidate_token(token, subscription)
             await websocket.send_text(ReadyMessage(type="ready").model_dump_json())
             await _exchange_messages(websocket, token, subscription)
 
@@ -57,7 +57,7 @@ async def _receive_message(websocket: WebSocket, message_class: type[Message]) -
         raise WebSocketException(status.WS_1008_POLICY_VIOLATION, "invalid_message") from None
 
 
-def _authenticate(token: str) -> tuple[UUID, UUID]:
+def _authenticate_socket(token: str) -> tuple[UUID, UUID]:
     """Return the ids of the token's user and depot."""
     try:
         with open_session() as session:
@@ -77,8 +77,8 @@ async def _wait_for_listener(hub: EventHub) -> None:
         raise WebSocketException(status.WS_1013_TRY_AGAIN_LATER, "database_unavailable") from None
 
 
-async def _revalidate(token: str, subscription: Subscription) -> None:
-    _, depot_id = await asyncio.to_thread(_authenticate, token)
+async def _revalidate_token(token: str, subscription: Subscription) -> None:
+    _, depot_id = await asyncio.to_thread(_authenticate_socket, token)
     if depot_id != subscription.depot_id:
         raise WebSocketException(status.WS_1012_SERVICE_RESTART, "depot_changed")
 
@@ -109,7 +109,7 @@ async def _process_queue(websocket: WebSocket, token: str, subscription: Subscri
             case Command.DISCONNECT:
                 raise WebSocketException(status.WS_1012_SERVICE_RESTART, "listener_disconnected")
             case Command.REVALIDATE:
-                await _revalidate(token, subscription)
+                await _revalidate_token(token, subscription)
             case str(message):
                 await websocket.send_text(message)
 
@@ -118,4 +118,4 @@ async def _revalidate_periodically(token: str, subscription: Subscription) -> No
     """Detect token expiry, for which nothing publishes a notification."""
     while True:
         await asyncio.sleep(REVALIDATION_INTERVAL_SECONDS)
-        await _revalidate(token, subscription)
+        await _revalidate_token(token, subscription)

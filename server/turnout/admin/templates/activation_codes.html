@@ -1,6 +1,6 @@
 {% extends "list.html" %}
 {% block actions %}
-<a class="btn btn-primary" href="{{ url_for('admin:view-activation-code-issue') }}">Issue codes</a>
+<a class="btn btn-primary" href="{{ url_for('admin:view-activation-code-issue_codes') }}">Issue codes</a>
 {% endblock %}
 {% block toolbar %}<button class="btn ms-auto" form="revoke">Revoke selected</button>{% endblock %}
 {% block row_actions %}
@@ -11,6 +11,6 @@
 {% endblock %}
 {% block content %}
 {{ super() }}
-<form id="revoke" method="post" action="{{ url_for('admin:view-activation-code-revoke') }}"
+<form id="revoke" method="post" action="{{ url_for('admin:view-activation-code-revoke_codes') }}"
   onsubmit="return confirm('Revoke the selected codes? Nobody can activate with them afterwards.')"></form>
 {% endblock %}

@@ -18,7 +18,7 @@
   {{ render_step(2, "Schedules", overview.schedule_count, "Workers choose from the rosters that you import.",
     "schedule", url_for("admin:view-upload", kind="roster"), "Import a roster") }}
   {{ render_step(3, "Workers", overview.worker_count, "A worker joins with an activation code.",
-    "user", url_for("admin:view-activation-code-issue"), "Issue codes") }}
+    "user", url_for("admin:view-activation-code-issue_codes"), "Issue codes") }}
 </div>
 <div class="card table-responsive" tabindex="0" role="region" aria-label="Offline reference">
   <table class="table table-vcenter card-table">

@@ -10,7 +10,7 @@
 {% block content %}
 {% if not worker.is_active %}<div class="notice notice-warning">This account is deactivated and cannot sign in.</div>{% endif %}
 <div class="card-grid">
-  <form class="card section" method="post" action="{{ url_for('admin:view-user-move', worker_id=worker.id) }}">
+  <form class="card section" method="post" action="{{ url_for('admin:view-user-move_account', worker_id=worker.id) }}">
     <h2>Move to another depot</h2>
     <p>The depot sets the worker's time zone, currency and colleagues.</p>
     {{ render_field(form.depot_id) }}
@@ -40,9 +40,9 @@
     <h2>Access</h2>
     <p>Deactivating signs the worker out and blocks sign-in. Their data is kept, and you can reactivate them.</p>
     {% if worker.is_active %}
-    {{ render_action("deactivate", "Deactivate", "btn btn-danger") }}
+    {{ render_action("deactivate_account", "Deactivate", "btn btn-danger") }}
     {% else %}
-    {{ render_action("reactivate", "Reactivate", "btn btn-primary") }}
+    {{ render_action("reactivate_account", "Reactivate", "btn btn-primary") }}
     {% endif %}
   </section>
 </div>

@@ -44,7 +44,7 @@ class ActivationCodeView(ListView, model=ActivationCode):
     column_default_sort = ("created_at", True)
 
     @expose("/issue", methods=["GET", "POST"])
-    async def issue(self, request: Request) -> Response:
+    async def issue_codes(self, request: Request) -> Response:
         form = IssueCodesForm(await request.form())
         form.depot_id.choices = await run_in_transaction(list_depot_choices)
         if request.method == "POST" and form.validate():
@@ -56,7 +56,7 @@ class ActivationCodeView(ListView, model=ActivationCode):
         return await self.templates.TemplateResponse(request, "issue_codes.html", context, get_form_status(request))
 
     @expose("/revoke", methods=["POST"])
-    async def revoke(self, request: Request) -> Response:
+    async def revoke_codes(self, request: Request) -> Response:
         try:
             code_ids = [UUID(str(value)) for value in (await request.form()).getlist("code_id")]
         except ValueError as error:

@@ -67,7 +67,7 @@ class ImportView(BaseView):
         return False
 
     @expose("/uploads/{kind}", methods=["GET", "POST"], identity="upload")
-    async def upload(self, request: Request) -> Response:
+    async def upload_file(self, request: Request) -> Response:
         kind = request.path_params["kind"]
         if kind not in IMPORT_PAGES:
             raise HTTPException(404)
@@ -78,7 +78,7 @@ class ImportView(BaseView):
         issues: list[ImportIssue] = []
         if request.method == "POST" and form.validate():
             try:
-                return await self._preview(request, ImportKind(kind), form)
+                return await self._render_preview(request, ImportKind(kind), form)
             except InvalidFileError as error:
                 issues = list(error.issues)
             except ApiError as error:
@@ -87,7 +87,7 @@ class ImportView(BaseView):
         return await self.templates.TemplateResponse(request, "imports/upload.html", context, get_form_status(request))
 
     @expose("/previews/{import_id:uuid}/publish", methods=["POST"], identity="publish")
-    async def publish(self, request: Request) -> Response:
+    async def publish_preview(self, request: Request) -> Response:
         try:
             page = IMPORT_PAGES[await run_in_transaction(publish_import, request.path_params["import_id"])]
         except ApiError as error:
@@ -106,7 +106,7 @@ class ImportView(BaseView):
         headers = {"Content-Disposition": f'attachment; filename="{name}.csv"'}
         return Response(read_example_file(name), media_type="text/csv", headers=headers)
 
-    async def _preview(self, request: Request, kind: ImportKind, form: Form) -> Response:
+    async def _render_preview(self, request: Request, kind: ImportKind, form: Form) -> Response:
         uploads = [item for item in (await request.form()).getlist("file") if isinstance(item, UploadFile)]
         file_name, content = await run_in_threadpool(read_uploads, [upload for upload in uploads if upload.filename])
         options = None

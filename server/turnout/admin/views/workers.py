@@ -70,32 +70,32 @@ class WorkerView(ListView, model=User):
     column_default_sort = "name"
 
     @expose("/{worker_id:uuid}")
-    async def show(self, request: Request) -> Response:
+    async def show_account(self, request: Request) -> Response:
         return await self._render_worker(request)
 
     @expose("/{worker_id:uuid}/move", methods=["POST"])
-    async def move(self, request: Request) -> Response:
+    async def move_account(self, request: Request) -> Response:
         form = MoveWorkerForm(await request.form())
         form.depot_id.choices = await run_in_transaction(list_depot_choices)
         if not form.validate():
             raise HTTPException(400, "This depot no longer exists.")
         await run_in_transaction(move_worker, request.path_params["worker_id"], form.data["depot_id"])
-        return self._confirm(request, "Depot saved.")
+        return self._redirect_with_message(request, "Depot saved.")
 
     @expose("/{worker_id:uuid}/deactivate", methods=["POST"])
-    async def deactivate(self, request: Request) -> Response:
+    async def deactivate_account(self, request: Request) -> Response:
         await run_in_transaction(deactivate_worker, request.path_params["worker_id"])
-        return self._confirm(request, "Account deactivated.")
+        return self._redirect_with_message(request, "Account deactivated.")
 
     @expose("/{worker_id:uuid}/reactivate", methods=["POST"])
-    async def reactivate(self, request: Request) -> Response:
+    async def reactivate_account(self, request: Request) -> Response:
         await run_in_transaction(reactivate_worker, request.path_params["worker_id"])
-        return self._confirm(request, "Account reactivated.")
+        return self._redirect_with_message(request, "Account reactivated.")
 
     @expose("/{worker_id:uuid}/sign-out", methods=["POST"])
     async def sign_out(self, request: Request) -> Response:
         await run_in_transaction(sign_out_worker, request.path_params["worker_id"])
-        return self._confirm(request, "Signed out on every phone.")
+        return self._redirect_with_message(request, "Signed out on every phone.")
 
     @expose("/{worker_id:uuid}/reset-code", methods=["POST"])
     async def issue_code(self, request: Request) -> Response:
@@ -108,6 +108,6 @@ class WorkerView(ListView, model=User):
             request, "worker.html", {**context, "model_view": self, "reset_code": reset_code}
         )
 
-    def _confirm(self, request: Request, message: str) -> Response:
+    def _redirect_with_message(self, request: Request, message: str) -> Response:
         Flash.success(request, message)
-        return redirect_to(request, f"view-{self.identity}-show", worker_id=request.path_params["worker_id"])
+        return redirect_to(request, f"view-{self.identity}-show_account", worker_id=request.path_params["worker_id"])
