@@ -83,7 +83,7 @@ export async function stopRuntime(runtime: AppRuntime) {
   await runtime.sessionStore.getState().account?.close();
 }
 
-async function assignSchedule(platform: FakePlatform, account: Account, version: ScheduleVersion) {
+export async function assignSchedule(platform: FakePlatform, account: Account, version: ScheduleVersion) {
   const { id: scheduleId } = platform.server.schedules.addSchedule({ versions: [version] });
   await commitPersonalChange(
     account,

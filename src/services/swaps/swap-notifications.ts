@@ -54,7 +54,9 @@ function describeNewOffer(offer: Offer, state: AccountState): SwapNotification |
   if (!isAwaitingAnswer(offer)) return null;
   const { id, date, kind, scope } = offer;
   const isDepotOffer = scope === 'depot';
-  if (isDepotOffer && findAcceptanceRestriction(resolveDay(selectCalendarInputs(state), date), kind)) return null;
+  const restriction = findAcceptanceRestriction(resolveDay(selectCalendarInputs(state), date), kind);
+  // The first synchronisation precedes Schedule Setup, and must record the existing offers as history.
+  if (isDepotOffer && restriction !== null && restriction !== 'unscheduled') return null;
   return {
     key: `${id}:offered`,
     id: isDepotOffer ? DEPOT_NOTIFICATION_ID : `swap-${id}`,

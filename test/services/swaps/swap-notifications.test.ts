@@ -1,8 +1,9 @@
 import { MILLISECONDS_PER_DAY } from '../../../src/domain/dates';
 import { synchronizeSwaps } from '../../../src/services/swaps/swap-sync';
 import { acceptOffer } from '../../../src/state/swap-actions';
-import { createOverride } from '../../factories/calendar';
+import { createOverride, createScheduleVersion } from '../../factories/calendar';
 import {
+  assignSchedule,
   openTestAccount,
   restartTestAccount,
   type TestAccount,
@@ -95,6 +96,16 @@ test('an acceptance that is refused after waiting in the queue is announced with
 test('a new installation does not announce earlier answers', async () => {
   const testAccount = await openTestAccount();
   addAcceptedOffer(testAccount);
+
+  expect(await collectNotifications(testAccount)).toEqual([]);
+});
+
+test('choosing the first schedule does not announce earlier depot-wide offers', async () => {
+  const testAccount = await openTestAccount({ scheduleVersion: null });
+  addReceivedOffer(testAccount, { recipient: null });
+  await synchronizeSwaps(testAccount.account);
+
+  await assignSchedule(testAccount.platform, testAccount.account, createScheduleVersion());
 
   expect(await collectNotifications(testAccount)).toEqual([]);
 });
