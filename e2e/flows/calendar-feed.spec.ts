@@ -1,10 +1,10 @@
-import { openMoreRow } from '../support/controls';
 import type { Page } from '@playwright/test';
 import ICAL from 'ical.js';
 
 import { getDateAt, toInstant } from '../../src/domain/time-zone';
 import { createOverride, TIME_ZONE } from '../../test/factories/calendar';
 import { setTimeField } from '../support/calendar';
+import { openMoreRow } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { launchSignedIn, openUrl } from '../support/phone';
 
@@ -15,7 +15,7 @@ const today = getDateAt(now.getTime(), TIME_ZONE);
 async function createFeed(page: Page) {
   await launchSignedIn(page, { now: now.toISOString(), overrides: [createOverride({ date: today })] });
   await openMoreRow(page, 'Sharing');
-  await page.getByRole('button', { name: 'Create address' }).click();
+  await page.getByRole('button', { name: 'Create link' }).click();
   await expect(page.getByText(/^Your days were last sent/)).toBeVisible();
   return page.getByText(/\/feeds\/.+\.ics$/).innerText();
 }
@@ -44,6 +44,6 @@ test('an address that was turned off gives 404', async ({ page }) => {
   await page.getByRole('button', { name: 'Turn off' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Turn off' }).click();
 
-  await expect(page.getByRole('button', { name: 'Create address' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Create link' })).toBeVisible();
   expect((await fetch(url)).status).toBe(404);
 });

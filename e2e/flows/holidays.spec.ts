@@ -1,7 +1,7 @@
-import { openMoreRow } from '../support/controls';
 import type { Page } from '@playwright/test';
 
 import { getDayCell } from '../support/calendar';
+import { openMoreRow } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { putHoliday, showDepotHolidays } from '../support/holidays';
 import { launchSignedIn, restartApp, setOnline } from '../support/phone';

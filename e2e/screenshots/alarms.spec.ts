@@ -3,15 +3,16 @@ import type { Page } from '@playwright/test';
 import type { AlarmPermissionStatus } from '../../src/platform/scheduler';
 import { createOverride, parseRotation } from '../../test/factories/calendar';
 import { captureScreen } from '../support/capture-screen';
+import { openTab, pressButton, pressRow, waitForText } from '../support/controls';
 import { expect, test } from '../support/fixtures';
+import { putHoliday } from '../support/holidays';
 import { getNotificationBanner, launchSignedIn, openUrl, setClockTime, type SignedInOptions } from '../support/phone';
+import { createAccount } from '../support/server';
 import { translate } from '../support/translate';
-
-const pressButton = (page: Page, name: string) => page.getByRole('button', { name }).first().click();
 
 async function openAlarms(page: Page, options: SignedInOptions = {}) {
   await launchSignedIn(page, { settings: { defaultLeadMinutes: 45 }, ...options });
-  await page.getByRole('tab', { name: translate('common:tabs.alarms') }).click();
+  await openTab(page, 'alarms');
 }
 
 function setPermissions(page: Page, permissions: Partial<AlarmPermissionStatus>) {
@@ -22,11 +23,11 @@ test('list and sheets', async ({ page }) => {
   await openAlarms(page);
   await captureScreen(page, 'alarms');
 
-  await pressButton(page, translate('alarms:lead.title'));
+  await pressRow(page, translate('alarms:lead.title'));
   await captureScreen(page, 'alarms-lead-time');
   await pressButton(page, translate('common:actions.cancel'));
 
-  await pressButton(page, translate('alarms:evening.title'));
+  await pressRow(page, translate('alarms:evening.title'));
   await captureScreen(page, 'alarms-evening-reminder');
 });
 
@@ -49,7 +50,7 @@ test("a day's own settings", async ({ page }) => {
 
 test('readiness', async ({ page }) => {
   await openAlarms(page);
-  await pressButton(page, translate('alarms:readiness.summary.ready'));
+  await pressRow(page, translate('alarms:readiness.summary.ready'));
   await captureScreen(page, 'alarms-readiness');
 
   await setPermissions(page, { isSubjectToSilentSwitch: true });
@@ -70,7 +71,7 @@ test('snoozed and missed', async ({ page }) => {
   await captureScreen(page, 'alarms-snoozed');
 
   await pressButton(page, translate('alarms:snooze.cancel'));
-  await pressButton(page, translate('alarms:lead.title'));
+  await pressRow(page, translate('alarms:lead.title'));
   await page.getByRole('radio').last().click();
   await pressButton(page, translate('common:actions.done'));
   await expect(page.getByText(translate('alarms:missed.title'))).toBeVisible();
@@ -86,6 +87,14 @@ test('scheduling failure', async ({ page }) => {
   });
   await expect(page.getByRole('alert')).toContainText(translate('alarms:failure.message'));
   await captureScreen(page, 'alarms-failed');
+});
+
+test('no shifts', async ({ page }) => {
+  const account = await createAccount();
+  await putHoliday(account, { startDate: '2026-03-01', endDate: '2026-05-15', sharedWithDepot: false });
+  await openAlarms(page, { account });
+  await waitForText(page, translate('alarms:empty.noShiftsMessage'));
+  await captureScreen(page, 'alarms-no-shifts');
 });
 
 test('no schedule', async ({ page }) => {

@@ -2,17 +2,15 @@ import type { Page } from '@playwright/test';
 
 import { createOverride } from '../../test/factories/calendar';
 import { openBackups, signInOnNewPhone } from '../support/backups';
+import { pressBack } from '../support/calendar';
 import { captureScreen } from '../support/capture-screen';
+import { pressButton, pressRow } from '../support/controls';
 import { addNewTag, addNote, addPhotos, openDay } from '../support/day-records';
 import { expect, test } from '../support/fixtures';
 import { launchSignedIn, restartApp, setClockTime, setOnline } from '../support/phone';
 import { translate } from '../support/translate';
 
 const ARCHIVE_URL = '**/api/backups/*';
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name }).last().click();
-}
 
 /** Ends on Backups, with the automatic backups of yesterday and today. */
 async function launchWithBackups(page: Page) {
@@ -58,7 +56,7 @@ test('backups', async ({ page }) => {
   await captureScreen(page, 'backups-progress');
   resume();
 
-  await pressButton(page, translate('backups:list.beforeRestore'));
+  await pressRow(page, translate('backups:list.beforeRestore'));
   await captureScreen(page, 'backup-detail');
 });
 
@@ -87,7 +85,7 @@ test('failures', async ({ page }) => {
 
 test('no backups', async ({ page }) => {
   await launchSignedIn(page, { schedule: null });
-  await page.getByRole('link', { name: /back/i }).click();
+  await pressBack(page);
   await openBackups(page);
   await page.getByText(translate('backups:list.empty')).waitFor();
   await captureScreen(page, 'backups-empty');
@@ -96,6 +94,14 @@ test('no backups', async ({ page }) => {
   await setClockTime(page, '2026-03-04T10:00:00Z');
   await page.getByText(translate('backups:list.loadFailed')).waitFor();
   await captureScreen(page, 'backups-error');
+});
+
+test('backups while loading', async ({ page }) => {
+  await page.route('**/api/backups', () => undefined);
+  await launchSignedIn(page, { schedule: null });
+  await pressBack(page);
+  await openBackups(page);
+  await captureScreen(page, 'backups-loading');
 });
 
 test('offer', async ({ page, createPhone }) => {

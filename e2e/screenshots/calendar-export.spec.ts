@@ -1,20 +1,19 @@
 import type { Page } from '@playwright/test';
 
+import { pressBack } from '../support/calendar';
 import { captureScreen } from '../support/capture-screen';
+import { openMoreRow, pressButton, pressRow, selectOption } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { launchSignedIn, setClockTime, type SignedInOptions } from '../support/phone';
 import { translate } from '../support/translate';
 
-const pressButton = (page: Page, name: string) => page.getByRole('button', { name }).last().click();
-
 async function openExport(page: Page, options: SignedInOptions) {
   await launchSignedIn(page, options);
-  await page.getByRole('tab', { name: translate('common:tabs.more') }).click();
-  await pressButton(page, translate('calendarExport:row.title'));
+  await openMoreRow(page, translate('calendarExport:row.title'));
 }
 
 function startExport(page: Page) {
-  return page.getByRole('button', { name: translate('calendarExport:export'), exact: true }).click();
+  return pressButton(page, translate('calendarExport:export'));
 }
 
 test('access', async ({ page }) => {
@@ -34,14 +33,23 @@ test('result and other choices', async ({ page }) => {
   await startExport(page);
   await captureScreen(page, 'calendar-export-result');
 
-  await pressButton(page, `${translate('calendarExport:calendar')} Personal`);
-  await page.getByRole('radio', { name: 'Family' }).click();
-  await pressButton(page, translate('calendarExport:period.title'));
-  await page.getByRole('radio', { name: translate('calendarExport:period.fixed') }).click();
+  await pressRow(page, `${translate('calendarExport:calendar')} Personal`);
+  await selectOption(page, 'Family');
+  await pressRow(page, translate('calendarExport:period.title'));
+  await selectOption(page, translate('calendarExport:period.fixed'));
   await page.getByText(translate('calendarExport:period.endDate'), { exact: true }).click();
   await page.getByLabel('Date picker').fill('2026-03-01');
   await pressButton(page, translate('common:actions.done'));
   await captureScreen(page, 'calendar-export-dates');
+});
+
+test('no calendar to write to', async ({ page }) => {
+  await launchSignedIn(page, { calendarPermission: 'granted' });
+  await page.evaluate(() => {
+    window.preview.deviceCalendar.listWritableCalendars = () => Promise.resolve([]);
+  });
+  await openMoreRow(page, translate('calendarExport:row.title'));
+  await captureScreen(page, 'calendar-export-no-calendars');
 });
 
 test('progress', async ({ page }) => {
@@ -59,11 +67,11 @@ test('progress', async ({ page }) => {
 test('failed automatic update', async ({ page }) => {
   await openExport(page, { calendarPermission: 'granted', now: '2026-03-04T23:00:00Z' });
   await startExport(page);
-  await page.getByRole('link', { name: /back/i }).click();
+  await pressBack(page);
   await page.evaluate(() => {
     window.preview.deviceCalendar.listEvents = () => Promise.reject(new Error('The calendar is unavailable'));
   });
   await setClockTime(page, '2026-03-05T00:30:00Z');
-  await pressButton(page, translate('calendarExport:row.failed'));
+  await pressRow(page, translate('calendarExport:row.failed'));
   await captureScreen(page, 'calendar-export-update-failed');
 });

@@ -1,9 +1,10 @@
-import { openMoreRow } from '../support/controls';
 import type { Page } from '@playwright/test';
 
 import { formatDate, formatDateRange, formatMonth } from '../../src/shared/i18n/format-date';
-import { getDayCell } from '../support/calendar';
+import { createOverride } from '../../test/factories/calendar';
+import { getDayCell, pressBack } from '../support/calendar';
 import { captureScreen } from '../support/capture-screen';
+import { openMoreRow, pressButton, pressRow } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { putHoliday, showDepotHolidays } from '../support/holidays';
 import { launchSignedIn, setOnline } from '../support/phone';
@@ -20,10 +21,6 @@ const COLLEAGUE_HOLIDAYS = [
   { name: 'Marta Reis', startDate: '2026-03-10', endDate: '2026-03-12', status: 'planned' },
 ] as const;
 
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name }).click();
-}
-
 async function createAccountWithPlan(depotName?: string) {
   const account = await createAccount({ depotName });
   const holiday = await putHoliday(account, { startDate: '2026-03-23', endDate: '2026-03-29' });
@@ -32,12 +29,18 @@ async function createAccountWithPlan(depotName?: string) {
   return { account, holiday };
 }
 
+/** Starts on Calendar, which shows `month`. */
+async function openYearView(page: Page, month: string) {
+  await pressButton(page, new RegExp(`^${formatMonth(month, 'withYear')}`));
+  await pressButton(page, translate('calendar:picker.openYear', { year: 2026 }));
+}
+
 test('first holiday', async ({ page }) => {
   await launchSignedIn(page);
   await openMoreRow(page, translate('holidays:title'));
   await captureScreen(page, 'holidays-empty');
 
-  await pressButton(page, translate('holidays:balance.setEntitlement', { year: 2026 }));
+  await pressRow(page, translate('holidays:balance.setEntitlement', { year: 2026 }));
   await captureScreen(page, 'holidays-entitlement');
 
   await pressButton(page, translate('common:actions.save'));
@@ -102,16 +105,35 @@ test('depot while loading', async ({ page }) => {
 test('year view and leave planner', async ({ page }) => {
   const { account } = await createAccountWithPlan();
   await launchSignedIn(page, { account, settings: SETTINGS });
-  await pressButton(
-    page,
-    `${formatMonth('2026-03', 'withYear')}, ${translate('calendar:rotationWeek', { week: 3, weekCount: 6 })}`,
-  );
-  await pressButton(page, translate('calendar:picker.openYear', { year: 2026 }));
+  await openYearView(page, '2026-03');
   await captureScreen(page, 'year-view');
 
   await page.getByRole('button', { name: formatDate('2026-12-25', 'full') }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'year-view-public-holidays');
 
-  await pressButton(page, translate('holidays:planner.subtitle'));
+  await pressRow(page, translate('holidays:planner.subtitle'));
   await captureScreen(page, 'leave-planner');
+});
+
+test('holiday over a changed day', async ({ page }) => {
+  await launchSignedIn(page, { settings: SETTINGS, overrides: [createOverride({ date: '2026-03-18' })] });
+  await openMoreRow(page, translate('holidays:title'));
+  await getDayCell(page, '2026-03-17').click();
+  await getDayCell(page, '2026-03-19').click();
+  await captureScreen(page, 'holiday-form-changed-day');
+});
+
+test('leave planner on the last day of the year', async ({ page }) => {
+  await launchSignedIn(page, { settings: SETTINGS, now: '2026-12-31T09:41:00Z' });
+  await openYearView(page, '2026-12');
+  await pressRow(page, translate('holidays:planner.subtitle'));
+  await captureScreen(page, 'leave-planner-empty');
+});
+
+test('leave planner without a schedule', async ({ page }) => {
+  await launchSignedIn(page, { schedule: null });
+  await pressBack(page);
+  await openMoreRow(page, translate('holidays:title'));
+  await pressRow(page, translate('holidays:planner.subtitle'));
+  await captureScreen(page, 'leave-planner-no-schedule');
 });

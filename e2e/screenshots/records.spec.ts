@@ -1,17 +1,15 @@
 import type { Page } from '@playwright/test';
 
 import { captureScreen } from '../support/capture-screen';
+import { getButton, openMoreRow, pressButton, waitForText } from '../support/controls';
+import { breakRecordReads } from '../support/database';
 import { addImageFiles, addNewTag, addNote, addPhotos, openDay } from '../support/day-records';
 import { expect, test } from '../support/fixtures';
-import { launchSignedIn, restartApp } from '../support/phone';
+import { launchSignedIn, restartApp, openUrl } from '../support/phone';
 import { translate } from '../support/translate';
 
 const OBSERVATION = 'Held 95 min at North Junction. Signal 210 failed, relieved at São Bento.';
 const CAPTION = 'Signal 210 at dusk';
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 function getPhotoButton(page: Page, position: number) {
   return page.getByRole('button', { name: translate('records:photos.position', { position, total: 3 }) });
@@ -29,13 +27,13 @@ test.beforeEach(async ({ page }) => {
 });
 
 test('notes', async ({ page }) => {
-  await getButton(page, translate('records:notes.add')).click();
+  await pressButton(page, translate('records:notes.add'));
   await captureScreen(page, 'note-new');
   await page.getByRole('textbox').fill(`${OBSERVATION} `.repeat(150));
-  await getButton(page, translate('common:actions.save')).click();
+  await pressButton(page, translate('common:actions.save'));
   await captureScreen(page, 'note-too-long');
   await page.getByRole('textbox').fill(OBSERVATION);
-  await getButton(page, translate('common:actions.save')).click();
+  await pressButton(page, translate('common:actions.save'));
   await page.getByRole('button', { name: OBSERVATION }).waitFor();
   await reopenDay(page);
   await page.getByRole('button', { name: OBSERVATION }).click();
@@ -44,36 +42,35 @@ test('notes', async ({ page }) => {
 
 test('photo permission', async ({ page }) => {
   await page.evaluate(() => window.preview.imagePicker.setPermission('denied'));
-  await getButton(page, translate('records:photos.add')).click();
+  await pressButton(page, translate('records:photos.add'));
   await captureScreen(page, 'photo-add');
-  await getButton(page, translate('records:photos.sources.camera')).click();
+  await pressButton(page, translate('records:photos.sources.camera'));
   await captureScreen(page, 'photo-denied');
 });
 
 test('damaged photo file', async ({ page }) => {
   await addImageFiles(page, [{ name: 'damaged.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('no image data') }]);
   await reopenDay(page);
-  await getButton(page, translate('records:photos.position', { position: 1, total: 1 })).click();
+  await pressButton(page, translate('records:photos.position', { position: 1, total: 1 }));
   await captureScreen(page, 'photo-unreadable');
 });
 
 test('tags', async ({ page }) => {
-  await getButton(page, translate('records:tags.editDay')).click();
+  await pressButton(page, translate('records:tags.editDay'));
   await captureScreen(page, 'day-tags-empty');
   await restartApp(page);
-  await page.getByText(translate('common:tabs.more'), { exact: true }).click();
-  await getButton(page, translate('records:tags.title')).click();
+  await openMoreRow(page, translate('records:tags.title'));
   await captureScreen(page, 'tags-empty');
 
   await reopenDay(page);
   for (const name of ['Route learning', 'Late finish', 'Instructor on board']) await addNewTag(page, name);
   await reopenDay(page);
-  await getButton(page, translate('records:tags.editDay')).click();
+  await pressButton(page, translate('records:tags.editDay'));
   const checkbox = page.getByRole('checkbox', { name: 'Late finish' });
   await checkbox.click();
   await expect(checkbox).not.toBeChecked();
   await captureScreen(page, 'day-tags');
-  await getButton(page, translate('records:tags.manage')).click();
+  await pressButton(page, translate('records:tags.manage'));
   await captureScreen(page, 'tags');
   await page.getByRole('button', { name: /^Route learning/ }).click();
   await captureScreen(page, 'tag-edit');
@@ -86,10 +83,10 @@ test('photos and search', async ({ page }) => {
   await addPhotos(page, 3);
   await reopenDay(page);
   await getPhotoButton(page, 2).click();
-  await getButton(page, translate('records:photos.addCaption')).click();
+  await pressButton(page, translate('records:photos.addCaption'));
   await page.getByRole('textbox').fill(CAPTION);
   await captureScreen(page, 'photo-caption');
-  await getButton(page, translate('common:actions.save')).click();
+  await pressButton(page, translate('common:actions.save'));
   await getButton(page, translate('records:photos.editCaption')).waitFor();
 
   await reopenDay(page);
@@ -99,11 +96,31 @@ test('photos and search', async ({ page }) => {
   await captureScreen(page, 'photo-viewer');
 
   await restartApp(page);
-  await getButton(page, translate('common:actions.search')).click();
+  await pressButton(page, translate('common:actions.search'));
   await captureScreen(page, 'search-start');
   const queries = { 'search-text': 'signal', 'search-code': '210', 'search-empty': 'pantograph' };
   for (const [name, query] of Object.entries(queries)) {
     await page.getByRole('searchbox').fill(query);
     await captureScreen(page, name);
   }
+});
+
+test('notes and photos that cannot be read', async ({ page }) => {
+  await breakRecordReads(page, 'failed');
+  await openUrl(page, 'turnout://day/2026-03-06');
+  await page.getByText(translate('records:photos.loadFailed')).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'day-records-error');
+
+  await openUrl(page, 'turnout://calendar');
+  await pressButton(page, translate('common:actions.search'));
+  await waitForText(page, translate('records:search.loadFailed'));
+  await captureScreen(page, 'search-error');
+});
+
+test('search while the index loads', async ({ page }) => {
+  await openUrl(page, 'turnout://calendar');
+  await breakRecordReads(page, 'pending');
+  await pressButton(page, translate('common:actions.search'));
+  await page.getByRole('searchbox').fill('signal');
+  await captureScreen(page, 'search-loading');
 });

@@ -1,5 +1,5 @@
-import { openMoreRow } from '../support/controls';
 import { captureScreen } from '../support/capture-screen';
+import { openMoreRow } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { launchSignedIn, setOnline } from '../support/phone';
 import { createAccount, sendApiRequest } from '../support/server';

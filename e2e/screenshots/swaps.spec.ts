@@ -1,9 +1,8 @@
-import type { Page } from '@playwright/test';
-
 import { REST_ROTATION } from '../../src/domain/rotation';
 import { createOverride, parseRotation } from '../../test/factories/calendar';
 import { captureScreen } from '../support/capture-screen';
-import { expect, test } from '../support/fixtures';
+import { openTab, pressButton, selectOption, waitForText } from '../support/controls';
+import { test } from '../support/fixtures';
 import { launchSignedIn, openUrl, restartApp, setOnline } from '../support/phone';
 import { createAccount, createDepot } from '../support/server';
 import {
@@ -39,18 +38,6 @@ async function createDepotMembers() {
   };
 }
 
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).first().click();
-}
-
-function selectOption(page: Page, name: string) {
-  return page.getByRole('radio', { name }).click();
-}
-
-function waitForText(page: Page, text: string) {
-  return expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-}
-
 test('offers', async ({ page }) => {
   const { alex, marta, joao, ana } = await createDepotMembers();
   const recipientId = alex.user.id;
@@ -62,15 +49,12 @@ test('offers', async ({ page }) => {
   await createOffer(joao, { date: THURSDAY, rotation: LATE });
   await launchSignedIn(page, createLaunchOptions(alex, 4));
 
-  await page.getByRole('tab', { name: translate('common:tabs.more') }).click();
+  await openTab(page, 'more');
   await waitForText(page, translate('swaps:attentionCount', { count: 2 }));
   await captureScreen(page, 'swaps-more');
 
   await page.getByRole('button', { name: translate('swaps:screenTitle') }).click();
-  await page
-    .getByRole('button', { name: translate('swaps:accept.label') })
-    .last()
-    .click();
+  await pressButton(page, translate('swaps:accept.label'));
   await captureScreen(page, 'swaps-confirm');
   await pressButton(page, translate('swaps:accept.confirm'));
   await waitForText(page, translate('swaps:status.accepted'));

@@ -1,6 +1,6 @@
-import { openMoreRow } from './controls';
 import type { Page } from '@playwright/test';
 
+import { openMoreRow } from './controls';
 import { launchApp } from './phone';
 import type { StaffAccount } from './server';
 import { translate } from './translate';

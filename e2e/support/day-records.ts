@@ -1,6 +1,6 @@
-import { pressButton } from './controls';
 import type { Page } from '@playwright/test';
 
+import { pressButton } from './controls';
 import { openUrl } from './phone';
 import { translate } from './translate';
 

@@ -1,9 +1,9 @@
-import { selectOption } from './controls';
 import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
 import type { Holiday } from '../../src/api/generated/types.gen';
+import { selectOption } from './controls';
 import { sendApiRequest, type StaffAccount } from './server';
 import { translate } from './translate';
 

@@ -1,8 +1,8 @@
-import { fitFontSize } from '../../../src/shared/theme/fit-font-size';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import type { WidgetContent } from '../../../src/platform/widget-updater';
+import { fitFontSize } from '../../../src/shared/theme/fit-font-size';
 import type { Preview } from '../preview';
 import { useClockTime } from '../use-clock-time';
 import { Section } from './fields';

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { NetworkError } from '../../api/errors';
 import type { Code } from '../../api/generated/types.gen';
 import { createCodesQuery } from '../../api/reference';
 import { matchesSearchTerms, normalizeSearchText, toSearchTerms } from '../../domain/text-search';
@@ -14,6 +15,7 @@ import type { SheetProps } from '../../shared/ui/BottomSheet';
 import { EmptyState } from '../../shared/ui/EmptyState';
 import { ErrorState } from '../../shared/ui/ErrorState';
 import { OfflineBanner } from '../../shared/ui/OfflineBanner';
+import { OfflineState } from '../../shared/ui/OfflineState';
 import { OptionSheet } from '../../shared/ui/OptionSheet';
 import { SearchField } from '../../shared/ui/SearchField';
 import { SelectField } from '../../shared/ui/SelectField';
@@ -21,6 +23,7 @@ import { SkeletonList } from '../../shared/ui/Skeleton';
 import { useAccount, useAccountState } from '../../state/context';
 import { useIsOnline } from '../../state/network-hooks';
 import { selectTimeZone } from '../../state/selectors';
+import { RecentCodeChips } from './RecentCodeChips';
 
 const MIN_SEARCHABLE_CODE_COUNT = 9;
 
@@ -40,6 +43,7 @@ export function AbsenceCodeField({ value, error, onChange }: AbsenceCodeFieldPro
         isOpen={isOpen}
         onPress={() => setIsOpen(true)}
       />
+      {value === null && <RecentCodeChips onSelect={onChange} />}
       {isOpen && (
         <CodeSheet
           isVisible
@@ -67,9 +71,9 @@ function CodeSheet({ value, onChange, ...sheetProps }: CodeSheetProps): ReactEle
   function renderStatus(): ReactElement {
     if (isFetching) return <SkeletonList rowCount={3} />;
     if (error) {
-      const message = getErrorMessage(error);
+      const FailureState = error instanceof NetworkError ? OfflineState : ErrorState;
       return (
-        <ErrorState icon="cloud_off" title={t('codes.notCached')} message={message} onRetry={() => void refetch()} />
+        <FailureState title={t('codes.notCached')} message={getErrorMessage(error)} onRetry={() => void refetch()} />
       );
     }
     const action = { label: t('codes.checkAgain'), onPress: () => void refetch() };

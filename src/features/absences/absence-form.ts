@@ -10,7 +10,7 @@ import { formatAbsencePeriod } from './absence-texts';
 
 export const ABSENCE_EXTENTS = ['day', 'hours', 'range'] as const;
 
-export type AbsenceExtent = (typeof ABSENCE_EXTENTS)[number];
+type AbsenceExtent = (typeof ABSENCE_EXTENTS)[number];
 
 /** `endDate` applies to the extent "range" and `minutes` to "hours". Both are kept while another extent is selected. */
 export type AbsenceFormValues = Omit<Absence, 'minutes'> & { extent: AbsenceExtent; minutes: number };

@@ -7,6 +7,7 @@ import type { AlarmPermissionStatus } from '../../platform/scheduler';
 import { spacing } from '../../shared/theme/tokens';
 import { Button } from '../../shared/ui/Button';
 import { Card } from '../../shared/ui/Card';
+import { Footnote } from '../../shared/ui/Footnote';
 import { Icon, type IconName } from '../../shared/ui/Icon';
 import { ListRow } from '../../shared/ui/ListRow';
 import { RowGroup } from '../../shared/ui/RowGroup';
@@ -37,9 +38,7 @@ export function AlarmReadinessScreen(): ReactElement {
       <ReadinessHeader />
       <AlarmFailureBanner />
       {permissions && <CheckSections permissions={permissions} />}
-      <Text variant="caption" color="secondary" style={styles.note}>
-        {t('readiness.horizon', { count: ALARM_HORIZON_DAYS })}
-      </Text>
+      <Footnote>{t('readiness.horizon', { count: ALARM_HORIZON_DAYS })}</Footnote>
     </Screen>
   );
 }
@@ -71,7 +70,7 @@ function CheckSections({ permissions }: { permissions: AlarmPermissionStatus }):
           onPress={() => openSystemSettings('sound')}
         />
       </RowGroup>
-      {passedChecks.length > 0 && <SectionHeader title={t('readiness.inOrder')} />}
+      {passedChecks.length > 0 && <SectionHeader title={t('readiness.passedChecks')} />}
       <RowGroup>
         {passedChecks.map(({ name, settingsPage }) => (
           <ListRow
@@ -112,5 +111,4 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: spacing.md },
   cardContent: { flex: 1, gap: spacing.xs },
   action: { alignSelf: 'flex-start', marginTop: spacing.sm, paddingHorizontal: spacing.lg },
-  note: { paddingHorizontal: spacing.xs },
 });

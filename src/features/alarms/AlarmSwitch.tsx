@@ -18,17 +18,19 @@ export function AlarmSwitch({ alarm: { date, status } }: { alarm: PlannedAlarm }
   const showToast = useToast();
   const showUndoToast = useUndoToast();
 
-  function setEnabled(isEnabled: boolean): void {
-    runWrite(async () => {
-      await updateAlarmSetting(account, date, { isEnabled });
-      if (isEnabled) showToast(t('day.enabled', { date: formatDate(date) }));
-      else
-        showUndoToast(t('day.disabled', { date: formatDate(date) }), () =>
-          updateAlarmSetting(account, date, { isEnabled: true }),
-        );
-    });
+  async function setEnabled(isEnabled: boolean): Promise<void> {
+    await updateAlarmSetting(account, date, { isEnabled });
+    const message = t(isEnabled ? 'day.enabled' : 'day.disabled', { date: formatDate(date) });
+    if (isEnabled) showToast(message);
+    else showUndoToast(message, () => updateAlarmSetting(account, date, { isEnabled: true }));
   }
 
   const label = t('day.switchLabel', { date: formatDate(date, 'full') });
-  return <Switch label={label} value={status !== 'disabled'} onChange={setEnabled} />;
+  return (
+    <Switch
+      label={label}
+      value={status !== 'disabled'}
+      onChange={(isEnabled) => runWrite(() => setEnabled(isEnabled))}
+    />
+  );
 }

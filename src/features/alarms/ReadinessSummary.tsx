@@ -1,4 +1,3 @@
-import { IconCircle } from '../../shared/ui/IconCircle';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +6,7 @@ import { formatDate } from '../../shared/i18n/format-date';
 import { useRootNavigation } from '../../shared/navigation/routes';
 import { spacing } from '../../shared/theme/tokens';
 import { Icon, type IconName } from '../../shared/ui/Icon';
+import { IconCircle } from '../../shared/ui/IconCircle';
 import { ListRow } from '../../shared/ui/ListRow';
 import { Text } from '../../shared/ui/Text';
 import { getReadiness, type Readiness } from './readiness';
@@ -35,6 +35,9 @@ function useReadinessSummary(): Appearance & { title: string; subtitle: string |
     return t(readiness === 'failed' ? 'readiness.nextNotSet' : 'readiness.noneSet');
   }
 
+  if (readiness === 'ready' && lastScheduledDate === null) {
+    return { icon: 'alarm_off', color: 'accent', title: t('readiness.noneSet'), subtitle: t('readiness.noneSetHint') };
+  }
   return { ...APPEARANCES[readiness], title: t(`readiness.summary.${readiness}`), subtitle: getSubtitle() };
 }
 

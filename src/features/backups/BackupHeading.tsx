@@ -1,9 +1,9 @@
-import { IconCircle } from '../../shared/ui/IconCircle';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../shared/theme/tokens';
 import { type IconName } from '../../shared/ui/Icon';
+import { IconCircle } from '../../shared/ui/IconCircle';
 import { Text } from '../../shared/ui/Text';
 
 export type BackupHeadingProps = {

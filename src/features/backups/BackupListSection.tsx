@@ -1,4 +1,3 @@
-import { RowChevron } from '../../shared/ui/RowChevron';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,8 +11,10 @@ import { Badge } from '../../shared/ui/Badge';
 import { Banner } from '../../shared/ui/Banner';
 import { Card } from '../../shared/ui/Card';
 import { EmptyState } from '../../shared/ui/EmptyState';
+import { Footnote } from '../../shared/ui/Footnote';
 import { Icon } from '../../shared/ui/Icon';
 import { OfflineBanner } from '../../shared/ui/OfflineBanner';
+import { RowChevron } from '../../shared/ui/RowChevron';
 import { RowContainer } from '../../shared/ui/RowContainer';
 import { RowGroup } from '../../shared/ui/RowGroup';
 import { SectionHeader } from '../../shared/ui/SectionHeader';
@@ -30,6 +31,7 @@ export function BackupListSection(): ReactElement {
   const { backups, query } = useBackups();
   const isOnline = useIsOnline();
   const timeZone = useAccountState(selectTimeZone);
+  const retention = t('list.retention', { number: RETAINED_BACKUP_COUNT });
   const usage =
     query.data &&
     t('list.usage', { used: formatByteCount(query.data.usedBytes), quota: formatByteCount(query.data.quotaBytes) });
@@ -57,9 +59,7 @@ export function BackupListSection(): ReactElement {
           <EmptyState icon="history" title={t('list.empty')} message={t('list.emptyMessage')} style={styles.empty} />
         </Card>
       )}
-      <Text variant="footnote" color="secondary" style={styles.footnote}>
-        {t('list.retention', { number: RETAINED_BACKUP_COUNT })} {usage}
-      </Text>
+      <Footnote>{usage ? `${retention} ${usage}` : retention}</Footnote>
     </>
   );
 }
@@ -68,12 +68,14 @@ function BackupRow({ backup }: { backup: Backup }): ReactElement {
   const { t } = useTranslation('backups');
   const navigation = useRootNavigation();
   const time = capitalize(useFormatBackupTime()(backup.createdAt));
-  const origin = `${describePhone(backup)} · ${formatByteCount(backup.byteCount)}`;
+  // Another phone's backup is always in the account, so its name says more than its location.
+  const source = backup.isOnDevice ? describeLocation(backup) : describePhone(backup);
+  const origin = `${source} · ${formatByteCount(backup.byteCount)}`;
   const contents = describeContents(backup.contentCounts);
   const remarks = backup.isBeforeRestore ? [t('list.beforeRestore')] : [];
   return (
     <RowContainer
-      aria-label={[time, origin, contents, describeLocation(backup), ...remarks].join(', ')}
+      aria-label={[time, origin, contents, ...remarks].join(', ')}
       onPress={() => navigation.navigate('BackupDetail', { backupId: backup.id })}
     >
       <Icon name={backup.isInAccount ? 'cloud_done' : 'mobile'} size={22} color="accent" />
@@ -96,7 +98,6 @@ function BackupRow({ backup }: { backup: Backup }): ReactElement {
 
 const styles = StyleSheet.create({
   empty: { paddingHorizontal: 0, paddingVertical: spacing.sm },
-  footnote: { paddingHorizontal: spacing.xs },
   texts: { flex: 1 },
   title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
 });

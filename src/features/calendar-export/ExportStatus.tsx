@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { type ExportResult } from '../../services/calendar-export/calendar-export';
 import { formatTimestamp } from '../../shared/i18n/format-date';
+import { joinDetails } from '../../shared/i18n/join-details';
 import { spacing } from '../../shared/theme/tokens';
 import { Banner } from '../../shared/ui/Banner';
 import { ProgressBar } from '../../shared/ui/ProgressBar';
@@ -23,20 +25,8 @@ export function ExportStatus({ operation }: { operation: ExportOperation }): Rea
       return <LatestExport />;
     case 'running':
       return <Progress {...operation} />;
-    case 'exported': {
-      const { result } = operation;
-      const changeTexts = CHANGE_COUNT_NAMES.filter((name) => result[name] > 0).map((name) =>
-        t(`result.${name}`, { count: result[name] }),
-      );
-      return (
-        <Banner
-          variant="info"
-          icon="check_circle"
-          title={t('result.title', { count: result.eventCount, calendar: operation.calendarTitle })}
-          message={changeTexts.join(' ') || t('result.noChanges')}
-        />
-      );
-    }
+    case 'exported':
+      return <ExportResultBanner result={operation.result} calendar={operation.calendarTitle} />;
     case 'removed': {
       const { removedCount: count, calendarTitle: calendar } = operation;
       const message = count === 0 ? t('removal.none', { calendar }) : t('removal.done', { count, calendar });
@@ -48,13 +38,31 @@ export function ExportStatus({ operation }: { operation: ExportOperation }): Rea
   }
 }
 
+function ExportResultBanner({ result, calendar }: { result: ExportResult; calendar: string }): ReactElement {
+  const { t } = useTranslation('calendarExport');
+  const count = result.eventCount;
+  const changeNames = CHANGE_COUNT_NAMES.filter((name) => result[name] > 0);
+  if (count > 0 && result.addedCount === count && changeNames.length === 1) {
+    return <Banner variant="info" icon="check_circle" title={t('result.allAdded', { count, calendar })} />;
+  }
+  const changes = changeNames.map((name) => t(`result.${name}`, { count: result[name] })).join(' ');
+  return (
+    <Banner
+      variant="info"
+      icon="check_circle"
+      title={t('result.title', { count, calendar })}
+      message={changes || t('result.noChanges')}
+    />
+  );
+}
+
 function Progress({ completedCount, totalCount }: { completedCount: number; totalCount: number }): ReactElement {
   const { t } = useTranslation('calendarExport');
   const countText = totalCount > 0 ? t('progressCount', { completedCount, totalCount }) : '';
   return (
     <View style={styles.progress}>
       <Text variant="caption" color="secondary" align="center" isTabular>
-        {[t('progress'), countText].filter(Boolean).join(' · ')}
+        {joinDetails([t('progress'), countText])}
       </Text>
       <ProgressBar label={t('progress')} fraction={totalCount > 0 ? completedCount / totalCount : 0} />
     </View>

@@ -47,6 +47,7 @@ export function PeriodRows({ period, error, onChange }: PeriodRowsProps): ReactE
         <>
           <DateField
             variant="row"
+            rowIcon="today"
             label={t('period.startDate')}
             value={period.startDate}
             error={error === 'tooEarly' ? t('period.tooEarly') : undefined}
@@ -54,6 +55,7 @@ export function PeriodRows({ period, error, onChange }: PeriodRowsProps): ReactE
           />
           <DateField
             variant="row"
+            rowIcon="today"
             label={t('period.endDate')}
             value={period.endDate}
             error={error === null || error === 'tooEarly' ? undefined : t(`period.${error}`)}

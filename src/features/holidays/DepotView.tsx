@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { NetworkError } from '../../api/errors';
 import type { BusiestPeriod } from '../../domain/date-runs';
 import { getYear, intersectRanges } from '../../domain/dates';
 import { getErrorMessage } from '../../services/error-message';
@@ -13,16 +14,16 @@ import { ErrorState } from '../../shared/ui/ErrorState';
 import { IconButton } from '../../shared/ui/IconButton';
 import { ListRow } from '../../shared/ui/ListRow';
 import { OfflineBanner } from '../../shared/ui/OfflineBanner';
+import { OfflineState } from '../../shared/ui/OfflineState';
 import { RowGroup } from '../../shared/ui/RowGroup';
-import { SkeletonList } from '../../shared/ui/Skeleton';
-import { SurfaceContext } from '../../shared/ui/surface';
 import { Text } from '../../shared/ui/Text';
 import { useAccountState } from '../../state/context';
 import { useIsOnline } from '../../state/network-hooks';
 import { selectTimeZone } from '../../state/selectors';
 import { BalanceRow } from './BalanceRow';
+import { HolidayLegend } from './HolidayLegend';
 import { type MonthProps, MonthSwitcher } from './MonthSwitcher';
-import { TIMELINE_ROW_HEIGHT, TimelineAxis, TimelineRow } from './TimelineRow';
+import { TIMELINE_ROW_HEIGHT, TimelineAxis, TimelineRow, TimelineSkeleton } from './TimelineRow';
 import { useDepotTimeline } from './use-depot-timeline';
 
 /** With larger text, a summary pinned under the timeline would leave it no room, so it scrolls with the rows. */
@@ -87,24 +88,21 @@ type TimelineFooterProps = { query: UseQueryResult; year: number; hasColleagues:
 
 function TimelineFooter({ query, year, hasColleagues }: TimelineFooterProps): ReactElement {
   const { t } = useTranslation('holidays');
-  const isOnline = useIsOnline();
-  if (query.isPending) {
-    // On this surface the list takes the colour of the enclosing card.
-    return (
-      <SurfaceContext value="grouped">
-        <SkeletonList />
-      </SurfaceContext>
-    );
-  }
+  if (query.isPending) return <TimelineSkeleton />;
   if (query.data === undefined) {
-    const texts = isOnline
-      ? { message: getErrorMessage(query.error) }
-      : ({ icon: 'cloud_off', title: t('depot.offlineTitle'), message: t('depot.offlineMessage', { year }) } as const);
-    return <ErrorState {...texts} onRetry={() => void query.refetch()} />;
+    const retry = (): void => void query.refetch();
+    if (query.error instanceof NetworkError) {
+      return (
+        <OfflineState title={t('depot.offlineTitle')} message={t('depot.offlineMessage', { year })} onRetry={retry} />
+      );
+    }
+    return <ErrorState title={t('depot.loadFailed')} message={getErrorMessage(query.error)} onRetry={retry} />;
   }
+  if (hasColleagues) return <HolidayLegend />;
   return (
     <Text variant="caption" color="secondary" style={styles.caption}>
-      {t(hasColleagues ? 'legend' : 'depot.empty')}
+      {' '}
+      {t('depot.empty')}
     </Text>
   );
 }

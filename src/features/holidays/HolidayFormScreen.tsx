@@ -58,7 +58,7 @@ export function HolidayFormScreen({ route: { params } }: RootScreenProps<'Holida
           onSelectDate={(date) => updateValues(selectDate(form.values, date))}
         />
         <Text aria-live="polite" variant="caption" color="secondary" align="center">
-          {t(range === null ? 'form.pickFirstDay' : isPickingEnd ? 'form.pickLastDay' : 'workingDayLegend')}
+          {t(range === null ? 'form.pickFirstDay' : isPickingEnd ? 'form.pickLastDay' : 'form.workingDayHint')}
         </Text>
       </View>
       {range && <RangeFields range={range} onChange={(end, date) => changeRangeEnd(range, end, date)} />}

@@ -1,4 +1,3 @@
-import { RowChevron } from '../../shared/ui/RowChevron';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +10,7 @@ import { useTheme } from '../../shared/theme/ThemeProvider';
 import { spacing } from '../../shared/theme/tokens';
 import { Badge } from '../../shared/ui/Badge';
 import { Icon } from '../../shared/ui/Icon';
+import { RowChevron } from '../../shared/ui/RowChevron';
 import { RowContainer } from '../../shared/ui/RowContainer';
 import { Text } from '../../shared/ui/Text';
 import { useCalendarInputs } from '../../state/calendar-hooks';

@@ -1,10 +1,10 @@
-import { useHeaderAction } from '../../shared/navigation/use-header-action';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getMonth } from '../../domain/dates';
 import type { RootScreenProps } from '../../shared/navigation/routes';
+import { useHeaderAction } from '../../shared/navigation/use-header-action';
 import { spacing } from '../../shared/theme/tokens';
 import { Screen } from '../../shared/ui/Screen';
 import { SegmentedControl } from '../../shared/ui/SegmentedControl';

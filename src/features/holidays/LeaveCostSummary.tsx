@@ -8,6 +8,7 @@ import type { Holiday } from '../../domain/holiday';
 import { calculateLeaveBalance, calculateLeaveCost } from '../../domain/leave';
 import type { CalendarInputs } from '../../domain/resolved-day';
 import { formatDateRange } from '../../shared/i18n/format-date';
+import { joinDetails } from '../../shared/i18n/join-details';
 import { spacing } from '../../shared/theme/tokens';
 import { Banner } from '../../shared/ui/Banner';
 import { Card } from '../../shared/ui/Card';
@@ -42,7 +43,7 @@ export function LeaveCostSummary({ inputs, range }: LeaveCostSummaryProps): Reac
         <View style={styles.texts}>
           <Text weight="semibold">{formatLeaveCost(cost)}</Text>
           <Text variant="caption" color={(remainingDayCount ?? 0) < 0 ? 'danger' : 'secondary'}>
-            {details.filter(Boolean).join(' · ')}
+            {joinDetails(details)}
           </Text>
         </View>
       </Card>

@@ -16,12 +16,12 @@ import { OfflineBanner } from '../../shared/ui/OfflineBanner';
 import { RowGroup } from '../../shared/ui/RowGroup';
 import { screenStyles } from '../../shared/ui/Screen';
 import { SectionHeader } from '../../shared/ui/SectionHeader';
-import { Text } from '../../shared/ui/Text';
 import { useCalendarInputs } from '../../state/calendar-hooks';
 import { useAccount } from '../../state/context';
 import { getRequestedHoliday } from '../../state/holiday-requests';
 import { useIsOnline } from '../../state/network-hooks';
 import { BalanceRow } from './BalanceRow';
+import { HolidayLegend } from './HolidayLegend';
 import { HolidayRow } from './HolidayRow';
 import { LeavePlannerRow } from './LeavePlannerRow';
 import type { MonthProps } from './MonthSwitcher';
@@ -64,9 +64,7 @@ export function PlanView({ month, onChangeMonth }: MonthProps): ReactElement {
       </RowGroup>
       <Card style={styles.calendar}>
         <RangeCalendar month={month} onChangeMonth={onChangeMonth} inputs={inputs} onSelectDate={openForm} />
-        <Text variant="footnote" color="secondary" style={styles.legend}>
-          {`${t('legend')}\n${t('workingDayLegend')}`}
-        </Text>
+        <HolidayLegend hasWorkingDays />
       </Card>
       <HolidayList year={year} />
       {pendingDeletionCount > 0 && (
@@ -103,6 +101,5 @@ function HolidayList({ year }: { year: number }): ReactElement {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingTop: 0 },
-  calendar: { paddingHorizontal: spacing.xs, paddingTop: spacing.xs, paddingBottom: spacing.md },
-  legend: { marginHorizontal: spacing.md, marginTop: spacing.xs },
+  calendar: { padding: spacing.xs },
 });

@@ -1,4 +1,3 @@
-import { ButtonRow } from '../../shared/ui/ButtonRow';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +7,7 @@ import { getFailureMessage } from '../../services/request-sender';
 import { spacing } from '../../shared/theme/tokens';
 import { Banner } from '../../shared/ui/Banner';
 import { Button } from '../../shared/ui/Button';
+import { ButtonRow } from '../../shared/ui/ButtonRow';
 import { Card } from '../../shared/ui/Card';
 import { Text } from '../../shared/ui/Text';
 import { useRunWrite } from '../../shared/ui/use-run-write';

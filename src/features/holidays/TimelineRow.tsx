@@ -18,6 +18,7 @@ import { formatDate } from '../../shared/i18n/format-date';
 import { useTheme } from '../../shared/theme/ThemeProvider';
 import { radius, spacing } from '../../shared/theme/tokens';
 import { Avatar } from '../../shared/ui/Avatar';
+import { Skeleton } from '../../shared/ui/Skeleton';
 import { Text } from '../../shared/ui/Text';
 import { getHolidayStyle } from './holiday-style';
 import { describeHoliday } from './holiday-texts';
@@ -26,6 +27,7 @@ import { layOutBars, type TimelineBar } from './timeline-layout';
 export const TIMELINE_ROW_HEIGHT = 44;
 const AVATAR_SIZE = 34;
 const BAR_HEIGHT = 24;
+const SKELETON_BAR_OFFSETS = ['2%', '35%', '18%', '50%'] as const;
 
 /** `holidays` are those that overlap the month on screen. */
 export type TimelinePerson = { id: string; initials: string; isUser: boolean; holidays: readonly SharedHoliday[] };
@@ -71,6 +73,23 @@ export function TimelineAxis({ month }: { month: IsoMonth }): ReactElement {
         >
           {formatDate(date, 'day')}
         </Text>
+      ))}
+    </View>
+  );
+}
+
+export function TimelineSkeleton(): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <View accessible role="progressbar" aria-label={t('status.loading')} aria-busy>
+      {SKELETON_BAR_OFFSETS.map((marginLeft) => (
+        <View key={marginLeft} style={[styles.row, { borderTopColor: colors.border }]}>
+          <Skeleton width={AVATAR_SIZE} height={AVATAR_SIZE} borderRadius={radius.pill} />
+          <View style={[styles.skeletonBar, { marginLeft }]}>
+            <Skeleton height={BAR_HEIGHT} />
+          </View>
+        </View>
       ))}
     </View>
   );
@@ -131,6 +150,7 @@ const styles = StyleSheet.create({
   gridLine: { position: 'absolute', top: 0, bottom: 0, width: StyleSheet.hairlineWidth },
   bar: { position: 'absolute', height: BAR_HEIGHT, justifyContent: 'center' },
   fill: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, borderRadius: radius.control },
+  skeletonBar: { width: '32%' },
   inside: { textAlign: 'center' },
   after: { position: 'absolute', left: '100%', width: OUTSIDE_LABEL_WIDTH, paddingLeft: 2 },
   before: { position: 'absolute', right: '100%', width: OUTSIDE_LABEL_WIDTH, paddingRight: 2, textAlign: 'right' },

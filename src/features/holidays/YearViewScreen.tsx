@@ -1,4 +1,3 @@
-import { useHeaderAction } from '../../shared/navigation/use-header-action';
 import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -6,6 +5,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 
 import { type IsoMonth, listMonths } from '../../domain/dates';
 import { type RootScreenProps, useRootNavigation } from '../../shared/navigation/routes';
+import { useHeaderAction } from '../../shared/navigation/use-header-action';
 import { spacing } from '../../shared/theme/tokens';
 import { Card } from '../../shared/ui/Card';
 import { RowGroup } from '../../shared/ui/RowGroup';

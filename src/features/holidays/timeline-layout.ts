@@ -2,7 +2,7 @@ import type { SharedHoliday } from '../../api/generated/types.gen';
 import { countDays, type DateRange, getDaysBetween, intersectRanges } from '../../domain/dates';
 
 /** The days of the timeline that a label such as "13–26" needs on a 320 pt screen. */
-export const LABEL_DAY_COUNT = 6;
+const LABEL_DAY_COUNT = 6;
 
 export type TimelineBar = {
   /** The part of the holiday that lies in the month. */

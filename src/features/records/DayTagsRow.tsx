@@ -1,4 +1,3 @@
-import { RowChevron } from '../../shared/ui/RowChevron';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +8,7 @@ import { useTheme } from '../../shared/theme/ThemeProvider';
 import { spacing } from '../../shared/theme/tokens';
 import { Badge } from '../../shared/ui/Badge';
 import { Icon } from '../../shared/ui/Icon';
+import { RowChevron } from '../../shared/ui/RowChevron';
 import { RowContainer } from '../../shared/ui/RowContainer';
 import { DayTagsSheet } from './DayTagsSheet';
 import { useTagsOfDay } from './tag-hooks';

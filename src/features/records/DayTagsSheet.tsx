@@ -1,4 +1,3 @@
-import { ButtonRow } from '../../shared/ui/ButtonRow';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
@@ -11,6 +10,7 @@ import { spacing } from '../../shared/theme/tokens';
 import { Banner } from '../../shared/ui/Banner';
 import { BottomSheet } from '../../shared/ui/BottomSheet';
 import { Button } from '../../shared/ui/Button';
+import { ButtonRow } from '../../shared/ui/ButtonRow';
 import { Divider } from '../../shared/ui/Divider';
 import { EmptyState } from '../../shared/ui/EmptyState';
 import { Icon } from '../../shared/ui/Icon';

@@ -21,6 +21,8 @@ import { deleteNote, saveNote } from '../../state/note-actions';
 import { countCharacters, createNoteSchema, MAX_NOTE_LENGTH } from './form-schemas';
 
 const NOTE_KINDS = ['note', 'observation'] as const;
+/** The character count shows only near the limit. */
+const MIN_COUNTED_LENGTH = 0.9 * MAX_NOTE_LENGTH;
 
 export function NoteFormScreen({ route }: RootScreenProps<'NoteForm'>): ReactElement {
   const { t } = useTranslation('records');
@@ -60,7 +62,7 @@ export function NoteFormScreen({ route }: RootScreenProps<'NoteForm'>): ReactEle
         {...bindTextField(form, 'text')}
         label={t('notes.text')}
         placeholder={t(`notes.placeholders.${kind}`)}
-        hint={t('notes.length', lengths)}
+        hint={characterCount >= MIN_COUNTED_LENGTH ? t('notes.length', lengths) : undefined}
         error={characterCount > MAX_NOTE_LENGTH ? t('notes.tooLong', lengths) : getFieldError(form, 'text')}
         multiline
         autoFocus={note === undefined}

@@ -1,10 +1,10 @@
-import { useHeaderAction } from '../../shared/navigation/use-header-action';
 import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
 import type { Tag } from '../../domain/day-records';
 import type { RootScreenProps } from '../../shared/navigation/routes';
+import { useHeaderAction } from '../../shared/navigation/use-header-action';
 import { EmptyState } from '../../shared/ui/EmptyState';
 import { ListRow } from '../../shared/ui/ListRow';
 import { RowGroupItem } from '../../shared/ui/RowGroup';

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import type { Tag } from '../../domain/day-records';
 import { normalizeSearchText } from '../../domain/text-search';
-import { formatNumber } from '../../shared/i18n/format-number';
+import { createTextSchema } from '../../shared/ui/form';
 
 export const MAX_NOTE_LENGTH = 10_000;
 const MAX_CAPTION_LENGTH = 200;
@@ -30,13 +30,4 @@ export function createTagSchema(otherTags: readonly Tag[]): z.ZodType {
       .min(1, i18next.t('validation.required'))
       .refine((name) => !usedNames.has(normalizeSearchText(name)), i18next.t('records:tags.duplicateName')),
   });
-}
-
-// The inputs have no `maxLength`, which would silently cut pasted text.
-function createTextSchema(maxLength: number): z.ZodString {
-  const message = i18next.t('validation.tooLong', { limit: formatNumber(maxLength) });
-  return z
-    .string()
-    .trim()
-    .refine((text) => countCharacters(text) <= maxLength, message);
 }

@@ -1,5 +1,3 @@
-import { IconCircle } from '../../shared/ui/IconCircle';
-import { RowChevron } from '../../shared/ui/RowChevron';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +8,8 @@ import { useRootNavigation } from '../../shared/navigation/routes';
 import { getDayTitle } from '../../shared/rotation/day-texts';
 import { RotationBadge } from '../../shared/rotation/RotationBadge';
 import { radius } from '../../shared/theme/tokens';
+import { IconCircle } from '../../shared/ui/IconCircle';
+import { RowChevron } from '../../shared/ui/RowChevron';
 import { RowContainer } from '../../shared/ui/RowContainer';
 import { TagIcon } from '../../shared/ui/TagIcon';
 import { Text } from '../../shared/ui/Text';

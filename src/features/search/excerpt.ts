@@ -3,7 +3,7 @@ import type { SearchEntry } from './search-index';
 const LEADING_WORD_COUNT = 3;
 const MAX_WORD_COUNT = 14;
 
-export type ExcerptWord = { text: string; isMatch: boolean };
+type ExcerptWord = { text: string; isMatch: boolean };
 
 const ELLIPSIS: ExcerptWord = { text: '…', isMatch: false };
 

@@ -30,6 +30,7 @@ export function CalendarFeedSection({ status }: StatusProps): ReactElement {
     <>
       <SectionHeader title={t('feed.title')} />
       <RowGroup>
+        <TextRow text={t('feed.consent')} />
         {calendarFeedCreatedAt === null ? (
           <CreateFeedRow status={status} />
         ) : (
@@ -38,7 +39,6 @@ export function CalendarFeedSection({ status }: StatusProps): ReactElement {
             <FeedActionRows status={status} />
           </>
         )}
-        <TextRow text={t('feed.consent')} />
       </RowGroup>
     </>
   );

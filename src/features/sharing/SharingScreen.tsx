@@ -2,6 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { NetworkError } from '../../api/errors';
 import type { SharingStatus } from '../../api/generated/types.gen';
 import { createSharingQuery } from '../../api/sharing';
 import { getErrorMessage } from '../../services/error-message';
@@ -10,6 +11,7 @@ import { formatTimestamp } from '../../shared/i18n/format-date';
 import { Banner } from '../../shared/ui/Banner';
 import { ErrorState } from '../../shared/ui/ErrorState';
 import { OfflineBanner } from '../../shared/ui/OfflineBanner';
+import { OfflineState } from '../../shared/ui/OfflineState';
 import { Screen } from '../../shared/ui/Screen';
 import { SkeletonList } from '../../shared/ui/Skeleton';
 import { Text } from '../../shared/ui/Text';
@@ -28,14 +30,16 @@ export function SharingScreen(): ReactElement {
   const { data: status, dataUpdatedAt, error, isPending, isError } = useQuery(createSharingQuery(account.api));
   const refresh = useMutation({ mutationFn: () => synchronizeSharing(account) });
 
-  if (status === undefined) {
-    const errorTexts = isOnline
-      ? { message: getErrorMessage(error) }
-      : ({ icon: 'cloud_off', title: t('offlineTitle'), message: t('offlineMessage') } as const);
-    return (
-      <Screen>{isPending ? <SkeletonList /> : <ErrorState {...errorTexts} onRetry={() => refresh.mutate()} />}</Screen>
-    );
+  function renderStatus(): ReactElement {
+    const retry = (): void => refresh.mutate();
+    if (isPending) return <SkeletonList />;
+    if (error instanceof NetworkError) {
+      return <OfflineState title={t('offlineTitle')} message={t('offlineMessage')} onRetry={retry} />;
+    }
+    return <ErrorState title={t('loadFailed')} message={getErrorMessage(error)} onRetry={retry} />;
   }
+
+  if (status === undefined) return <Screen>{renderStatus()}</Screen>;
 
   return (
     <Screen onRefresh={() => refresh.mutate()} isRefreshing={refresh.isPending}>

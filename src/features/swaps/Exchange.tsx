@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { IsoDate } from '../../domain/dates';
 import { formatDate } from '../../shared/i18n/format-date';
@@ -14,6 +14,8 @@ import { Text } from '../../shared/ui/Text';
 
 /** In a narrower window the arrow would make the times wrap. */
 const MIN_WINDOW_WIDTH_FOR_ARROW = 360;
+/** Above this system font scale the times do not fit in half of a card, so the sides stack. */
+const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.3;
 
 type ExchangeProps = {
   date: IsoDate;
@@ -26,21 +28,26 @@ type ExchangeProps = {
 
 export function Exchange({ date, givenDay, receivedDay, labels }: ExchangeProps): ReactElement {
   const { t } = useTranslation('swaps');
-  const hasArrow = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_ARROW;
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = fontScale > MAX_SIDE_BY_SIDE_FONT_SCALE;
+  const hasArrow = !isStacked && width / fontScale >= MIN_WINDOW_WIDTH_FOR_ARROW;
+  const sideStyle = isStacked ? null : styles.half;
   return (
-    <View style={styles.exchange}>
-      <ExchangeSide label={labels?.given ?? t('exchange.give')} date={date} day={givenDay} />
+    <View style={[styles.exchange, !isStacked && styles.sideBySide]}>
+      <ExchangeSide label={labels?.given ?? t('exchange.give')} date={date} day={givenDay} style={sideStyle} />
       <View style={styles.arrow}>{hasArrow && <Icon name="swap_horiz" size={20} color="secondary" />}</View>
-      <ExchangeSide label={labels?.received ?? t('exchange.get')} date={date} day={receivedDay} />
+      <ExchangeSide label={labels?.received ?? t('exchange.get')} date={date} day={receivedDay} style={sideStyle} />
     </View>
   );
 }
 
-function ExchangeSide({ label, date, day }: { label: string; date: IsoDate; day: DisplayDay | null }): ReactElement {
+type ExchangeSideProps = { label: string; date: IsoDate; day: DisplayDay | null; style: StyleProp<ViewStyle> };
+
+function ExchangeSide({ label, date, day, style }: ExchangeSideProps): ReactElement {
   const { t } = useTranslation('swaps');
   const places = day !== null && 'rotation' in day ? formatPlaces(day.rotation) : '';
   return (
-    <Card role="group" aria-label={label} style={styles.side}>
+    <Card role="group" aria-label={label} style={[styles.side, style]}>
       <Text variant="caption" color="secondary">
         {label}
       </Text>
@@ -65,9 +72,11 @@ function ExchangeSide({ label, date, day }: { label: string; date: IsoDate; day:
 }
 
 const styles = StyleSheet.create({
-  exchange: { flexDirection: 'row', gap: 2 },
+  exchange: { gap: 2 },
+  sideBySide: { flexDirection: 'row' },
   arrow: { justifyContent: 'center' },
-  side: { flex: 1, gap: spacing.xs, padding: spacing.sm },
+  half: { flex: 1 },
+  side: { gap: spacing.xs, padding: spacing.sm },
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',

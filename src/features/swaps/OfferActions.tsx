@@ -1,4 +1,3 @@
-import { ButtonRow } from '../../shared/ui/ButtonRow';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +6,7 @@ import { describeOutcome } from '../../services/swaps/swap-texts';
 import { formatDate } from '../../shared/i18n/format-date';
 import { Banner } from '../../shared/ui/Banner';
 import { Button } from '../../shared/ui/Button';
+import { ButtonRow } from '../../shared/ui/ButtonRow';
 import { type ConfirmOptions, useConfirm } from '../../shared/ui/ConfirmDialog';
 import { useRunWrite } from '../../shared/ui/use-run-write';
 import { useResolvedDay } from '../../state/calendar-hooks';

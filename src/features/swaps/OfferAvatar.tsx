@@ -1,7 +1,7 @@
-import { IconCircle } from '../../shared/ui/IconCircle';
 import type { ReactElement } from 'react';
 
 import { Avatar } from '../../shared/ui/Avatar';
+import { IconCircle } from '../../shared/ui/IconCircle';
 import type { Offer } from '../../state/swap-offers';
 
 /** The other side of the offer: a colleague, the depot, or someone who has left it. */

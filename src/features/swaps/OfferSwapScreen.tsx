@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 
 import type { Colleague } from '../../api/generated/types.gen';
-import { addDays, type IsoDate } from '../../domain/dates';
+import { addDays, type IsoDate, getRangeFrom } from '../../domain/dates';
+import { resolveDays, isWorkingDay } from '../../domain/resolve-days';
 import { REST_ROTATION } from '../../domain/rotation';
 import { findOfferRestriction, type SwapKind, type SwapRestriction } from '../../domain/swaps';
 import { reportError } from '../../services/report-error';
@@ -18,9 +19,11 @@ import { SegmentedControl } from '../../shared/ui/SegmentedControl';
 import { Text } from '../../shared/ui/Text';
 import { useToast } from '../../shared/ui/Toast';
 import { useDiscardGuard } from '../../shared/ui/use-discard-guard';
+import { type Account } from '../../state/account';
 import { useResolvedDay } from '../../state/calendar-hooks';
 import { useToday } from '../../state/clock-hooks';
 import { useAccount, useAccountState } from '../../state/context';
+import { getToday, selectCalendarInputs } from '../../state/selectors';
 import { sendOffer } from '../../state/swap-actions';
 import { isOwnOpenOffer } from '../../state/swap-offers';
 import { Exchange } from './Exchange';
@@ -32,6 +35,7 @@ import { useReportDelivery } from './use-report-delivery';
 import { useSwapCandidates } from './use-swap-candidates';
 
 const KINDS: SwapKind[] = ['swap', 'replacement'];
+const INITIAL_DATE_SEARCH_DAYS = 60;
 
 /** A null recipient is the whole depot. */
 type OfferValues = { date: IsoDate; kind: SwapKind; recipient: Colleague | null };
@@ -41,13 +45,13 @@ export function OfferSwapScreen({ navigation, route }: RootScreenProps<'OfferSwa
   const account = useAccount();
   const showToast = useToast();
   const reportDelivery = useReportDelivery();
-  const today = useToday();
+  const [initialDate] = useState(() => route.params?.date ?? findNextWorkingDate(account));
   const [offerId] = useState(() => createUuid());
   // Stays true once the offer is queued, so a second tap does nothing.
   const hasSubmittedRef = useRef(false);
 
   const form = useFormik<OfferValues>({
-    initialValues: { date: route.params?.date ?? addDays(today, 1), kind: 'swap', recipient: null },
+    initialValues: { date: initialDate, kind: 'swap', recipient: null },
     onSubmit: submitOffer,
   });
   const { date, kind, recipient } = form.values;
@@ -95,7 +99,12 @@ export function OfferSwapScreen({ navigation, route }: RootScreenProps<'OfferSwa
       <Text variant="caption" color="secondary">
         {t(`form.hint.${kind}`)}
       </Text>
-      <DateField label={t('form.day')} value={date} onChange={(date) => changeValues({ date })} />
+      <DateField
+        label={t('form.day')}
+        value={date}
+        hint={restriction === null ? t('form.dayHint') : undefined}
+        onChange={(date) => changeValues({ date })}
+      />
       {restriction !== null ? (
         <Banner icon="block" message={t(`restriction.${restriction}`)} />
       ) : (
@@ -112,6 +121,13 @@ export function OfferSwapScreen({ navigation, route }: RootScreenProps<'OfferSwa
       )}
     </Screen>
   );
+}
+
+/** The first working day after today, or tomorrow when none is in sight. */
+function findNextWorkingDate(account: Account): IsoDate {
+  const tomorrow = addDays(getToday(account), 1);
+  const inputs = selectCalendarInputs(account.store.getState());
+  return resolveDays(inputs, getRangeFrom(tomorrow, INITIAL_DATE_SEARCH_DAYS)).find(isWorkingDay)?.date ?? tomorrow;
 }
 
 function useOfferRestriction(

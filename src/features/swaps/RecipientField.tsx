@@ -1,4 +1,3 @@
-import { IconCircle } from '../../shared/ui/IconCircle';
 import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import type { Colleague } from '../../api/generated/types.gen';
 import { matchesSearchTerms, normalizeSearchText, toSearchTerms } from '../../domain/text-search';
 import { spacing } from '../../shared/theme/tokens';
 import { Banner } from '../../shared/ui/Banner';
+import { IconCircle } from '../../shared/ui/IconCircle';
 import { type Option, OptionSheet } from '../../shared/ui/OptionSheet';
 import { SearchField } from '../../shared/ui/SearchField';
 import { SelectField } from '../../shared/ui/SelectField';
@@ -27,7 +27,7 @@ export function RecipientField({ value, onChange }: RecipientFieldProps): ReactE
       <SelectField
         label={t('form.recipient')}
         value={value?.initials ?? t('colleague.depot')}
-        hint={t('form.recipientHint')}
+
         isOpen={isOpen}
         onPress={() => setIsOpen(true)}
       />

@@ -1,5 +1,3 @@
-import { ButtonRow } from '../../shared/ui/ButtonRow';
-import { IconCircle } from '../../shared/ui/IconCircle';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -9,8 +7,10 @@ import type { DayOverride } from '../../domain/rotation';
 import { toDisplayDay } from '../../shared/rotation/display-day';
 import { spacing } from '../../shared/theme/tokens';
 import { Button } from '../../shared/ui/Button';
+import { ButtonRow } from '../../shared/ui/ButtonRow';
 import { Card } from '../../shared/ui/Card';
 import { useConfirm } from '../../shared/ui/ConfirmDialog';
+import { IconCircle } from '../../shared/ui/IconCircle';
 import { Text } from '../../shared/ui/Text';
 import { useToast } from '../../shared/ui/Toast';
 import { useRunWrite } from '../../shared/ui/use-run-write';

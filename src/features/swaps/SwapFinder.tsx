@@ -1,8 +1,10 @@
+import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Colleague } from '../../api/generated/types.gen';
+import { createSharingQuery } from '../../api/sharing';
 import { SHARED_DAY_COUNT, type SwapCandidate } from '../../domain/swap-candidates';
 import { describeShortestRest, describeWarning } from '../../services/swaps/swap-texts';
 import { useRootNavigation } from '../../shared/navigation/routes';
@@ -20,6 +22,7 @@ import { RowGroup } from '../../shared/ui/RowGroup';
 import { SectionHeader } from '../../shared/ui/SectionHeader';
 import { SkeletonList } from '../../shared/ui/Skeleton';
 import { Text } from '../../shared/ui/Text';
+import { useAccount } from '../../state/context';
 import type { CandidateSearch } from './use-swap-candidates';
 
 const INITIAL_ROW_COUNT = 5;
@@ -34,18 +37,21 @@ type SwapFinderProps = {
 export function SwapFinder(props: SwapFinderProps): ReactElement {
   const { t } = useTranslation('swaps');
   const navigation = useRootNavigation();
+  const { data: sharing } = useQuery({ ...createSharingQuery(useAccount().api), enabled: false });
   return (
     <View style={styles.finder}>
       <SectionHeader title={t('finder.title')} />
       <SearchResult {...props} />
-      <RowGroup>
-        <ListRow
-          icon="person_search"
-          title={t('finder.sharing')}
-          subtitle={t('finder.sharingHint')}
-          onPress={() => navigation.navigate('Sharing')}
-        />
-      </RowGroup>
+      {!sharing?.isSwapFinderEnabled && (
+        <RowGroup>
+          <ListRow
+            icon="person_search"
+            title={t('finder.sharing')}
+            subtitle={t('finder.sharingHint')}
+            onPress={() => navigation.navigate('Sharing')}
+          />
+        </RowGroup>
+      )}
     </View>
   );
 }

@@ -1,4 +1,3 @@
-import { useHeaderAction } from '../../shared/navigation/use-header-action';
 import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,10 +8,12 @@ import { getErrorMessage } from '../../services/error-message';
 import { reportError } from '../../services/report-error';
 import { synchronizeSwaps } from '../../services/swaps/swap-sync';
 import type { RootScreenProps } from '../../shared/navigation/routes';
+import { useHeaderAction } from '../../shared/navigation/use-header-action';
 import { useTheme } from '../../shared/theme/ThemeProvider';
 import { spacing } from '../../shared/theme/tokens';
 import { EmptyState } from '../../shared/ui/EmptyState';
 import { ErrorState } from '../../shared/ui/ErrorState';
+import { OfflineState } from '../../shared/ui/OfflineState';
 import { RowGroupItem } from '../../shared/ui/RowGroup';
 import { Screen, screenStyles } from '../../shared/ui/Screen';
 import { SectionHeader } from '../../shared/ui/SectionHeader';
@@ -109,9 +110,11 @@ function EmptyOfferList({ scope, onRetry, onOffer }: EmptyOfferListProps): React
   const { t } = useTranslation('swaps');
   const { data, error } = useQuery({ ...getOffersQuery(useAccount()), enabled: false });
 
+  if (data === undefined && error instanceof NetworkError) {
+    return <OfflineState title={t('offline.title')} message={t('offline.message')} onRetry={onRetry} />;
+  }
   if (data === undefined && error !== null) {
-    const icon = error instanceof NetworkError ? 'cloud_off' : undefined;
-    return <ErrorState icon={icon} title={t('loadFailed')} message={getErrorMessage(error)} onRetry={onRetry} />;
+    return <ErrorState title={t('loadFailed')} message={getErrorMessage(error)} onRetry={onRetry} />;
   }
   if (data === undefined) {
     return (

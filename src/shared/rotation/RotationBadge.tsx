@@ -1,10 +1,10 @@
-import { useSurfaceColors } from '../ui/surface';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useTheme } from '../theme/ThemeProvider';
 import { radius } from '../theme/tokens';
+import { useSurfaceColors } from '../ui/surface';
 import { Text } from '../ui/Text';
 import { getDayColors } from './day-colors';
 import { getDayCode } from './day-texts';

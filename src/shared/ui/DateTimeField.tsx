@@ -1,4 +1,3 @@
-import { type IconName } from './Icon';
 import { type ReactElement, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
@@ -6,6 +5,7 @@ import type { ClockTime, IsoDate } from '../../domain/dates';
 import { formatDate } from '../i18n/format-date';
 import { DateTimeSheet } from './DateTimeSheet';
 import type { FieldProps } from './FieldFrame';
+import { type IconName } from './Icon';
 import { ListRow } from './ListRow';
 import { SelectField } from './SelectField';
 

@@ -1,4 +1,3 @@
-import { IconCircle } from './IconCircle';
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
@@ -6,6 +5,7 @@ import { spacing } from '../theme/tokens';
 import type { Action } from './action';
 import { Button } from './Button';
 import { type IconName } from './Icon';
+import { IconCircle } from './IconCircle';
 import { Text } from './Text';
 
 type EmptyStateProps = {

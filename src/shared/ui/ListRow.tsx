@@ -1,9 +1,9 @@
-import { RowChevron } from './RowChevron';
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { spacing } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
+import { RowChevron } from './RowChevron';
 import { RowContainer } from './RowContainer';
 import { Text } from './Text';
 

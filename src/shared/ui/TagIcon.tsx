@@ -1,8 +1,8 @@
-import { IconCircle } from './IconCircle';
 import type { ReactElement } from 'react';
 
 import { getTagColors } from '../theme/colors';
 import { useTheme } from '../theme/ThemeProvider';
+import { IconCircle } from './IconCircle';
 
 /** `colorName` is a stored `Tag.color`. */
 export function TagIcon({ colorName }: { colorName: string }): ReactElement {

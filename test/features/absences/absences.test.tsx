@@ -1,8 +1,8 @@
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import type { Absence } from '../../../src/domain/absence';
-import { saveAbsence } from '../../../src/state/absence-actions';
 import { refreshReferenceTables } from '../../../src/services/reference-sync';
+import { saveAbsence } from '../../../src/state/absence-actions';
 import { createAbsence } from '../../factories/calendar';
 import { createFakePlatform, type FakePlatform } from '../../fakes/create-fake-platform';
 import { pressButton } from '../../shared/ui/press-button';
@@ -69,6 +69,15 @@ test('the calendar cell shows a saved absence in place of the shift', async () =
 
   await openCalendar(platform);
   expect(await screen.findByRole('button', { name: /^Thursday 5 March 2026, Sick leave/ })).toBeOnTheScreen();
+});
+
+test('the code of an earlier absence is one tap away', async () => {
+  await openDay('2026-03-05', [createAbsence({ ...SICK_LEAVE, startDate: '2026-02-10', endDate: '2026-02-10' })]);
+  await pressButton('Add absence');
+
+  await pressButton('Sick leave');
+
+  expect(screen.getByRole('button', { name: 'Absence code, SICK · Sick leave' })).toBeOnTheScreen();
 });
 
 test('a range of absence cancels the alarms of its days only', async () => {

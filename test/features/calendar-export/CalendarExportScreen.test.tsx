@@ -20,7 +20,17 @@ test('exports to the chosen calendar and shows the count', async () => {
 
   await pressControl('Export');
 
-  expect(await screen.findByText('64 events in Family.')).toBeOnTheScreen();
+  expect(await screen.findByText('64 events added to Family.')).toBeOnTheScreen();
+});
+
+test('a repeated export says that nothing changed', async () => {
+  await renderExportScreen();
+  await pressControl('Export');
+  await screen.findByText('64 events added to Personal.');
+
+  await pressControl('Export');
+
+  expect(await screen.findByText(/Everything was already up to date/)).toBeOnTheScreen();
 });
 
 test('links to the settings after access is denied', async () => {
@@ -45,7 +55,7 @@ test('says so when the export does not finish', async () => {
 test('removes the exported events after a confirmation', async () => {
   await renderExportScreen();
   await pressControl('Export');
-  await screen.findByText('64 events in Personal.');
+  await screen.findByText('64 events added to Personal.');
   await pressControl('Remove exported events');
 
   await pressControl('Remove');

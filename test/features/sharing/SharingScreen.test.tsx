@@ -31,9 +31,9 @@ test('a consent that cannot be sent stays off and says why', async () => {
 
 test("the share sheet gets the feed's full address", async () => {
   const { platform, getSharing } = await openSharing();
-  await pressControl('Create address');
+  await pressControl('Create link');
 
-  await pressControl('Share address');
+  await pressControl('Share link');
 
   expect(platform.documents.getSharedTexts()).toEqual([`https://api.example.com${getSharing().feed?.path}`]);
 });
@@ -45,10 +45,10 @@ test('a phone without the address can replace it', async () => {
       Object.assign(platform.server.sharing.getSharing(account.userId), { feed }),
   });
   await screen.findByText(/only on the phone that created it/);
-  await pressControl('Replace address');
+  await pressControl('Replace link');
 
   await pressControl('Replace');
 
-  await screen.findByText('Address replaced');
+  await screen.findByText('Link replaced');
   expect(screen.getByText(`https://api.example.com${getSharing().feed?.path}`)).toBeOnTheScreen();
 });

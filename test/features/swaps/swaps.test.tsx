@@ -182,6 +182,15 @@ describe('Offer a day', () => {
     expect(screen.getByLabelText('You get')).toHaveTextContent(/09:00 – 17:00/);
   });
 
+  test('from Swaps, the form starts on the next working day', async () => {
+    await openSwaps({ now: '2026-03-06T09:00:00Z' });
+    await screen.findByText('No offers for you');
+
+    await fireEventAsync.press(screen.getAllByRole('button', { name: 'Offer a day' })[0]!);
+
+    expect(await screen.findByRole('button', { name: 'Day, Mon 9 Mar 2026' })).toBeOnTheScreen();
+  });
+
   test('a double tap queues one offer', async () => {
     const { platform, account } = await openOfferForm();
     await act(async () => platform.network.setOnline(false));

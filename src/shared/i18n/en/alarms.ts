@@ -95,8 +95,9 @@ export const alarms = {
     blockedHint: 'A phone setting is stopping them',
     nextNotSet: 'The next alarm may not ring',
     noneSet: 'No alarms are set',
+    noneSetHint: 'This phone allows alarms',
     needsAttention: 'Needs your attention',
-    inOrder: 'In order',
+    passedChecks: 'Already set up',
     beforeBed: 'Check before you sleep',
     settingsFailed: 'The settings could not be opened. Open them from your home screen.',
     horizon:

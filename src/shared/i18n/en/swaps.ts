@@ -4,6 +4,7 @@ export const swaps = {
   offerThisDay: 'Offer this day',
   scope: { label: 'Offers', received: 'For me', depot: 'Depot', sent: 'Sent' },
   closedOffers: 'Earlier',
+  offline: { title: 'You are offline', message: 'Connect once to load your offers.' },
   loadFailed: 'Offers could not be loaded',
   attentionCount_one: '{{count}} to answer',
   attentionCount_other: '{{count}} to answer',
@@ -111,13 +112,14 @@ export const swaps = {
   form: {
     send: 'Send',
     day: 'Day',
+    dayHint: 'If you change this day later, the offer is cancelled.',
     kind: 'Kind of offer',
     hint: {
       swap: 'You and a colleague exchange what you work on this day.',
       replacement: 'A colleague with no shift takes yours, and you rest.',
     },
     recipient: 'Send to',
-    recipientHint: 'Changing this day later cancels the offer.',
+
     depotHint: 'The first colleague to accept takes it',
     searchColleagues: 'Search by initials',
     noColleagueMatches: 'No colleague has these initials.',

@@ -22,9 +22,9 @@ export const absences: typeof english = {
     fullMessage_one: 'As horas, os abonos e o alarme desse dia são retirados.',
     fullMessage_other: 'As horas, os abonos e os alarmes desses dias são retirados.',
     partialTitle: 'Menos {{duration}} de trabalho.',
-    partialMessage: 'O alarme deste turno mantém-se.',
+    partialMessage: 'O alarme deste serviço mantém-se.',
     restTitle: 'Sem dias de trabalho.',
-    restMessage: 'Os dias de descanso não contam como ausência nos seus totais.',
+    restMessage: 'As folgas não contam como ausência nos seus totais.',
   },
   codes: {
     search: 'Pesquisar códigos',
@@ -39,7 +39,7 @@ export const absences: typeof english = {
     endBeforeStart: 'O último dia não pode ser anterior ao primeiro',
     rangeTooLong: 'Uma ausência pode abranger no máximo {{limit}} dias',
     overlap: 'Sobrepõe-se a {{label}} ({{period}}).',
-    notWorkingDay: 'Não tem turno neste dia',
-    exceedsShift: 'Este turno só tem {{duration}} por descontar',
+    notWorkingDay: 'Não tem serviço neste dia',
+    exceedsShift: 'Este serviço só tem {{duration}} por descontar',
   },
 };

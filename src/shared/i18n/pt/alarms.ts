@@ -8,7 +8,7 @@ export const alarms: typeof english = {
     noticeChannel: 'Lembretes e avisos',
     eveningTitle: 'Amanhã: {{shift}}',
     renewalTitle: 'Abra o Turnout para manter os alarmes',
-    renewalBody: 'Há alarmes marcados até {{date}}. Ao abrir a aplicação, são marcados os seguintes.',
+    renewalBody: 'Há alarmes marcados até {{date, lowercase}}. Ao abrir a aplicação, são marcados os seguintes.',
     renewalAfterLeaveBody: 'Regresso ao serviço: {{date}}. Ao abrir a aplicação, esse alarme fica marcado.',
     missedTitle: 'O próximo serviço não tem alarme',
     testBody: 'É assim que tocam os alarmes de serviço.',
@@ -40,7 +40,7 @@ export const alarms: typeof english = {
     offShort: 'Desl.',
     lead: '{{duration}} antes do início',
     atStart: 'À hora de início',
-    switchLabel: 'Alarme de {{date}}',
+    switchLabel: 'Alarme de {{date, lowercase}}',
     ringsAt: 'Toca às {{time}}',
     ringsDayBefore: 'Toca às {{time}} da véspera',
     wouldBePassed: 'Já passa das {{time}}',
@@ -82,7 +82,7 @@ export const alarms: typeof english = {
     noScheduleMessage: 'O Turnout marca então um alarme antes de cada serviço.',
     chooseSchedule: 'Escolher escala',
     noShifts: 'Sem serviços nos próximos {{count}} dias',
-    noShiftsMessage: 'Os descansos, as férias e as reservas sem horário não têm alarme.',
+    noShiftsMessage: 'As folgas, as férias e as reservas sem horário não têm alarme.',
   },
   readiness: {
     title: 'Verificar alarmes',
@@ -93,16 +93,17 @@ export const alarms: typeof english = {
       failed: 'Há alarmes por marcar',
       blocked: 'Os alarmes não vão tocar',
     },
-    setUntil: 'Alarmes marcados até {{date}}',
+    setUntil: 'Alarmes marcados até {{date, lowercase}}',
     blockedHint: 'Há uma definição do telemóvel a impedi-los',
     nextNotSet: 'O próximo alarme pode não tocar',
     noneSet: 'Nenhum alarme marcado',
+    noneSetHint: 'O telemóvel permite alarmes',
     needsAttention: 'Precisa da sua atenção',
-    inOrder: 'Em ordem',
+    passedChecks: 'Tudo em ordem',
     beforeBed: 'Confirme antes de dormir',
     settingsFailed: 'Não foi possível abrir as definições. Abra-as a partir do ecrã principal.',
     horizon:
-      'O Turnout marca os alarmes dos próximos {{count}} dias e acrescenta mais sempre que é executado. Avisa antes de se esgotarem.',
+      'O Turnout marca os alarmes dos próximos {{count}} dias e acrescenta mais sempre que o abre. Avisa antes de se esgotarem.',
     notifications: {
       title: 'Notificações',
       passed: 'Autorizadas',
@@ -127,7 +128,7 @@ export const alarms: typeof english = {
     silentSwitch: {
       title: 'Modo silencioso',
       problem:
-        'Um iPhone em modo silencioso cala estes alarmes, e o Turnout não vê o interruptor. Desligue o modo silencioso e use um modo de concentração que permita notificações urgentes.',
+        'Um iPhone em modo silencioso silencia estes alarmes, e o Turnout não vê o interruptor. Desligue o modo silencioso e use um modo de concentração que permita notificações urgentes.',
     },
     volume: {
       title: 'Volume do alarme',

@@ -2,9 +2,10 @@ import type { sharing as english } from '../en/sharing';
 
 export const sharing: typeof english = {
   title: 'Partilha',
+  loadFailed: 'Não foi possível carregar a partilha',
   offlineTitle: 'Está sem ligação',
   offlineMessage: 'Ligue-se para ver e alterar o que partilha.',
-  neverShared: 'Nenhuma das opções partilha notas, fotografias, remuneração ou motivos de ausência.',
+  neverShared: 'Nenhuma das opções partilha notas, fotos, remuneração ou motivos de ausência.',
   upload: {
     sent: 'Último envio dos seus dias: {{time}}.',
     pending: 'Os seus dias ainda não foram enviados.',

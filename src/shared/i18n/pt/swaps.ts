@@ -6,6 +6,7 @@ export const swaps: typeof english = {
   offerThisDay: 'Propor este dia',
   scope: { label: 'Propostas', received: 'Para mim', depot: 'Depósito', sent: 'Enviadas' },
   closedOffers: 'Anteriores',
+  offline: { title: 'Está sem ligação', message: 'Ligue-se uma vez para carregar as suas propostas.' },
   loadFailed: 'Não foi possível carregar as propostas',
   attentionCount_one: '{{count}} por responder',
   attentionCount_other: '{{count}} por responder',
@@ -29,7 +30,7 @@ export const swaps: typeof english = {
   savedAt: 'Guardada {{time}}',
   shift: '{{code}} às {{time}}',
   exchange: { give: 'Cede', get: 'Recebe', unknown: 'Serviço do colega' },
-  outcome: { shift: 'Faz {{shift}}', spare: 'Fica de reserva', rest: 'Fica de descanso' },
+  outcome: { shift: 'Faz {{shift}}', spare: 'Fica de reserva', rest: 'Fica de folga' },
   reason: { swap: 'Troca com {{name}}', sender: 'Substituição por {{name}}', recipient: 'A substituir {{name}}' },
   warning: {
     none: 'Mantém o seu descanso mínimo.',
@@ -45,14 +46,14 @@ export const swaps: typeof english = {
     'too-far': 'Pode propor um dia com até dois anos de antecedência.',
     unscheduled: 'Escolha a sua escala antes de trocar um dia.',
     unavailable: 'Tem uma ausência ou férias confirmadas neste dia, por isso não o pode trocar.',
-    'rest-day': 'Um dia de descanso não precisa de substituição. Proponha antes uma troca.',
+    'rest-day': 'Uma folga não precisa de substituição. Proponha antes uma troca.',
     'has-shift': 'Já tem serviço neste dia, por isso não pode fazer outro.',
     'open-offer': 'Já tem uma proposta em aberto para este dia. Cancele-a antes de enviar outra.',
     conflict: 'Uma troca anterior deste dia aguarda a sua escolha.',
   },
   accept: {
     label: 'Aceitar',
-    title: 'Aceitar para {{date}}?',
+    title: 'Aceitar para {{date, lowercase}}?',
     message: '{{outcome}}. Os dois calendários mudam e não é possível anular.',
     confirm: 'Aceitar proposta',
     done: 'Proposta aceite',
@@ -88,7 +89,7 @@ export const swaps: typeof english = {
     'accept-swap': 'Não foi possível aceitar.',
     'decline-swap': 'Não foi possível recusar.',
     'cancel-swap': 'Não foi possível cancelar.',
-    dismiss: 'Dispensar',
+    dismiss: 'Fechar',
   },
   conflict: {
     message: 'Este dia foi alterado antes de a troca chegar. Escolha o que quer manter.',
@@ -104,8 +105,8 @@ export const swaps: typeof english = {
     swapUsed: 'Troca aplicada',
   },
   notification: {
-    accepted: '{{name}} aceitou a sua proposta para {{date}}',
-    declined: '{{name}} recusou a sua proposta para {{date}}',
+    accepted: '{{name}} aceitou a sua proposta para {{date, lowercase}}',
+    declined: '{{name}} recusou a sua proposta para {{date, lowercase}}',
     unchanged: 'O seu dia fica como está.',
   },
   empty: {
@@ -122,15 +123,16 @@ export const swaps: typeof english = {
   form: {
     send: 'Enviar',
     day: 'Dia',
+    dayHint: 'Se alterar este dia mais tarde, a proposta é cancelada.',
     kind: 'Tipo de proposta',
     hint: {
       swap: 'Troca com um colega o serviço deste dia.',
-      replacement: 'Cede o seu serviço a um colega livre e fica de descanso.',
+      replacement: 'Cede o seu serviço a um colega livre e fica de folga.',
     },
     recipient: 'Enviar a',
-    recipientHint: 'Se alterar este dia mais tarde, a proposta é cancelada.',
+
     depotHint: 'Fica para o primeiro colega que aceitar',
-    searchColleagues: 'Procurar por iniciais',
+    searchColleagues: 'Pesquisar por iniciais',
     noColleagueMatches: 'Nenhum colega tem estas iniciais.',
     colleaguesUnavailable: 'Não foi possível carregar a lista de colegas. Pode propor a todo o depósito.',
     done: 'Proposta enviada',
@@ -144,6 +146,6 @@ export const swaps: typeof english = {
     outOfRange: 'Os colegas só partilham os próximos {{dayCount}} dias. Pode enviar a proposta na mesma.',
     unavailable: 'As sugestões precisam de ligação. Pode enviar a proposta na mesma.',
     sharing: 'Partilhar as minhas rotações',
-    sharingHint: 'Para os colegas o encontrarem para trocas',
+    sharingHint: 'Aparece aos colegas que procuram troca',
   },
 };
