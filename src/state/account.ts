@@ -17,6 +17,7 @@ import { type Database, openDatabase } from '../storage/database';
 import { DEVICE_MIGRATIONS } from '../storage/migrations/device';
 import { PERSONAL_MIGRATIONS } from '../storage/migrations/personal';
 import { loadPersonalData, PERSONAL_DATA_KEYS, type PersonalData } from '../storage/personal-data';
+import { trackRevision } from '../storage/revision';
 import { createSerialQueue, type SerialQueue } from '../storage/serial-queue';
 import { readSettings, type Settings } from '../storage/settings';
 import { type QueuedRequest, selectQueuedRequests } from '../storage/tables/queued-requests';
@@ -63,15 +64,17 @@ export async function openAccount(
   await fileSystem.createDirectory(getPhotoDirectory(dataDirectory));
 
   const [personalDatabase, deviceDatabase, settings, queryClient] = await Promise.all([
-    openDatabase(sqlite, getPersonalDatabasePath(dataDirectory), PERSONAL_MIGRATIONS),
+    openDatabase(sqlite, getPersonalDatabasePath(dataDirectory), PERSONAL_MIGRATIONS).then(trackRevision),
     openDatabase(sqlite, getDeviceDatabasePath(user.id), DEVICE_MIGRATIONS),
     readSettings(keyValueStore, user.id),
     createPersistedQueryClient(keyValueStore, getAccountKeyPrefix(user.id)),
   ]);
-  const personalData = await loadPersonalData(personalDatabase, PERSONAL_DATA_KEYS);
-  const requests: readonly QueuedRequest[] = await selectQueuedRequests(deviceDatabase);
-  const backupRecords = await readBackupRecords(deviceDatabase);
-  const publication = await readTimetablePublication(deviceDatabase);
+  const [personalData, requests, backupRecords, publication] = await Promise.all([
+    loadPersonalData(personalDatabase, PERSONAL_DATA_KEYS),
+    selectQueuedRequests(deviceDatabase),
+    readBackupRecords(deviceDatabase),
+    readTimetablePublication(deviceDatabase),
+  ]);
 
   const enqueueWrite = createSerialQueue();
   const controller = new AbortController();
@@ -87,7 +90,7 @@ export async function openAccount(
     deviceDatabase,
     store: createStore<AccountState>(() => ({ ...personalData, user, settings })),
     enqueueWrite,
-    requestQueue: createStore(() => ({ requests })),
+    requestQueue: createStore<{ requests: readonly QueuedRequest[] }>(() => ({ requests })),
     alarmStatusStore: createAlarmStatusStore(),
     backupStore: createStore<BackupState>(() => ({ ...backupRecords, progress: null })),
     calendarExportStore: createCalendarExportStore(),

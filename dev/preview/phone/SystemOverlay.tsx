@@ -32,7 +32,8 @@ function NotificationBanner({ preview }: { preview: Preview }): ReactElement | n
 
 /** What the operating system draws over the app. */
 export function SystemOverlay({ preview }: { preview: Preview }): ReactElement {
-  const { isOnline, timeZone } = useStore(preview.phoneStore);
+  const isOnline = useStore(preview.phoneStore, (state) => state.isOnline);
+  const timeZone = useStore(preview.phoneStore, (state) => state.timeZone);
   const clockTime = getClockTimeAt(useClockTime(preview), timeZone);
   return createPortal(
     <>

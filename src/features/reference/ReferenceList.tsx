@@ -63,6 +63,8 @@ export function ReferenceList<Item>(props: ReferenceListProps<Item>): ReactEleme
 
   return (
     <FlatList
+      // A new search starts at the top, with only the first rows rendered.
+      key={query}
       data={rows}
       renderItem={renderRow}
       windowSize={5}

@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue, useState } from 'react';
+import { memo, type ReactElement, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,12 +12,13 @@ import { ErrorCodeList } from './ErrorCodeList';
 import { RadioChannelList } from './RadioChannelList';
 import { TrainList } from './TrainList';
 
+/** The lists are memoised, so that a keystroke renders the field first and the results with the deferred query. */
 const TABLES = [
-  { name: 'trains', List: TrainList },
-  { name: 'errors', List: ErrorCodeList },
-  { name: 'radio', List: RadioChannelList },
-  { name: 'contacts', List: ContactList },
-  { name: 'codes', List: CodeList },
+  { name: 'trains', List: memo(TrainList) },
+  { name: 'errors', List: memo(ErrorCodeList) },
+  { name: 'radio', List: memo(RadioChannelList) },
+  { name: 'contacts', List: memo(ContactList) },
+  { name: 'codes', List: memo(CodeList) },
 ] as const;
 
 export function ReferenceScreen(): ReactElement {

@@ -3,7 +3,7 @@ import { saveBackupDueSince, selectIsInstallationEmpty } from '../../state/backu
 import type { DeviceBackup } from '../../storage/backup-records';
 import type { Settings } from '../../storage/settings';
 import { coalesceRuns } from '../coalesce-runs';
-import { computeFingerprint } from './fingerprint';
+import { getCurrentFingerprint } from './fingerprint';
 
 /** Derives the mark from the data, so the next launch sets one that a crash prevented. */
 export const markBackupDue = coalesceRuns(async (account) => {
@@ -19,9 +19,8 @@ export function hasChangesNotInAccountBackup(account: Account): Promise<boolean>
 
 /** Data that cannot be compared, as on a full disk, counts as changed. */
 export async function hasChangesSince(account: Account, backup: DeviceBackup | null): Promise<boolean> {
-  const state = account.store.getState();
-  if (backup === null) return !selectIsInstallationEmpty(state);
-  const fingerprint = await computeFingerprint(account, account.personalDatabase, state.settings).catch(() => null);
+  if (backup === null) return !selectIsInstallationEmpty(account.store.getState());
+  const fingerprint = await getCurrentFingerprint(account).catch(() => null);
   return fingerprint !== backup.fingerprint;
 }
 

@@ -1,6 +1,10 @@
+import { z } from 'zod';
+
 import type { SqliteConnection } from '../../platform/sqlite';
 import type { Account } from '../../state/account';
 import { getAccountDirectory } from '../../storage/account-locations';
+import { type Property, readProperty, writeProperty } from '../../storage/properties';
+import { revisionProperty } from '../../storage/revision';
 import { createSerialQueue } from '../../storage/serial-queue';
 import { type Settings, settingsSchema } from '../../storage/settings';
 
@@ -9,6 +13,24 @@ const TABLE_NAMES_SQL = `SELECT name FROM sqlite_master
 
 /** Calls share one temporary file. */
 const enqueueHashing = createSerialQueue();
+
+const cachedFingerprintProperty: Property<{ key: string; fingerprint: string }> = {
+  name: 'cached-fingerprint',
+  schema: z.object({ key: z.string(), fingerprint: z.string() }),
+};
+
+/** The fingerprint of the open data. Computing it reads every row, so it is kept until the next write. */
+export async function getCurrentFingerprint(account: Account): Promise<string> {
+  const { dataDirectory, deviceDatabase, personalDatabase, store } = account;
+  const { settings } = store.getState();
+  const key = JSON.stringify([dataDirectory, await readProperty(personalDatabase, revisionProperty), settings]);
+  const cached = await readProperty(deviceDatabase, cachedFingerprintProperty);
+  if (cached?.key === key) return cached.fingerprint;
+
+  const fingerprint = await computeFingerprint(account, personalDatabase, settings);
+  await writeProperty(deviceDatabase, cachedFingerprintProperty, { key, fingerprint });
+  return fingerprint;
+}
 
 /**
  * A digest of all rows and settings. The database file's own digest would not do: its bytes also change when it is
@@ -35,6 +57,7 @@ export async function computeFingerprint(
 }
 
 async function serializeTable(database: SqliteConnection, tableName: string): Promise<string> {
-  const rows = await database.query(`SELECT * FROM "${tableName}"`);
+  const filter = tableName === 'properties' ? `WHERE name <> '${revisionProperty.name}'` : '';
+  const rows = await database.query(`SELECT * FROM "${tableName}" ${filter}`);
   return [tableName, ...rows.map((row) => JSON.stringify(row)).sort()].join('\n');
 }

@@ -33,11 +33,21 @@ export function useRecordForm<Values extends FormikValues>({
   const form = useFormik<Values>({
     initialValues,
     validate: createFormValidator(schema),
-    onSubmit: async (values) => writeAndClose(() => saveRecord(values)),
+    onSubmit: async (values) => saveValues(values),
   });
   const leaveScreen = useDiscardGuard(form.dirty);
   // Save stays enabled: a local write is brief, and each header update renders the navigator again.
-  useFormHeader({ title, onSave: () => void form.submitForm(), isSaving: false });
+  useFormHeader({ title, onSave: submitForm, isSaving: false });
+
+  /** Formik renders the form at each step of a submission, which only a form with errors to show needs. */
+  function submitForm(): void {
+    if (schema.safeParse(form.values).success) saveValues(form.values);
+    else void form.submitForm();
+  }
+
+  function saveValues(values: Values): void {
+    writeAndClose(() => saveRecord(values));
+  }
 
   function writeAndClose(write: () => Promise<void>): void {
     if (hasWriteStartedRef.current) return;

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -17,7 +17,7 @@ type IconProps = {
 };
 
 /** Decorative: the enclosing control carries the accessible name. */
-export function Icon({ name, size = 24, color = 'primary', fill }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ name, size = 24, color = 'primary', fill }: IconProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
@@ -26,4 +26,4 @@ export function Icon({ name, size = 24, color = 'primary', fill }: IconProps): R
       </Svg>
     </View>
   );
-}
+});
