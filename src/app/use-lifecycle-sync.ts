@@ -13,10 +13,7 @@ export function useLifecycleSync(): void {
   const session = useSession();
 
   useEffect(() => {
-    if (session.account === null) return;
-    // A task of its own, so that planning the alarms and widgets does not hold back the first screen.
-    const timeout = setTimeout(() => void synchronizeAll(runtime), 0);
-    return () => clearTimeout(timeout);
+    if (session.account !== null) void synchronizeAll(runtime);
   }, [runtime, session]);
 
   useEffect(() => {

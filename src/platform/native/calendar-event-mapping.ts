@@ -1,4 +1,5 @@
-import { addHours, startOfDay } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { startOfDay } from 'date-fns/startOfDay';
 import { Platform } from 'react-native';
 import type { CalendarEventReadable, CalendarEventWritable } from 'react-native-calendar-events';
 
