@@ -2,7 +2,6 @@ import type { Page } from '@playwright/test';
 
 import { formatDate } from '../../src/shared/i18n/format-date';
 import { createAbsence, createOverride, parseRotation } from '../../test/factories/calendar';
-import { waitForText } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { putHoliday } from '../support/holidays';
 import { LANGUAGE, launchApp, launchSignedIn, setClockTime } from '../support/phone';
@@ -11,6 +10,14 @@ import { translate } from '../support/translate';
 
 // The preview draws the widgets in its side panel, which needs a wide window.
 test.use({ viewport: { width: 1280, height: 900 } });
+
+// There the app runs in an iframe, and the launch helpers expect its controls on the top window.
+test.beforeEach(({ page }) =>
+  page.addInitScript(() => {
+    if (window !== window.top) return;
+    Object.defineProperty(window, 'preview', { get: () => document.querySelector('iframe')?.contentWindow?.preview });
+  }),
+);
 
 async function captureWidgets(page: Page, name: string, expectedText: string) {
   const widgets = page.locator('.widgets');
@@ -39,7 +46,7 @@ test('leave and absence', async ({ page }) => {
   const account = await createAccount();
   await putHoliday(account, { startDate: '2026-03-02', endDate: '2026-03-04', sharedWithDepot: false });
   await launchSignedIn(page, { account });
-  await waitForText(page, translate('common:rotation.leave'));
+  await expect(page.locator('.widgets')).toContainText(translate('common:rotation.leave'));
   await page.evaluate(
     (absence) => window.preview.runtime.sessionStore.getState().account?.store.setState({ absences: [absence] }),
     createAbsence({ code: 'SICK', label: 'Sick leave', startDate: '2026-03-05', endDate: '2026-03-05' }),

@@ -99,9 +99,10 @@ body {
   display: flex;
   flex-direction: column;
   align-items: stretch;
+  min-width: 0;
   min-height: 158px;
   padding: 14px;
-  border: 0;
+  border: 1px solid rgb(128 128 128 / 25%);
   border-radius: 22px;
   font-size: 13px;
   text-align: left;
@@ -116,6 +117,12 @@ body {
 
 .widget-date {
   flex: 1;
+}
+
+.widget strong {
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
 }
 
 .widget-headline {
