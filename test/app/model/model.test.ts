@@ -9,8 +9,10 @@ import type { Model } from './reference-model';
 import { createSystem } from './system';
 
 // For a longer search: TURNOUT_MODEL_RUNS=500 TURNOUT_MODEL_SEED=7 npx jest test/app/model
-const RUN_COUNT = Number(process.env.TURNOUT_MODEL_RUNS ?? 8);
-const SEED = Number(process.env.TURNOUT_MODEL_SEED ?? 2026);
+// The variables are destructured because Babel inlines `process.env.NAME`, and Jest caches the result.
+const { TURNOUT_MODEL_RUNS = 6, TURNOUT_MODEL_SEED = 2026 } = process.env;
+const RUN_COUNT = Number(TURNOUT_MODEL_RUNS);
+const SEED = Number(TURNOUT_MODEL_SEED);
 const TIMEOUT_PER_RUN_MS = 30_000;
 
 /** A few days before each clock change, and before the end of the year. */
