@@ -5,9 +5,6 @@ import pytest
 
 from turnout.backups.service import purge_orphaned_files
 
-ARCHIVE_PATH = f"{uuid4()}/{uuid4()}.zip"
-ORPHANED_PATHS = [pytest.param("staging/upload", id="staged"), pytest.param(ARCHIVE_PATH, id="archive")]
-
 
 def create_file(path):
     path.parent.mkdir()
@@ -19,22 +16,41 @@ def set_time_to_epoch(path):
     os.utime(path, (0, 0))
 
 
-@pytest.mark.parametrize("relative_path", ORPHANED_PATHS)
-def test_old_file_without_a_row_is_deleted(session, tmp_path, list_stored_files, relative_path):
-    set_time_to_epoch(create_file(tmp_path / relative_path))
+def test_old_staged_file_is_deleted(session, tmp_path, list_stored_files):
+    set_time_to_epoch(create_file(tmp_path / "staging" / uuid4().hex))
 
     purge_orphaned_files(session)
 
     assert list_stored_files() == []
 
 
-@pytest.mark.parametrize("relative_path", ORPHANED_PATHS)
-def test_file_of_an_upload_in_progress_is_kept(session, tmp_path, list_stored_files, relative_path):
-    path = create_file(tmp_path / relative_path)
+def test_old_archive_without_a_row_is_deleted_after_a_later_upload(session, tmp_path, user, upload):
+    path = create_file(tmp_path / f"{user.id}/{uuid4()}.zip")
+    set_time_to_epoch(path)
+    upload()
 
     purge_orphaned_files(session)
 
-    assert list_stored_files() == [path]
+    assert not path.exists()
+
+
+def test_old_archive_is_kept_when_the_database_lists_no_later_upload(session, tmp_path, user):
+    path = create_file(tmp_path / f"{user.id}/{uuid4()}.zip")
+    set_time_to_epoch(path)
+
+    purge_orphaned_files(session)
+
+    assert path.exists()
+
+
+@pytest.mark.parametrize("directory_name", ["staging", "{user_id}"])
+def test_file_of_an_upload_in_progress_is_kept(session, tmp_path, user, upload, directory_name):
+    path = create_file(tmp_path / directory_name.format(user_id=user.id) / f"{uuid4()}.zip")
+    upload()
+
+    purge_orphaned_files(session)
+
+    assert path.exists()
 
 
 def test_old_archive_with_a_row_is_kept(session, upload, list_stored_files):

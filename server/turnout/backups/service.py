@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, func, select
 from sqlalchemy.orm import Session
 
 from turnout.backups import storage
@@ -90,8 +90,15 @@ def store_backup(
 
 
 def purge_orphaned_files(session: Session) -> None:
-    """Delete the files without a row, which a process leaves when it is killed during an upload or a deletion."""
-    old_paths = storage.list_old_files()
+    """Delete the files without a row, which a process leaves when it is killed during an upload or a deletion.
+
+    An archive is deleted only when the database lists a later upload of its user. An empty database or an older dump
+    therefore costs no backup.
+    """
+    old_paths = storage.list_old_staged_files()
+    last_uploads = session.execute(select(Backup.user_id, func.max(Backup.uploaded_at)).group_by(Backup.user_id))
+    for user_id, last_uploaded_at in last_uploads:
+        old_paths |= storage.list_old_archives(user_id, last_uploaded_at)
     keys = session.execute(select(Backup.user_id, Backup.id))
     for path in old_paths - {storage.get_backup_path(user_id, backup_id) for user_id, backup_id in keys}:
         path.unlink(missing_ok=True)

@@ -4,9 +4,10 @@ import hashlib
 import os
 import shutil
 import time
-from collections.abc import AsyncIterator, Awaitable, Callable
+from collections.abc import AsyncIterator, Awaitable, Callable, Iterable
 from contextlib import asynccontextmanager, suppress
 from dataclasses import dataclass
+from datetime import datetime
 from pathlib import Path
 from uuid import UUID, uuid4
 
@@ -86,12 +87,20 @@ def delete_user_directory(user_id: UUID) -> None:
         shutil.rmtree(_get_user_directory(user_id))
 
 
-def list_old_files() -> set[Path]:
-    """Return the archives and staged files that are too old to belong to an upload in progress."""
-    archives = get_settings().backup_directory.glob(f"{UUID_PATTERN}/{UUID_PATTERN}.zip")
+def list_old_staged_files() -> set[Path]:
+    return _select_old_files(_get_staging_directory().glob("*"), time.time())
+
+
+def list_old_archives(user_id: UUID, modified_before: datetime) -> set[Path]:
+    return _select_old_files(_get_user_directory(user_id).glob(f"{UUID_PATTERN}.zip"), modified_before.timestamp())
+
+
+def _select_old_files(paths: Iterable[Path], modified_before: float) -> set[Path]:
+    """Also leaves out a file that is recent enough to belong to an upload in progress."""
+    cutoff = min(modified_before, time.time() - MAX_UPLOAD_SECONDS)
     old_paths = set()
-    for path in [*archives, *_get_staging_directory().glob("*")]:
+    for path in paths:
         with suppress(FileNotFoundError):
-            if time.time() - path.stat().st_mtime > MAX_UPLOAD_SECONDS:
+            if path.stat().st_mtime < cutoff:
                 old_paths.add(path)
     return old_paths
