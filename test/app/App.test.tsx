@@ -30,6 +30,19 @@ test('Try again opens the account after a storage failure at launch', async () =
   expect(await screen.findAllByText('More')).not.toHaveLength(0);
 });
 
+test('a render error shows the failure screen, and Try again returns to the app', async () => {
+  const { account } = await renderApp();
+  jest.spyOn(console, 'error').mockImplementation();
+  const { assignments } = account.store.getState();
+  await act(async () => account.store.setState({ assignments: null }));
+  const retryButton = await screen.findByRole('button', { name: 'Try again' });
+  await act(async () => account.store.setState({ assignments }));
+
+  await userEvent.press(retryButton);
+
+  expect(await screen.findAllByText('More')).not.toHaveLength(0);
+});
+
 test('a link that arrives while the session is expired opens after sign-in', async () => {
   const { platform, runtime, account } = await renderApp({
     arrange: (testAccount) => testAccount.platform.tokenStore.clearToken(),

@@ -87,6 +87,15 @@ test('pinning a station adds the Pinned section', async () => {
   expect(await screen.findByText('Pinned')).toBeOnTheScreen();
 });
 
+test('a called contact appears under Recent', async () => {
+  await openReference();
+  await userEvent.press(screen.getByRole('radio', { name: 'Contacts' }));
+
+  await userEvent.press(await screen.findByRole('button', { name: /^Call Control/ }));
+
+  expect(await screen.findByText('Recent')).toBeOnTheScreen();
+});
+
 test('a table that was never downloaded says how to get it', async () => {
   await openReference({ arrange: async ({ platform }) => platform.network.setOnline(false) });
 
