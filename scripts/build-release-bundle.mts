@@ -41,7 +41,9 @@ function compileBytecode(bundlePath: string, bytecodePath: string): void {
   const hermescPath = HERMESC_PATHS[process.platform];
   if (!hermescPath) throw new Error(`hermesc has no build for ${process.platform}`);
   const command = join('node_modules/hermes-compiler/hermesc', hermescPath);
-  execFileSync(command, ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath], { stdio: 'inherit' });
+  // The flags of both native builds, plus -w.
+  const flags = ['-O', '-output-source-map', '-w', '-emit-binary'];
+  execFileSync(command, [...flags, '-out', bytecodePath, bundlePath], { stdio: 'inherit' });
 }
 
 const [platformName] = process.argv.slice(2);
@@ -58,5 +60,5 @@ assertNoDevelopmentModules(modulePaths);
 compileBytecode(bundlePath, bytecodePath);
 
 console.log(
-  `${bytecodePath}: ${modulePaths.length} modules, ${(statSync(bytecodePath).size / 1024 ** 2).toFixed(2)} MB`,
+  `${bytecodePath}: ${modulePaths.length} modules, ${(statSync(bytecodePath).size / 1000 ** 2).toFixed(2)} MB`,
 );
