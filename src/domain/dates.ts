@@ -20,7 +20,7 @@ export const MINUTES_PER_DAY = 1440;
 export const MILLISECONDS_PER_MINUTE = 60_000;
 export const MILLISECONDS_PER_DAY = 86_400_000;
 export const DAYS_PER_WEEK = 7;
-const MONTHS_PER_YEAR = 12;
+export const MONTHS_PER_YEAR = 12;
 
 /** Days since 1970-01-01. */
 export const toDayNumber = memoize((date: IsoDate): number => Date.parse(date) / MILLISECONDS_PER_DAY);

@@ -1,6 +1,5 @@
-import { getYear, type IsoMonth } from '../../domain/dates';
+import { getYear, type IsoMonth, MONTHS_PER_YEAR } from '../../domain/dates';
 
-const MONTHS_PER_YEAR = 12;
 /** The time for which a released page is assumed to keep its velocity. */
 const MOMENTUM_SECONDS = 0.2;
 /** The fraction of a page that a swipe must reach, momentum included, to change the month. */

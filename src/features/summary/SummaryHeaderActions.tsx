@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { addMonths, getYear } from '../../domain/dates';
+import { addMonths, getYear, MONTHS_PER_YEAR } from '../../domain/dates';
 import { spacing } from '../../shared/theme/tokens';
 import { Chip } from '../../shared/ui/Chip';
 import { OptionSheet } from '../../shared/ui/OptionSheet';
@@ -10,7 +10,6 @@ import { useToday } from '../../state/clock-hooks';
 import { useAccountState } from '../../state/context';
 import { ExportButton } from './ExportButton';
 import { type MonthStore, useSelectedMonth } from './month-selection';
-import { MONTHS_PER_YEAR } from './totals/period-report';
 
 const MIN_PAST_YEAR_COUNT = 3;
 

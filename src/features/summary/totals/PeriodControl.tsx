@@ -2,14 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { addMonths, type IsoMonth } from '../../../domain/dates';
+import { addMonths, type IsoMonth, MONTHS_PER_YEAR } from '../../../domain/dates';
 import { createPeriod, type Period } from '../../../domain/period';
 import { formatMonth } from '../../../shared/i18n/format-date';
 import { spacing } from '../../../shared/theme/tokens';
 import { IconButton } from '../../../shared/ui/IconButton';
 import { SegmentedControl } from '../../../shared/ui/SegmentedControl';
 import { formatPeriod } from './figure-texts';
-import { MONTHS_PER_YEAR } from './period-report';
 
 type PeriodControlProps = {
   kind: Period['kind'];

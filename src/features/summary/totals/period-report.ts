@@ -1,8 +1,6 @@
 import type { Period, PeriodStatus } from '../../../domain/period';
 import type { PeriodTotals, Totals } from '../../../domain/totals';
 
-export const MONTHS_PER_YEAR = 12;
-
 export type PeriodReport = { period: Period; totals: PeriodTotals; status: PeriodStatus };
 
 /** A period that has not started shows its plan, since every figure so far is 0. */
