@@ -46,7 +46,7 @@ it('schedules the alarms once notifications are allowed after the first setup', 
 it('finds the last of 520 weeks by its number', async () => {
   await openFirstSetup({ weekCount: 520 });
 
-  await fillFields({ 'Week number or rotation code': '520' });
+  await fillFields({ 'Week or rotation code': '520' });
 
   expect(screen.getByRole('radio', { name: /^Week 520\./ })).toBeOnTheScreen();
 });

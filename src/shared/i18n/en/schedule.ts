@@ -7,7 +7,7 @@ export const schedule = {
   setup: {
     title: { first: 'Your schedule', change: 'Change schedule', correct: 'Correct a mistake', anchor: 'Your new week' },
     introductionTitle: 'Set up your calendar',
-    introductionMessage: 'Choose your schedule and the week you are on. Turnout works out every other day.',
+    introductionMessage: 'Choose your schedule and the week you are on. Turnout works out the rest.',
     depot: 'Depot',
     validFrom: 'Starts on',
     validFromConflict: 'Another schedule starts that day. Correct that one, or choose another date.',
@@ -18,7 +18,7 @@ export const schedule = {
     missingSchedule: 'Not listed? Ask your administrator to load it.',
     weekQuestion: 'Which week are you on?',
     weekHint: 'Tap the week that you work on that date.',
-    searchWeeks: 'Week number or rotation code',
+    searchWeeks: 'Week or rotation code',
     noMatchingWeek: 'No week has that number or rotation code.',
     today: 'today',
     onDate: 'on {{date}}',
