@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { FlatList, type NativeScrollEvent, StyleSheet, View } from 'react-native';
+import { type NativeScrollEvent, ScrollView, StyleSheet, View } from 'react-native';
 
 import type { Photo } from '../../domain/day-records';
 import { useAccount } from '../../state/context';
@@ -27,14 +27,15 @@ export function PhotoPager(props: PhotoPagerProps): ReactElement {
 
 function PageList({ photos, index, onIndexChange, viewport }: PhotoPagerProps & { viewport: Size }): ReactElement {
   const account = useAccount();
-  const listRef = useRef<FlatList<Photo>>(null);
-  const [initialIndex] = useState(index);
+  const scrollRef = useRef<ScrollView>(null);
+  const pageOffset = index * viewport.width;
+  const [initialOffset] = useState({ x: pageOffset, y: 0 });
   const visibleIndexRef = useRef(index);
   const [zoom, setZoom] = useState(INITIAL_ZOOM);
 
   useEffect(() => {
-    if (visibleIndexRef.current !== index) listRef.current?.scrollToIndex({ index, animated: false });
-  }, [index]);
+    if (visibleIndexRef.current !== index) scrollRef.current?.scrollTo({ x: pageOffset, animated: false });
+  }, [index, pageOffset]);
 
   function handleScroll({ contentOffset, layoutMeasurement }: NativeScrollEvent): void {
     // A list that another screen has hidden reports offset 0, which is no change of page.
@@ -47,35 +48,33 @@ function PageList({ photos, index, onIndexChange, viewport }: PhotoPagerProps & 
   }
 
   return (
-    <FlatList
-      ref={listRef}
+    <ScrollView
+      ref={scrollRef}
       horizontal
       pagingEnabled
       showsHorizontalScrollIndicator={false}
       scrollEnabled={zoom.scale === 1}
-      data={photos}
-      keyExtractor={({ id }) => id}
-      initialScrollIndex={initialIndex}
-      initialNumToRender={1}
-      windowSize={3}
-      getItemLayout={(_, itemIndex) => ({
-        index: itemIndex,
-        length: viewport.width,
-        offset: itemIndex * viewport.width,
-      })}
+      contentOffset={initialOffset}
+      onContentSizeChange={() => scrollRef.current?.scrollTo({ x: pageOffset, animated: false })}
       onScroll={({ nativeEvent }) => handleScroll(nativeEvent)}
       scrollEventThrottle={16}
-      renderItem={({ item, index: itemIndex }) => (
-        <ZoomablePhoto
-          uri={getPhotoUri(account, item)}
-          label={describePhoto(item, itemIndex, photos.length)}
-          viewport={viewport}
-          zoom={itemIndex === index ? zoom : INITIAL_ZOOM}
-          setZoom={setZoom}
-        />
-      )}
       style={StyleSheet.absoluteFill}
-    />
+    >
+      {photos.map((photo, pageIndex) => (
+        <View key={photo.id} style={viewport}>
+          {/* Only the current photo and its neighbours are decoded. */}
+          {Math.abs(pageIndex - index) <= 1 && (
+            <ZoomablePhoto
+              uri={getPhotoUri(account, photo)}
+              label={describePhoto(photo, pageIndex, photos.length)}
+              viewport={viewport}
+              zoom={pageIndex === index ? zoom : INITIAL_ZOOM}
+              setZoom={setZoom}
+            />
+          )}
+        </View>
+      ))}
+    </ScrollView>
   );
 }
 
