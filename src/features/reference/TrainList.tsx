@@ -25,7 +25,6 @@ export function TrainList({ query }: { query: string }): ReactElement {
   const navigation = useRootNavigation();
   const today = useToday();
   const [chosenDate, setChosenDate] = useState<string | null>(null);
-  const date = chosenDate ?? today;
   const { data: entries } = useTimetableEntries();
   const description = getActualRotation(useResolvedDay(today))?.description ?? '';
 
@@ -44,7 +43,11 @@ export function TrainList({ query }: { query: string }): ReactElement {
       ? {
           entryId: exactMatch.id,
           content: (
-            <TrainTimetable trainNumber={exactMatch.item.train.trainNumber} date={date} onChangeDate={setChosenDate} />
+            <TrainTimetable
+              trainNumber={exactMatch.item.train.trainNumber}
+              date={chosenDate ?? today}
+              onChangeDate={setChosenDate}
+            />
           ),
         }
       : undefined;
@@ -57,7 +60,7 @@ export function TrainList({ query }: { query: string }): ReactElement {
           icon="location_on"
           title={item.name}
           control={<PinButton entryId={id} name={item.name} />}
-          onPress={() => navigation.navigate('Station', { name: item.name, date })}
+          onPress={() => navigation.navigate('Station', { name: item.name, date: today })}
         />
       );
     }
@@ -70,7 +73,7 @@ export function TrainList({ query }: { query: string }): ReactElement {
         title={trainNumber}
         subtitle={variantCount > 1 ? `${route} · ${t('train.variantCount', { count: variantCount })}` : route}
         control={<PinButton entryId={id} name={trainNumber} />}
-        onPress={() => navigation.navigate('Timetable', { trainNumber, date })}
+        onPress={() => navigation.navigate('Timetable', { trainNumber, date: today })}
       />
     );
   }

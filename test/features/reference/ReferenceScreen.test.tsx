@@ -45,6 +45,19 @@ test('a train that does not run today names the date of the variant shown', asyn
   expect(await screen.findByText(/Does not run on Wed 4 Mar 2026.*runs on Tue 3 Mar 2026/)).toBeOnTheScreen();
 });
 
+test('a station opens on today after another date was chosen for a train', async () => {
+  await openReference();
+  typeQuery('529');
+  await userEvent.press(await screen.findByRole('button', { name: /^Date/ }));
+  fireEvent.changeText(screen.getByLabelText('Date picker'), '2026-03-08');
+  await userEvent.press(screen.getByRole('button', { name: 'Done' }));
+  typeQuery('');
+
+  await userEvent.press(await screen.findByRole('button', { name: 'São Bento' }));
+
+  expect(await screen.findByText('Wed 4 Mar 2026')).toBeOnTheScreen();
+});
+
 test('an expired timetable names its last date', async () => {
   await openReference({ now: '2027-03-04T09:00:00Z' });
 
