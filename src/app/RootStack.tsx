@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AbsenceFormScreen } from '../features/absences/AbsenceFormScreen';
@@ -43,134 +43,181 @@ import { OfferSwapScreen } from '../features/swaps/OfferSwapScreen';
 import { SwapsScreen } from '../features/swaps/SwapsScreen';
 import type { RootStackParamList } from '../shared/navigation/routes';
 import { useTheme } from '../shared/theme/ThemeProvider';
+import { useToday } from '../state/clock-hooks';
 import { createFormOptions, createStackOptions } from './screen-options';
-import { DayDetailScreen } from './screens/DayDetailScreen';
+import { createDayDetailOptions, DayDetailScreen } from './screens/DayDetailScreen';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
-export function RootStack(): ReactElement {
+/** Metro evaluates a module at its first use, which `getComponent` postpones until the screen opens. */
+export const RootStack = memo(function RootStack(): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
+  const today = useToday();
   return (
     <Stack.Navigator screenOptions={createStackOptions(theme)}>
-      <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false, title: t('appName') }} />
-      <Stack.Screen name="DayDetail" component={DayDetailScreen} />
+      <Stack.Screen name="Tabs" getComponent={() => Tabs} options={{ headerShown: false, title: t('appName') }} />
+      <Stack.Screen
+        name="DayDetail"
+        getComponent={() => DayDetailScreen}
+        options={({ route }) => createDayDetailOptions(route.params.date, today)}
+      />
       <Stack.Screen
         name="WorkingTimeLimits"
-        component={WorkingTimeLimitsScreen}
+        getComponent={() => WorkingTimeLimitsScreen}
         options={{ title: t('title', { ns: 'limits' }) }}
       />
 
       <Stack.Screen
         name="AlarmReadiness"
-        component={AlarmReadinessScreen}
+        getComponent={() => AlarmReadinessScreen}
         options={{ title: t('readiness.title', { ns: 'alarms' }) }}
       />
       <Stack.Screen
         name="CalendarExport"
-        component={CalendarExportScreen}
+        getComponent={() => CalendarExportScreen}
         options={{ title: t('title', { ns: 'calendarExport' }) }}
       />
 
-      <Stack.Screen name="ScheduleSetup" component={ScheduleSetupScreen} />
+      <Stack.Screen name="ScheduleSetup" getComponent={() => ScheduleSetupScreen} />
       <Stack.Screen
         name="ScheduleHistory"
-        component={ScheduleHistoryScreen}
+        getComponent={() => ScheduleHistoryScreen}
         options={{ title: t('title', { ns: 'schedule' }) }}
       />
       <Stack.Screen
         name="ScheduleChanges"
-        component={ScheduleChangesScreen}
+        getComponent={() => ScheduleChangesScreen}
         options={{ title: t('update.screenTitle', { ns: 'schedule' }) }}
       />
-      <Stack.Screen name="AlarmPermission" component={AlarmPermissionScreen} options={{ headerShown: false }} />
-      <Stack.Screen name="Account" component={AccountScreen} options={{ title: t('title', { ns: 'account' }) }} />
+      <Stack.Screen
+        name="AlarmPermission"
+        getComponent={() => AlarmPermissionScreen}
+        options={{ headerShown: false }}
+      />
+      <Stack.Screen
+        name="Account"
+        getComponent={() => AccountScreen}
+        options={{ title: t('title', { ns: 'account' }) }}
+      />
       <Stack.Screen
         name="DeleteAccount"
-        component={DeleteAccountScreen}
+        getComponent={() => DeleteAccountScreen}
         options={{ title: t('delete.title', { ns: 'account' }) }}
       />
-      <Stack.Screen name="About" component={AboutScreen} options={{ title: t('about.title', { ns: 'settings' }) }} />
+      <Stack.Screen
+        name="About"
+        getComponent={() => AboutScreen}
+        options={{ title: t('about.title', { ns: 'settings' }) }}
+      />
 
-      <Stack.Screen name="Search" component={SearchScreen} options={{ title: t('actions.search') }} />
-      <Stack.Screen name="Tags" component={TagsScreen} options={{ title: t('tags.title', { ns: 'records' }) }} />
+      <Stack.Screen name="Search" getComponent={() => SearchScreen} options={{ title: t('actions.search') }} />
+      <Stack.Screen
+        name="Tags"
+        getComponent={() => TagsScreen}
+        options={{ title: t('tags.title', { ns: 'records' }) }}
+      />
       <Stack.Screen
         name="PhotoViewer"
-        component={PhotoViewerScreen}
+        getComponent={() => PhotoViewerScreen}
         options={{ headerShown: false, animation: 'fade' }}
       />
 
-      <Stack.Screen name="Holidays" component={HolidaysScreen} options={{ title: t('title', { ns: 'holidays' }) }} />
+      <Stack.Screen
+        name="Holidays"
+        getComponent={() => HolidaysScreen}
+        options={{ title: t('title', { ns: 'holidays' }) }}
+      />
       <Stack.Screen
         name="YearView"
-        component={YearViewScreen}
+        getComponent={() => YearViewScreen}
         options={{ title: t('year.title', { ns: 'holidays' }) }}
       />
       <Stack.Screen
         name="LeavePlanner"
-        component={LeavePlannerScreen}
+        getComponent={() => LeavePlannerScreen}
         options={{ title: t('planner.title', { ns: 'holidays' }) }}
       />
-      <Stack.Screen name="Swaps" component={SwapsScreen} options={{ title: t('screenTitle', { ns: 'swaps' }) }} />
-      <Stack.Screen name="Sharing" component={SharingScreen} options={{ title: t('title', { ns: 'sharing' }) }} />
+      <Stack.Screen
+        name="Swaps"
+        getComponent={() => SwapsScreen}
+        options={{ title: t('screenTitle', { ns: 'swaps' }) }}
+      />
+      <Stack.Screen
+        name="Sharing"
+        getComponent={() => SharingScreen}
+        options={{ title: t('title', { ns: 'sharing' }) }}
+      />
 
-      <Stack.Screen name="Backups" component={BackupsScreen} options={{ title: t('title', { ns: 'backups' }) }} />
+      <Stack.Screen
+        name="Backups"
+        getComponent={() => BackupsScreen}
+        options={{ title: t('title', { ns: 'backups' }) }}
+      />
       <Stack.Screen
         name="BackupDetail"
-        component={BackupDetailScreen}
+        getComponent={() => BackupDetailScreen}
         options={{ title: t('detail.title', { ns: 'backups' }) }}
       />
       <Stack.Screen
         name="RestoreOffer"
-        component={RestoreOfferScreen}
+        getComponent={() => RestoreOfferScreen}
         options={{ headerShown: false, animation: 'fade' }}
       />
 
       <Stack.Screen
         name="FigureDays"
-        component={FigureDaysScreen}
+        getComponent={() => FigureDaysScreen}
         options={({ route }) => ({ title: t(`figures.${route.params.figure}.title`, { ns: 'summary' }) })}
       />
       <Stack.Screen
         name="AllowanceDays"
-        component={AllowanceDaysScreen}
+        getComponent={() => AllowanceDaysScreen}
         options={{ title: t('allowanceDays.title', { ns: 'pay' }) }}
       />
       <Stack.Screen
         name="NetEstimate"
-        component={NetEstimateScreen}
+        getComponent={() => NetEstimateScreen}
         options={{ title: t('estimate.title', { ns: 'pay' }) }}
       />
-      <Stack.Screen name="PayRules" component={PayRulesScreen} options={{ title: t('rules.title', { ns: 'pay' }) }} />
+      <Stack.Screen
+        name="PayRules"
+        getComponent={() => PayRulesScreen}
+        options={{ title: t('rules.title', { ns: 'pay' }) }}
+      />
 
       <Stack.Screen
         name="Timetable"
-        component={TimetableScreen}
+        getComponent={() => TimetableScreen}
         options={({ route }) => ({
           title: t('train.title', { ns: 'reference', trainNumber: route.params.trainNumber }),
         })}
       />
-      <Stack.Screen name="Station" component={StationScreen} options={({ route }) => ({ title: route.params.name })} />
+      <Stack.Screen
+        name="Station"
+        getComponent={() => StationScreen}
+        options={({ route }) => ({ title: route.params.name })}
+      />
       <Stack.Screen
         name="ErrorCode"
-        component={ErrorCodeScreen}
+        getComponent={() => ErrorCodeScreen}
         options={{ title: t('error.title', { ns: 'reference' }) }}
       />
 
       <Stack.Group screenOptions={createFormOptions(theme)}>
-        <Stack.Screen name="RecordChange" component={RecordChangeScreen} />
-        <Stack.Screen name="NoteForm" component={NoteFormScreen} />
-        <Stack.Screen name="PhotoCaption" component={PhotoCaptionScreen} />
-        <Stack.Screen name="TagForm" component={TagFormScreen} />
-        <Stack.Screen name="AbsenceForm" component={AbsenceFormScreen} />
-        <Stack.Screen name="HolidayForm" component={HolidayFormScreen} />
-        <Stack.Screen name="OfferSwap" component={OfferSwapScreen} />
-        <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
-        <Stack.Screen name="Entry" component={EntryScreen} />
-        <Stack.Screen name="PayRulesForm" component={PayRulesFormScreen} />
-        <Stack.Screen name="PayslipCheck" component={PayslipCheckScreen} />
+        <Stack.Screen name="RecordChange" getComponent={() => RecordChangeScreen} />
+        <Stack.Screen name="NoteForm" getComponent={() => NoteFormScreen} />
+        <Stack.Screen name="PhotoCaption" getComponent={() => PhotoCaptionScreen} />
+        <Stack.Screen name="TagForm" getComponent={() => TagFormScreen} />
+        <Stack.Screen name="AbsenceForm" getComponent={() => AbsenceFormScreen} />
+        <Stack.Screen name="HolidayForm" getComponent={() => HolidayFormScreen} />
+        <Stack.Screen name="OfferSwap" getComponent={() => OfferSwapScreen} />
+        <Stack.Screen name="ChangePassword" getComponent={() => ChangePasswordScreen} />
+        <Stack.Screen name="Entry" getComponent={() => EntryScreen} />
+        <Stack.Screen name="PayRulesForm" getComponent={() => PayRulesFormScreen} />
+        <Stack.Screen name="PayslipCheck" getComponent={() => PayslipCheckScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );
-}
+});

@@ -32,15 +32,15 @@ export function Tabs(): ReactElement {
     <Tab.Navigator screenOptions={({ route }) => createTabOptions(theme, route.name)}>
       <Tab.Screen
         name="Calendar"
-        component={CalendarTabScreen}
+        getComponent={() => CalendarTabScreen}
         options={{ title: t('tabs.calendar'), headerShown: false }}
       />
-      <Tab.Screen name="Alarms" component={AlarmsTabScreen} options={{ title: t('tabs.alarms') }} />
-      <Tab.Screen name="Summary" component={SummaryScreen} options={{ title: t('tabs.summary') }} />
-      <Tab.Screen name="Reference" component={ReferenceScreen} options={{ title: t('tabs.reference') }} />
+      <Tab.Screen name="Alarms" getComponent={() => AlarmsTabScreen} options={{ title: t('tabs.alarms') }} />
+      <Tab.Screen name="Summary" getComponent={() => SummaryScreen} options={{ title: t('tabs.summary') }} />
+      <Tab.Screen name="Reference" getComponent={() => ReferenceScreen} options={{ title: t('tabs.reference') }} />
       <Tab.Screen
         name="More"
-        component={MoreScreen}
+        getComponent={() => MoreScreen}
         options={{ title: t('tabs.more'), tabBarBadge: swapCount > 0 ? swapCount : undefined }}
       />
     </Tab.Navigator>

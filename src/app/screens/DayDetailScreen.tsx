@@ -1,7 +1,8 @@
-import { type ReactElement, useLayoutEffect } from 'react';
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getYear } from '../../domain/dates';
+import { getYear, type IsoDate } from '../../domain/dates';
 import { AbsenceRows } from '../../features/absences/AbsenceRows';
 import { AbsenceTile } from '../../features/absences/AbsenceTile';
 import { DayAlarmRow } from '../../features/alarms/DayAlarmRow';
@@ -28,20 +29,21 @@ import { SwapConflictCard } from '../../features/swaps/SwapConflictCard';
 import { formatDate } from '../../shared/i18n/format-date';
 import type { RootScreenProps } from '../../shared/navigation/routes';
 import { ActionTileRow } from '../../shared/ui/ActionTile';
+import { Deferred } from '../../shared/ui/Deferred';
 import { RowGroup } from '../../shared/ui/RowGroup';
 import { Screen } from '../../shared/ui/Screen';
 import { SectionHeader } from '../../shared/ui/SectionHeader';
-import { useToday } from '../../state/clock-hooks';
+
+export function createDayDetailOptions(date: IsoDate, today: IsoDate): NativeStackNavigationOptions {
+  return {
+    title: formatDate(date, getYear(date) === getYear(today) ? 'long' : 'shortWithYear'),
+    headerRight: () => <OfferDayButton date={date} />,
+  };
+}
 
 export function DayDetailScreen({ navigation, route }: RootScreenProps<'DayDetail'>): ReactElement {
   const { t } = useTranslation('day');
   const { date } = route.params;
-  const title = formatDate(date, getYear(date) === getYear(useToday()) ? 'long' : 'shortWithYear');
-
-  useLayoutEffect(() => {
-    navigation.setOptions({ title, headerRight: () => <OfferDayButton date={date} /> });
-  }, [navigation, title, date]);
-
   return (
     <Screen
       footer={<AdjacentDayButtons date={date} onSelect={(nextDate) => navigation.setParams({ date: nextDate })} />}
@@ -57,22 +59,24 @@ export function DayDetailScreen({ navigation, route }: RootScreenProps<'DayDetai
         <AbsenceTile date={date} />
         <EntryTile date={date} />
       </ActionTileRow>
-      <SectionHeader title={t('thisDay')} />
-      <RowGroup>
-        <PublicHolidayRow date={date} />
-        <AbsenceRows date={date} />
-        <DayHolidayRow date={date} />
-        <DayOfferRows date={date} />
-        <DayAlarmRow date={date} />
-        <DayTrainsRow date={date} />
-        <NoteRows date={date} />
-        <DayTagsRow date={date} />
-        <DayRestRows date={date} />
-        <DayPayRows date={date} />
-        <DayEntryRows date={date} />
-        <RotationWeekRow date={date} />
-      </RowGroup>
-      <PhotoSection date={date} />
+      <Deferred>
+        <SectionHeader title={t('thisDay')} />
+        <RowGroup>
+          <PublicHolidayRow date={date} />
+          <AbsenceRows date={date} />
+          <DayHolidayRow date={date} />
+          <DayOfferRows date={date} />
+          <DayAlarmRow date={date} />
+          <DayTrainsRow date={date} />
+          <NoteRows date={date} />
+          <DayTagsRow date={date} />
+          <DayRestRows date={date} />
+          <DayPayRows date={date} />
+          <DayEntryRows date={date} />
+          <RotationWeekRow date={date} />
+        </RowGroup>
+        <PhotoSection date={date} />
+      </Deferred>
     </Screen>
   );
 }

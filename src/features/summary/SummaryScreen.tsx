@@ -5,6 +5,7 @@ import { getYear, type IsoMonth } from '../../domain/dates';
 import { createPeriod, getPeriodStatus, type Period } from '../../domain/period';
 import { calculateYearTotals } from '../../domain/totals';
 import type { TabScreenProps } from '../../shared/navigation/routes';
+import { Deferred } from '../../shared/ui/Deferred';
 import { EmptyState } from '../../shared/ui/EmptyState';
 import { Screen } from '../../shared/ui/Screen';
 import { useNow, useToday } from '../../state/clock-hooks';
@@ -75,8 +76,10 @@ function SummaryContent({ monthStore }: { monthStore: MonthStore }): ReactElemen
       </HoursCard>
       <PeriodControl kind={periodKind} month={month} onChangeKind={setPeriodKind} onChangeMonth={monthStore.setState} />
       <FigureTiles report={report} />
-      <AbsenceTallies report={report} />
-      <AccountingSection month={month} />
+      <Deferred>
+        <AbsenceTallies report={report} />
+        <AccountingSection month={month} />
+      </Deferred>
     </>
   );
 }
