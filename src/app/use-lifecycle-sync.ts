@@ -5,7 +5,7 @@ import { AppState } from 'react-native';
 import { reportError } from '../services/report-error';
 import { useRuntime, useSession } from '../state/context';
 import { handleNotificationEvent } from './background-tasks';
-import { flushDataChanges, synchronizeAll } from './synchronize';
+import { flushDataChanges, SYNC_DELAY_MS, synchronizeAll } from './synchronize';
 
 /** Synchronises at launch, after sign-in, on foreground and on reconnection, and tells TanStack Query of the last two. */
 export function useLifecycleSync(): void {
@@ -13,7 +13,9 @@ export function useLifecycleSync(): void {
   const session = useSession();
 
   useEffect(() => {
-    if (session.account !== null) void synchronizeAll(runtime);
+    if (session.account === null) return;
+    const timeout = setTimeout(() => void synchronizeAll(runtime), SYNC_DELAY_MS);
+    return () => clearTimeout(timeout);
   }, [runtime, session]);
 
   useEffect(() => {
