@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getActualRotation } from '../../domain/resolve-days';
+import { getActualRotation, resolveDay } from '../../domain/resolve-days';
 import { reportError } from '../../services/report-error';
 import { sendRestWarning } from '../../services/notifications/rest-warning';
 import { formatDate } from '../../shared/i18n/format-date';
@@ -13,9 +13,9 @@ import { Screen } from '../../shared/ui/Screen';
 import { SegmentedControl } from '../../shared/ui/SegmentedControl';
 import { TextField } from '../../shared/ui/TextField';
 import { useToast } from '../../shared/ui/Toast';
-import { useResolvedDay } from '../../state/calendar-hooks';
 import { useAccount } from '../../state/context';
 import { saveOverride } from '../../state/override-actions';
+import { selectCalendarInputs } from '../../state/selectors';
 import { type ChangeFormValues, createChangeFormSchema, getInitialValues, toRotation } from './change-form';
 import { ChangeShortcuts } from './ChangeShortcuts';
 import { ChangeWarnings } from './ChangeWarnings';
@@ -26,7 +26,8 @@ export function RecordChangeScreen({ route }: RootScreenProps<'RecordChange'>): 
   const { t } = useTranslation(['day', 'common']);
   const { date } = route.params;
   const account = useAccount();
-  const day = useResolvedDay(date);
+  // Read once, so that the save does not render the closing form again.
+  const [day] = useState(() => resolveDay(selectCalendarInputs(account.store.getState()), date));
   const showToast = useToast();
   const [initialValues] = useState(() => getInitialValues(day));
   const [schema] = useState(createChangeFormSchema);
