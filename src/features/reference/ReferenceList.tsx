@@ -1,4 +1,5 @@
-import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
 
@@ -18,6 +19,7 @@ import { DownloadProgress, MissingTable, TableFootnote } from './TableStatusView
 
 const MAX_RESULT_COUNT = 100;
 const MAX_RECENT_COUNT = 5;
+const ROW_COUNT_ABOVE_KEYBOARD = 6;
 
 type ReferenceListProps<Item> = {
   query: string;
@@ -38,12 +40,7 @@ export function ReferenceList<Item>(props: ReferenceListProps<Item>): ReactEleme
   const { t } = useTranslation('reference');
   const { colors } = useTheme();
   const rows = useListRows(props);
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  function refreshTable(): void {
-    setIsRefreshing(true);
-    void status.refresh().then(() => setIsRefreshing(false));
-  }
+  const refresh = useMutation({ mutationFn: () => status.refresh() });
 
   function renderPlaceholder(): ReactElement | null {
     if (!status.isDownloaded || entries === undefined) return <MissingTable status={status} />;
@@ -67,12 +64,17 @@ export function ReferenceList<Item>(props: ReferenceListProps<Item>): ReactEleme
       key={query}
       data={rows}
       renderItem={renderRow}
+      initialNumToRender={query === '' ? undefined : ROW_COUNT_ABOVE_KEYBOARD}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={[screenStyles.listContent, styles.content]}
       refreshControl={
-        <RefreshControl refreshing={isRefreshing} onRefresh={refreshTable} tintColor={colors.text.secondary} />
+        <RefreshControl
+          refreshing={refresh.isPending}
+          onRefresh={() => refresh.mutate()}
+          tintColor={colors.text.secondary}
+        />
       }
       ListHeaderComponent={
         <View style={styles.header}>

@@ -20,6 +20,8 @@ import { SearchResultRow } from './SearchResultRow';
 
 /** The rows that each category shows while several categories have results. */
 const PREVIEW_ROW_COUNT = 4;
+/** A SectionList counts a header and a footer for each section. */
+const ITEM_COUNT_ABOVE_KEYBOARD = 8;
 
 type ResultSection = { key: SearchCategory; matchCount: number; data: SearchEntry[] };
 
@@ -57,7 +59,7 @@ export const SearchResults = memo(function SearchResults(props: SearchResultsPro
           <SearchResultRow entry={item} terms={terms} today={today} />
         </RowGroupItem>
       )}
-      initialNumToRender={14}
+      initialNumToRender={ITEM_COUNT_ABOVE_KEYBOARD}
       windowSize={7}
       stickySectionHeadersEnabled={false}
       keyboardShouldPersistTaps="handled"
