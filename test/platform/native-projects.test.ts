@@ -36,6 +36,12 @@ describePlatform('android', () => {
     expect(existsSync(`${ANDROID_MAIN}/res/${path}`)).toBe(true);
   });
 
+  test('the patched calendar library lists the events of a hidden calendar', () => {
+    const sourceDirectory = 'node_modules/react-native-calendar-events/android/src/main/java/com/calendarevents';
+
+    expect(listMatches(`${sourceDirectory}/RNCalendarEvents.java`, /(Instances\.(?:VISIBLE|query))/g)).toEqual([]);
+  });
+
   test('every translatable string has a Portuguese text', () => {
     const pattern = /<string name="(\w+)">/g;
 
