@@ -87,7 +87,8 @@ async function closeCurrentAccount({ platform, sessionStore }: AppRuntime): Prom
   await platform.keyValueStore.removeItem(CURRENT_USER_KEY);
   sessionStore.setState({ status: 'signed-out', account: null });
   await account?.close();
-  await platform.tokenStore.clearToken();
+  // If the keystore rejects, the next launch deletes the token.
+  await platform.tokenStore.clearToken().catch(() => undefined);
 }
 
 async function storeSignIn({ platform }: AppRuntime, { token, user }: AuthResponse): Promise<void> {

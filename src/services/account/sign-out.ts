@@ -8,7 +8,8 @@ import { reportError } from '../report-error';
 
 /** Needs no network: the token is deleted from the phone first, and revoked on the server if that is reachable. */
 export async function signOut(runtime: AppRuntime): Promise<void> {
-  const token = await runtime.platform.tokenStore.getToken();
+  // A token that cannot be read is deleted without being revoked.
+  const token = await runtime.platform.tokenStore.getToken().catch(() => null);
   await endSession(runtime);
   if (token !== null) logOut(runtime.anonymousApi, token).catch(reportError);
 }

@@ -16,6 +16,15 @@ describe('signOut', () => {
     expect(await platform.tokenStore.getToken()).toBeNull();
   });
 
+  it.each(['getToken', 'clearToken'] as const)('works when the keystore rejects %s', async (methodName) => {
+    const { platform, runtime } = await openTestAccount();
+    jest.spyOn(platform.tokenStore, methodName).mockRejectedValue(new Error('The keystore is locked'));
+
+    await signOut(runtime);
+
+    expect(runtime.sessionStore.getState().status).toBe('signed-out');
+  });
+
   it('revokes the token on the server', async () => {
     const { platform, runtime } = await openTestAccount();
     const token = await platform.tokenStore.getToken();
