@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { SystemSettingsPage } from '../../platform/scheduler';
 import { createTestAlarm, TEST_ALARM_DELAY_SECONDS } from '../../services/alarms/alarm-notifications';
-import { scheduleSingleAlarm, synchronizeAlarms } from '../../services/alarms/alarm-sync';
+import { requestAlarmPermission } from '../../services/alarms/alarm-permission';
+import { scheduleSingleAlarm } from '../../services/alarms/alarm-sync';
 import { reportError } from '../../services/report-error';
 import { useRootNavigation } from '../../shared/navigation/routes';
 import type { Action } from '../../shared/ui/action';
@@ -26,13 +27,8 @@ export function useCheckAction(check: ReadinessCheck): Action {
   const { permissions } = useAlarmStatus();
   const openSystemSettings = useOpenSystemSettings();
 
-  async function requestPermission(): Promise<void> {
-    await account.platform.scheduler.requestPermission();
-    await synchronizeAlarms(account);
-  }
-
   if (check.name === 'notifications' && permissions?.notifications === 'undetermined') {
-    return { label: t('blocked.allow'), onPress: () => void requestPermission().catch(reportError) };
+    return { label: t('blocked.allow'), onPress: () => void requestAlarmPermission(account).catch(reportError) };
   }
   return { label: t('common:actions.openSettings'), onPress: () => openSystemSettings(check.settingsPage) };
 }

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { t } from 'i18next';
 
-import { synchronizeAlarms } from '../../services/alarms/alarm-sync';
+import { requestAlarmPermission } from '../../services/alarms/alarm-permission';
 import { getBackupProblem } from '../../services/backups/backup-errors';
 import type { Manifest } from '../../services/backups/backup-format';
 import type { Backup } from '../../services/backups/backup-list';
@@ -81,9 +81,7 @@ export function useRestore(): RestoreControls {
 }
 
 /** A restore on a new phone skips Schedule Setup, which otherwise asks for the notification permission. */
-async function enableAlarms({ platform: { scheduler }, sessionStore }: AppRuntime): Promise<void> {
-  if ((await scheduler.getPermissionStatus()).notifications !== 'undetermined') return;
-  await scheduler.requestPermission();
+async function enableAlarms({ sessionStore }: AppRuntime): Promise<void> {
   const { account } = sessionStore.getState();
-  if (account !== null) await synchronizeAlarms(account);
+  if (account !== null) await requestAlarmPermission(account);
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { synchronizeAlarms } from '../../services/alarms/alarm-sync';
+import { requestAlarmPermission } from '../../services/alarms/alarm-permission';
 import { formatDuration } from '../../shared/i18n/format-number';
 import type { RootScreenProps } from '../../shared/navigation/routes';
 import { Button } from '../../shared/ui/Button';
@@ -22,9 +22,8 @@ export function AlarmPermissionScreen({ navigation }: RootScreenProps<'AlarmPerm
   const closeScreen = (): void => navigation.popTo('Tabs');
 
   async function enableAlarms(): Promise<void> {
-    await account.platform.scheduler.requestPermission();
+    await requestAlarmPermission(account);
     closeScreen();
-    await synchronizeAlarms(account);
   }
 
   const footer = (

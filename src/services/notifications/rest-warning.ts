@@ -7,7 +7,7 @@ import { formatDate } from '../../shared/i18n/format-date';
 import { describeConflict } from '../../shared/rotation/day-check-texts';
 import type { Account } from '../../state/account';
 import { selectCalendarInputs } from '../../state/selectors';
-import { synchronizeAlarms } from '../alarms/alarm-sync';
+import { requestAlarmPermission } from '../alarms/alarm-permission';
 import { showNotification } from './show-notification';
 
 /** Shows a notification at once when `date` has a rest conflict. The first one asks for the notification permission. */
@@ -16,7 +16,7 @@ export async function sendRestWarning(account: Account, date: IsoDate): Promise<
   const inputs = selectCalendarInputs(state);
   const { conflicts } = checkDay(inputs, date, state.settings.workingTimeLimits);
   if (conflicts.length === 0) return;
-  await requestUndeterminedPermission(account);
+  await requestAlarmPermission(account);
 
   const title = t('limits:conflict.notificationTitle', { date: formatDate(date) });
   const body = conflicts
@@ -30,12 +30,4 @@ export async function sendRestWarning(account: Account, date: IsoDate): Promise<
     title,
     body,
   });
-}
-
-async function requestUndeterminedPermission(account: Account): Promise<void> {
-  const { scheduler } = account.platform;
-  if ((await scheduler.getPermissionStatus()).notifications !== 'undetermined') return;
-  await scheduler.requestPermission();
-  // The same permission lets the alarms ring.
-  await synchronizeAlarms(account);
 }
