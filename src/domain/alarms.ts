@@ -1,5 +1,5 @@
 import { addDays, addMinutes, getRangeFrom, type IsoDate } from './dates';
-import { resolveDays } from './resolve-days';
+import { isDayUnconfirmed, resolveDays } from './resolve-days';
 import type { CalendarInputs, ResolvedDay } from './resolved-day';
 import type { Rotation } from './rotation';
 import { getDateAt } from './time-zone';
@@ -72,7 +72,7 @@ export function getDayAlarm(day: ResolvedDay, preferences: AlarmPreferences, now
     leadMinutes,
     hasCustomLead: customLeadMinutes !== null,
     status: getAlarmStatus(setting?.isEnabled ?? true, fireAt, now),
-    isUnconfirmed: day.override === null && day.planned?.isUnconfirmed === true,
+    isUnconfirmed: isDayUnconfirmed(day),
   };
 }
 

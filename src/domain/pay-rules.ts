@@ -1,7 +1,15 @@
 import type { ClockTime, IsoDate } from './dates';
 
-export type AllowanceUnit =
-  'worked-day' | 'rest-away' | 'night-hour' | 'overtime-hour' | 'public-holiday-worked' | 'rest-day-worked';
+export const ALLOWANCE_UNITS = [
+  'worked-day',
+  'rest-away',
+  'night-hour',
+  'overtime-hour',
+  'public-holiday-worked',
+  'rest-day-worked',
+] as const;
+
+export type AllowanceUnit = (typeof ALLOWANCE_UNITS)[number];
 
 /** `rate` is in minor currency units for one `unit`. */
 export type Allowance = { id: string; name: string; unit: AllowanceUnit; rate: number; isTaxable: boolean };
@@ -15,15 +23,6 @@ export type PayRules = {
   /** Hundredths of a percent: 1500 is 15%. */
   withholdingBasisPoints: number;
 };
-
-export const ALLOWANCE_UNITS: readonly AllowanceUnit[] = [
-  'worked-day',
-  'rest-away',
-  'night-hour',
-  'overtime-hour',
-  'public-holiday-worked',
-  'rest-day-worked',
-];
 
 /** In force until the `validFrom` of the user's first rules. */
 export const DEFAULT_PAY_RULES: PayRules = {

@@ -38,6 +38,11 @@ export function isWorkingDay(day: ResolvedDay): boolean {
   return day.actual.kind === 'shift' || day.actual.kind === 'spare';
 }
 
+/** True when the day has no override and its plan awaits the anchor of a new cycle. */
+export function isDayUnconfirmed({ planned, override }: Pick<ResolvedDay, 'planned' | 'override'>): boolean {
+  return override === null && planned?.isUnconfirmed === true;
+}
+
 function createDayResolver(inputs: CalendarInputs, range: DateRange): (date: IsoDate) => ResolvedDay {
   const getPlannedDay = createPlanLookup(inputs);
   const fullAbsences = inputs.absences.filter((absence) => absence.minutes === null);

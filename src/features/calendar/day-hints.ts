@@ -1,4 +1,5 @@
 import type { LimitViolation } from '../../domain/limit-violations';
+import { isDayUnconfirmed } from '../../domain/resolve-days';
 import type { ResolvedDay } from '../../domain/resolved-day';
 import type { ForegroundColor } from '../../shared/theme/theme';
 import type { IconName } from '../../shared/ui/Icon';
@@ -17,7 +18,7 @@ export const DAY_HINT_ICONS: Record<DayHint, { name: IconName; color: Foreground
 
 export function listDayHints(day: ResolvedDay, violations: readonly LimitViolation[]): DayHint[] {
   const isActive: Record<DayHint, boolean> = {
-    unconfirmed: day.planned?.isUnconfirmed === true && day.override === null,
+    unconfirmed: isDayUnconfirmed(day),
     limitViolation: violations.length > 0,
     plannedHoliday: day.holiday?.status === 'planned',
     partialAbsence: day.partialAbsences.length > 0,

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { IsoDate } from '../../domain/dates';
+import { isDayUnconfirmed } from '../../domain/resolve-days';
 import { describeService } from '../../shared/rotation/day-texts';
 import { DayCheckBanners } from '../../shared/rotation/DayCheckBanners';
 import { toDisplayDay } from '../../shared/rotation/display-day';
@@ -19,7 +20,7 @@ export function DayBanners({ date }: { date: IsoDate }): ReactElement {
   return (
     <>
       <DayCheckBanners date={date} check={check} timeZone={timeZone} />
-      {planned?.isUnconfirmed && override === null && (
+      {isDayUnconfirmed({ planned, override }) && (
         <Banner icon="help" title={t('unconfirmed.title')} message={t('unconfirmed.message')} />
       )}
       {actual.kind === 'absence' && override !== null && (

@@ -2,7 +2,7 @@ import { t } from 'i18next';
 
 import { addDays, getRangeFrom, type IsoDate } from '../../domain/dates';
 import { formatDeepLink } from '../../domain/deep-link';
-import { resolveDays } from '../../domain/resolve-days';
+import { isDayUnconfirmed, resolveDays } from '../../domain/resolve-days';
 import type { ActualDay, CalendarInputs, ResolvedDay } from '../../domain/resolved-day';
 import { isEndOnNextDay, isTimedRotation } from '../../domain/rotation';
 import { getDateAt, toInstant } from '../../domain/time-zone';
@@ -59,7 +59,7 @@ function createMessageEntry(startAt: number, state: 'signedOut' | 'outOfDate'): 
 
 function createDayContent({ date, actual, planned, override }: ResolvedDay): DayContent {
   const texts = getServiceTexts(actual);
-  const remark = override === null && planned?.isUnconfirmed ? t('alarms:state.unconfirmed') : '';
+  const remark = isDayUnconfirmed({ planned, override }) ? t('alarms:state.unconfirmed') : '';
   return {
     ...texts,
     ...getColorSchemes(actual),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { AccountingEntry } from '../../domain/accounting';
-import type { PayRules } from '../../domain/pay-rules';
+import { ALLOWANCE_UNITS, type PayRules } from '../../domain/pay-rules';
 import type { PayslipCheck } from '../../domain/payslip';
 import { booleanColumn, createJsonColumn, type Table } from '../table';
 
@@ -21,7 +21,7 @@ export const entryTable: Table<AccountingEntry> = {
 const allowanceSchema = z.object({
   id: z.string(),
   name: z.string(),
-  unit: z.enum(['worked-day', 'rest-away', 'night-hour', 'overtime-hour', 'public-holiday-worked', 'rest-day-worked']),
+  unit: z.enum(ALLOWANCE_UNITS),
   rate: z.number(),
   isTaxable: z.boolean(),
 });
