@@ -4,11 +4,13 @@ import type { IsoDate } from '../domain/dates';
 import { resolveDay } from '../domain/resolve-days';
 import { type DayOverride, normalizeRotation } from '../domain/rotation';
 import { getSwappableRotation } from '../domain/swaps';
+import type { SqlStatement } from '../platform/sqlite';
 import { buildDeleteStatement, buildPutStatement } from '../storage/table';
 import { overrideTable } from '../storage/tables/schedules';
 import { swapConflictTable } from '../storage/tables/swaps';
-import type { Account } from './account';
-import { commitPersonalChange } from './commit';
+import type { Account, AccountState } from './account';
+import { buildEnableAlarmStatements } from './alarm-actions';
+import { commitDerivedChange } from './commit';
 import { enqueueRequest, listRequests, removeRequests } from './request-queue';
 import { selectCalendarInputs } from './selectors';
 
@@ -38,9 +40,24 @@ export function dismissFailedRequests(account: Account, offerId: string): Promis
 
 /** `conflict` is the override that the swap would have written. */
 export function resolveSwapConflict(account: Account, conflict: DayOverride, choice: 'swap' | 'edit'): Promise<void> {
-  const statements = [buildDeleteStatement(swapConflictTable, { date: conflict.date })];
-  if (choice === 'swap') statements.push(buildPutStatement(overrideTable, conflict));
-  return commitPersonalChange(account, statements, ['overridesByDate', 'swapConflictsByDate']);
+  const buildStatements = (state: AccountState): SqlStatement[] =>
+    choice === 'swap'
+      ? buildSwapOverrideStatements(state, conflict)
+      : [buildDeleteStatement(swapConflictTable, { date: conflict.date })];
+  return commitDerivedChange(account, buildStatements, [
+    'overridesByDate',
+    'swapConflictsByDate',
+    'alarmSettingsByDate',
+  ]);
+}
+
+/** Writes the `override` of a swap, which also ends any conflict on its date. */
+export function buildSwapOverrideStatements(state: AccountState, override: DayOverride): SqlStatement[] {
+  return [
+    buildPutStatement(overrideTable, override),
+    buildDeleteStatement(swapConflictTable, { date: override.date }),
+    ...buildEnableAlarmStatements(state, override.date, override),
+  ];
 }
 
 async function enqueueOfferAction(

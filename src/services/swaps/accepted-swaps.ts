@@ -3,16 +3,15 @@ import { t } from 'i18next';
 import type { AcceptedSwap } from '../../api/generated/types.gen';
 import { fetchAcceptedSwaps } from '../../api/swaps';
 import { resolveDay } from '../../domain/resolve-days';
-import type { CalendarInputs } from '../../domain/resolved-day';
 import { type DayOverride, REST_ROTATION } from '../../domain/rotation';
 import { hasRotation } from '../../domain/swaps';
 import type { SqlStatement } from '../../platform/sqlite';
-import type { Account } from '../../state/account';
+import type { Account, AccountState } from '../../state/account';
 import { commitDerivedChange } from '../../state/commit';
 import { selectCalendarInputs } from '../../state/selectors';
+import { buildSwapOverrideStatements } from '../../state/swap-actions';
 import { buildPropertyStatement } from '../../storage/properties';
-import { buildDeleteStatement, buildPutStatement } from '../../storage/table';
-import { overrideTable } from '../../storage/tables/schedules';
+import { buildPutStatement } from '../../storage/table';
 import { lastSwapSequenceProperty, swapConflictTable } from '../../storage/tables/swaps';
 import { coalesceRuns } from '../coalesce-runs';
 import { synchronizeHolidays } from '../holiday-sync';
@@ -40,10 +39,10 @@ export const applyAcceptedSwaps = coalesceRuns(async (account) => {
   await commitDerivedChange(
     account,
     (state) => [
-      ...buildSwapStatements(selectCalendarInputs(state), swaps),
+      ...buildSwapStatements(state, swaps),
       buildPropertyStatement(lastSwapSequenceProperty, lastSwap.sequence),
     ],
-    ['overridesByDate', 'swapConflictsByDate', 'lastSwapSequence'],
+    ['overridesByDate', 'swapConflictsByDate', 'alarmSettingsByDate', 'lastSwapSequence'],
   );
 });
 
@@ -56,7 +55,8 @@ function hasSchedule(account: Account): boolean {
   return account.store.getState().assignments.length > 0;
 }
 
-function buildSwapStatements(inputs: CalendarInputs, swaps: readonly AcceptedSwap[]): SqlStatement[] {
+function buildSwapStatements(state: AccountState, swaps: readonly AcceptedSwap[]): SqlStatement[] {
+  const inputs = selectCalendarInputs(state);
   // A later swap of the same date is compared with the result of the earlier one.
   const overridesByDate = new Map(inputs.overridesByDate);
   return swaps.flatMap((swap) => {
@@ -66,7 +66,7 @@ function buildSwapStatements(inputs: CalendarInputs, swaps: readonly AcceptedSwa
     if (isEdited) return [buildPutStatement(swapConflictTable, override)];
 
     overridesByDate.set(swap.date, override);
-    return [buildPutStatement(overrideTable, override), buildDeleteStatement(swapConflictTable, { date: swap.date })];
+    return buildSwapOverrideStatements(state, override);
   });
 }
 

@@ -12,7 +12,7 @@ import { resolveSwapConflict } from '../../../src/state/swap-actions';
 import { createAbsence, createHoliday } from '../../factories/calendar';
 import { createCellOverride } from '../../factories/shifts';
 import { cell, dayOffset, defineCommand, getDate, itemIndex, pickItem } from './define-command';
-import { applyHolidayEdits, type HolidayEdit, type Model } from './reference-model';
+import { applyHolidayEdits, type HolidayEdit, type Model, setOverride } from './reference-model';
 import { getPhone, restart } from './system';
 
 const leadMinutes = fc.constantFrom(0, 30, 60, 240);
@@ -43,13 +43,13 @@ function queueHolidayEdit(model: Model, edit: HolidayEdit) {
 export const EDIT_COMMANDS = [
   defineEdit('recordChange', { dayOffset, cell }, (model, account, { dayOffset, cell }) => {
     const date = getDate(model, dayOffset);
-    model.personal.overrides[date] = cell;
+    setOverride(model.personal, date, cell);
     return saveOverride(account, createCellOverride(date, cell));
   }),
 
   defineEdit('restorePlan', { dayOffset }, (model, account, { dayOffset }) => {
     const date = getDate(model, dayOffset);
-    delete model.personal.overrides[date];
+    setOverride(model.personal, date, null);
     return deleteOverride(account, date);
   }),
 
@@ -113,7 +113,7 @@ export const EDIT_COMMANDS = [
     async ({ personal }, account, { itemIndex, choice }) => {
       const date = pickItem(Object.keys(personal.swapConflicts), itemIndex);
       if (date === undefined) return;
-      if (choice === 'swap') personal.overrides[date] = personal.swapConflicts[date]!;
+      if (choice === 'swap') setOverride(personal, date, personal.swapConflicts[date]!);
       delete personal.swapConflicts[date];
       await resolveSwapConflict(account, account.store.getState().swapConflictsByDate.get(date)!, choice);
     },

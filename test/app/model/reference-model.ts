@@ -76,6 +76,18 @@ export function getScheduledCell({ overrides, versions }: PersonalModel, date: s
   return overrides[date] ?? cells.at(dayCount % cells.length)!;
 }
 
+/** A null `cell` restores the plan. Another start time enables the day's alarm. */
+export function setOverride(personal: PersonalModel, date: string, cell: Cell | null) {
+  const previousStartTime = getStartTime(getScheduledCell(personal, date));
+  if (cell === null) delete personal.overrides[date];
+  else personal.overrides[date] = cell;
+
+  const setting = personal.alarmSettings[date];
+  if (setting !== undefined && getStartTime(getScheduledCell(personal, date)) !== previousStartTime) {
+    personal.alarmSettings[date] = { ...setting, isEnabled: true };
+  }
+}
+
 /** Null on a day of absence or confirmed holiday. */
 export function getSwappableCell(personal: PersonalModel, date: string) {
   const isUnavailable = getDay(personal, date).kind === 'absence' || hasConfirmedHoliday(personal, date);
@@ -133,13 +145,17 @@ export function synchronizeModel(model: Model, acceptedSwaps: ModelSwap[]) {
   for (const { date, previousCell, newCell } of acceptedSwaps.slice(personal.appliedSwapCount)) {
     const cell = getSwappableCell(personal, date);
     if (cell === previousCell || cell === newCell) {
-      personal.overrides[date] = newCell;
+      setOverride(personal, date, newCell);
       delete personal.swapConflicts[date];
     } else {
       personal.swapConflicts[date] = newCell;
     }
   }
   personal.appliedSwapCount = acceptedSwaps.length;
+}
+
+function getStartTime(cell: Cell) {
+  return cell === 'RD' || cell === 'SPARE' ? null : cell.slice(0, 5);
 }
 
 function covers({ startDate, endDate }: DateRange, date: string) {

@@ -2,6 +2,7 @@ import { MILLISECONDS_PER_DAY } from '../../../src/domain/dates';
 import { REST_ROTATION } from '../../../src/domain/rotation';
 import { applyDeferredSwaps } from '../../../src/services/swaps/accepted-swaps';
 import { synchronizeSwaps } from '../../../src/services/swaps/swap-sync';
+import { updateAlarmSetting } from '../../../src/state/alarm-actions';
 import { commitPersonalChange } from '../../../src/state/commit';
 import { deleteOverride } from '../../../src/state/override-actions';
 import { listRequests } from '../../../src/state/request-queue';
@@ -28,6 +29,10 @@ function listOverrides({ runtime }: TestAccount) {
 
 function listConflicts({ account }: TestAccount) {
   return [...account.store.getState().swapConflictsByDate.values()];
+}
+
+function isAlarmEnabled({ account }: TestAccount) {
+  return account.store.getState().alarmSettingsByDate.get(SWAP_DATE)?.isEnabled ?? true;
 }
 
 describe('an accepted swap', () => {
@@ -59,6 +64,16 @@ describe('an accepted swap', () => {
     await synchronizeSwaps(testAccount.account);
 
     expect(listOverrides(testAccount)).toMatchObject([{ rotation: COLLEAGUE_ROTATION, reason: 'Replacing MR' }]);
+  });
+
+  test('enables a disabled alarm when it changes the start time', async () => {
+    const testAccount = await openTestAccount();
+    await updateAlarmSetting(testAccount.account, SWAP_DATE, { isEnabled: false });
+    addAcceptedOffer(testAccount);
+
+    await synchronizeSwaps(testAccount.account);
+
+    expect(isAlarmEnabled(testAccount)).toBe(true);
   });
 
   test('is not applied again after the user discards its override', async () => {
@@ -157,6 +172,20 @@ describe('a day that was edited since the offer', () => {
 
     expect(listOverrides(testAccount)).toMatchObject([{ rotation: expected }]);
     expect(listConflicts(testAccount)).toEqual([]);
+  });
+
+  test.each([
+    ['swap', true],
+    ['edit', false],
+  ] as const)('choosing the %s leaves a disabled alarm with isEnabled %s', async (choice, expected) => {
+    const testAccount = await openTestAccount({ overrides: [edit] });
+    await updateAlarmSetting(testAccount.account, SWAP_DATE, { isEnabled: false });
+    addAcceptedOffer(testAccount, LATE_ROTATION);
+    await synchronizeSwaps(testAccount.account);
+
+    await resolveSwapConflict(testAccount.account, listConflicts(testAccount)[0]!, choice);
+
+    expect(isAlarmEnabled(testAccount)).toBe(expected);
   });
 
   test('is a conflict when the edit is an absence', async () => {
