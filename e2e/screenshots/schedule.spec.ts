@@ -14,6 +14,12 @@ function chooseWeek(page: Page, week: number) {
   return selectOption(page, `${translate('schedule:week', { week })}.`);
 }
 
+async function pickDate(page: Page, label: string, date: string) {
+  await pressRow(page, label);
+  await page.getByLabel('Date picker').fill(date);
+  await pressButton(page, translate('common:actions.done'));
+}
+
 test('first setup', async ({ page }) => {
   await launchSignedIn(page, { schedule: null });
   await page.evaluate(() => window.preview.scheduler.setPermissionStatus({ notifications: 'undetermined' }));
@@ -64,6 +70,21 @@ test('change of schedule', async ({ page }) => {
 
   await pressButton(page, /^Drivers B/);
   await captureScreen(page, 'schedule-history-menu');
+});
+
+test('change of schedule before a later change', async ({ page }) => {
+  await launchSignedIn(page);
+  await openMoreRow(page, translate('schedule:title'));
+  await pressRow(page, translate('schedule:setup.title.change'));
+  await pressButton(page, /Drivers B/);
+  await pickDate(page, translate('schedule:setup.validFrom'), '2026-06-01');
+  await chooseWeek(page, 2);
+  await pressButton(page, translate('schedule:setup.submit'));
+
+  await pressRow(page, translate('schedule:history.changeHint'));
+  await pressButton(page, /Drivers A/);
+  await chooseWeek(page, 1);
+  await captureScreen(page, 'schedule-change-before-later');
 });
 
 test('new version', async ({ page }) => {

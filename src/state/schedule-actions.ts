@@ -1,3 +1,4 @@
+import { listObsoleteAssignments } from '../domain/assignments';
 import { addDays } from '../domain/dates';
 import { listScheduleVersions } from '../domain/planned-days';
 import type { ScheduleAssignment, ScheduleVersion } from '../domain/schedule';
@@ -9,7 +10,10 @@ import { assignmentTable, scheduleVersionTable } from '../storage/tables/schedul
 import type { Account, AccountState } from './account';
 import { commitDerivedChange, commitPersonalChange } from './commit';
 
-/** Adds `assignment`, or replaces the one with its id. `versions` are those of its schedule. */
+/**
+ * Adds `assignment`, or replaces the one with its id, and deletes the assignments that it makes obsolete. `versions` are
+ * those of its schedule.
+ */
 export function saveAssignment(
   account: Account,
   assignment: ScheduleAssignment,
@@ -17,6 +21,9 @@ export function saveAssignment(
 ): Promise<void> {
   const buildStatements = (state: AccountState): SqlStatement[] => [
     ...buildVersionStatements(state, versions),
+    ...listObsoleteAssignments(state.assignments, assignment).map(({ id }) =>
+      buildDeleteStatement(assignmentTable, { id }),
+    ),
     ...buildFirstAssignmentStatements(state, assignment),
     buildPutStatement(assignmentTable, assignment),
   ];

@@ -65,3 +65,70 @@ it('removing a change continues the schedule before it', async () => {
 
   expect(resolveAccountDay(account, '2026-03-16').planned?.rotation.code).toBe('501');
 });
+
+describe('with a week chosen for 1 June in the current schedule', () => {
+  async function openAccountWithJuneAssignment() {
+    const { account } = await openTestAccount();
+    const first = account.store.getState().assignments[0]!;
+    await saveAssignment(account, { ...first, id: 'june', validFrom: '2026-06-01' }, []);
+    return { account, first };
+  }
+
+  function listAssignmentIds(account: Account) {
+    return account.store.getState().assignments.map(({ id }) => id);
+  }
+
+  it('an earlier change of schedule still applies in June', async () => {
+    const { account } = await openAccountWithJuneAssignment();
+
+    await changeSchedule(account, '2026-05-11');
+
+    expect(resolveAccountDay(account, '2026-06-01').planned?.weekCount).toBe(8);
+  });
+
+  it('a correction to another schedule still applies in June', async () => {
+    const { account, first } = await openAccountWithJuneAssignment();
+
+    await changeSchedule(account, first.validFrom, { id: first.id });
+
+    expect(resolveAccountDay(account, '2026-06-01').planned?.weekCount).toBe(8);
+  });
+
+  it('a change of schedule that is moved from July to May still applies in June', async () => {
+    const { account } = await openAccountWithJuneAssignment();
+    await changeSchedule(account, '2026-07-06');
+
+    await changeSchedule(account, '2026-05-11');
+
+    expect(resolveAccountDay(account, '2026-06-01').planned?.weekCount).toBe(8);
+  });
+
+  it('an earlier change of week keeps that assignment', async () => {
+    const { account, first } = await openAccountWithJuneAssignment();
+
+    await saveAssignment(account, { ...first, id: 'may', validFrom: '2026-05-11' }, []);
+
+    expect(listAssignmentIds(account)).toEqual([first.id, 'may', 'june']);
+  });
+
+  it('an earlier change of schedule keeps a later change and the return from it', async () => {
+    const { account, first } = await openAccountWithJuneAssignment();
+    await changeSchedule(account, '2026-07-06', { id: 'july', scheduleId: 'schedule-3' });
+    await saveAssignment(account, { ...first, id: 'return', validFrom: '2026-08-03' }, []);
+
+    await changeSchedule(account, '2026-05-11', { id: 'may' });
+
+    expect(listAssignmentIds(account)).toEqual([first.id, 'may', 'july', 'return']);
+  });
+});
+
+it('correcting the start of a change keeps the later return to the first schedule', async () => {
+  const { account } = await openTestAccount();
+  const first = account.store.getState().assignments[0]!;
+  await changeSchedule(account, '2026-05-11');
+  await saveAssignment(account, { ...first, id: 'return', validFrom: '2026-07-06' }, []);
+
+  await changeSchedule(account, '2026-05-04');
+
+  expect(resolveAccountDay(account, '2026-07-06').planned?.weekCount).toBe(6);
+});

@@ -10,9 +10,11 @@ import { EmptyState } from '../../shared/ui/EmptyState';
 import { Screen } from '../../shared/ui/Screen';
 import { useCalendarInputs } from '../../state/calendar-hooks';
 import { useToday } from '../../state/clock-hooks';
+import { LaterAssignmentsBanner } from './LaterAssignmentsBanner';
 import { MissingDataState } from './MissingDataState';
 import {
   buildAssignment,
+  buildPendingAssignment,
   createScheduleDraft,
   findDraftVersion,
   hasStartDateConflict,
@@ -39,8 +41,11 @@ export function ScheduleSetupScreen({ navigation, route }: RootScreenProps<'Sche
 
   const catalog = useScheduleCatalog(draft);
   const version = findDraftVersion(draft, catalog.versions);
-  const hasConflict = hasStartDateConflict(draft, inputs.assignments);
-  const assignment = buildAssignment(draft, version, { assignments: inputs.assignments, today, newId });
+  // The screen is still visible just after the save, when the new assignment must not conflict with itself.
+  const assignments = inputs.assignments.filter(({ id }) => id !== newId);
+  const hasConflict = hasStartDateConflict(draft, assignments);
+  const pending = buildPendingAssignment(draft, { assignments, today, newId });
+  const assignment = buildAssignment(draft, version, { assignments, today, newId });
 
   const title = t(`setup.title.${draft.mode}`);
   useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
@@ -57,6 +62,7 @@ export function ScheduleSetupScreen({ navigation, route }: RootScreenProps<'Sche
         hasStartDateConflict={hasConflict}
         onChange={changeDraft}
       />
+      {pending !== null && !hasConflict && <LaterAssignmentsBanner assignments={assignments} pending={pending} />}
     </>
   );
 

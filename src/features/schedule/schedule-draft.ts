@@ -71,13 +71,12 @@ export function hasStartDateConflict(draft: ScheduleDraft, assignments: readonly
 
 type AssignmentContext = { assignments: readonly ScheduleAssignment[]; today: IsoDate; newId: string };
 
-/** Null until a schedule and one of the weeks of `version` are chosen. */
-export function buildAssignment(
-  { assignmentId, schedule, validFrom, anchorDate, weekIndex }: ScheduleDraft,
-  version: ScheduleVersion | null,
+/** Null until a schedule is chosen. */
+export function buildPendingAssignment(
+  { assignmentId, schedule, validFrom, anchorDate }: ScheduleDraft,
   { assignments, today, newId }: AssignmentContext,
-): ScheduleAssignment | null {
-  if (schedule === null || version === null || weekIndex === null || weekIndex >= version.weekCount) return null;
+): Omit<ScheduleAssignment, 'anchorWeekIndex' | 'anchorVersion'> | null {
+  if (schedule === null) return null;
   const replaced = assignments.find(({ id }) => id === assignmentId);
   return {
     id: assignmentId ?? newId,
@@ -85,9 +84,19 @@ export function buildAssignment(
     scheduleName: schedule.name,
     validFrom: validFrom ?? replaced?.validFrom ?? (anchorDate < today ? anchorDate : today),
     anchorDate,
-    anchorWeekIndex: weekIndex,
-    anchorVersion: version.version,
   };
+}
+
+/** Null until a schedule and one of the weeks of `version` are chosen. */
+export function buildAssignment(
+  draft: ScheduleDraft,
+  version: ScheduleVersion | null,
+  context: AssignmentContext,
+): ScheduleAssignment | null {
+  const { weekIndex } = draft;
+  const pending = buildPendingAssignment(draft, context);
+  if (pending === null || version === null || weekIndex === null || weekIndex >= version.weekCount) return null;
+  return { ...pending, anchorWeekIndex: weekIndex, anchorVersion: version.version };
 }
 
 function getAssignedSchedule({ scheduleId, scheduleName }: ScheduleAssignment): ScheduleDraft['schedule'] {

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import type { ScheduleVersion } from '../../../src/domain/schedule';
+import type { ScheduleAssignment, ScheduleVersion } from '../../../src/domain/schedule';
 import { saveAssignment } from '../../../src/state/schedule-actions';
 import { createAssignment, createScheduleVersion } from '../../factories/calendar';
 import { renderApp } from '../../support/render-app';
@@ -79,4 +79,31 @@ it('restores a removed assignment with Undo', async () => {
   await pressControl('Undo');
 
   await waitFor(() => expect(account.store.getState().assignments).toHaveLength(2));
+});
+
+describe('a change to Drivers B', () => {
+  async function openChangeBefore(laterFields: Partial<ScheduleAssignment>) {
+    await renderApp({
+      arrange({ account, platform }) {
+        platform.server.schedules.addSchedule({ name: 'Drivers B', versions: [createScheduleVersion()] });
+        const first = account.store.getState().assignments[0]!;
+        return saveAssignment(account, { ...first, id: 'later', validFrom: '2026-06-01', ...laterFields }, []);
+      },
+    });
+    await openHistory();
+    await pressControl(/^Change schedule/);
+    await pressControl(/^Drivers B/);
+  }
+
+  it('names the later change that ends it', async () => {
+    await openChangeBefore({ scheduleId: 'schedule-3', scheduleName: 'Drivers C' });
+
+    expect(await screen.findByText(/^Your change to Drivers C on 1 Jun 2026 still applies/)).toBeOnTheScreen();
+  });
+
+  it('names the later week of the old schedule that it removes', async () => {
+    await openChangeBefore({ scheduleName: 'Drivers A' });
+
+    expect(await screen.findByText(/also replaces the week that you chose in Drivers A from 1 Jun/)).toBeOnTheScreen();
+  });
 });

@@ -14,6 +14,8 @@ export const schedule = {
     anchorDate: 'On this date',
     anchorDateBesideStart: 'Week as of',
     anchorHint: 'This is the new rotation from {{date}}. Earlier days stay as they are.',
+    laterKept: 'Your change to {{name}} on {{date}} still applies. You can remove it in History.',
+    laterReplaced: 'This also replaces the week that you chose in {{name}} from {{date}}.',
     scheduleQuestion: 'Which schedule do you work?',
     missingSchedule: 'Not listed? Ask your administrator to load it.',
     weekQuestion: 'Which week are you on?',

@@ -21,6 +21,8 @@ export const schedule: typeof english = {
     anchorDate: 'Nesta data',
     anchorDateBesideStart: 'Semana de',
     anchorHint: 'Esta é a nova rotação a partir de {{date, lowercase}}. Os dias anteriores ficam como estão.',
+    laterKept: 'A mudança para {{name}} em {{date}} mantém-se. Pode removê-la no Histórico.',
+    laterReplaced: 'Isto também substitui a semana que escolheu em {{name}} a partir de {{date}}.',
     scheduleQuestion: 'Qual é a sua escala?',
     missingSchedule: 'Não está na lista? Peça ao administrador para a carregar.',
     weekQuestion: 'Em que semana está?',
