@@ -106,3 +106,21 @@ test('new version', async ({ page }) => {
   await expect(page.getByText(translate('schedule:update.applied'))).toBeVisible();
   await captureScreen(page, 'schedule-update-changes');
 });
+
+test('week in a later rotation', async ({ page }) => {
+  const depotName = await createDepot();
+  await launchSignedIn(page, { ...BEFORE_PUBLICATION, account: await createAccount({ depotName }) });
+  await publishEditedRoster(depotName, removeSixthWeek);
+  await restartApp(page);
+  await getNotificationBanner(page).getByText(translate('schedule:update.anchorTitle')).click();
+  await openMoreRow(page, translate('schedule:title'));
+  await pressRow(page, translate('schedule:setup.title.correct'));
+  await pickDate(page, translate('schedule:setup.anchorDate'), '2037-03-10');
+  await captureScreen(page, 'schedule-correct-new-rotation');
+
+  await pressButton(page, translate('schedule:setup.submit'));
+  await pressRow(page, translate('schedule:history.changeHint'));
+  await pressButton(page, /Drivers A/);
+  await pickDate(page, translate('schedule:setup.anchorDateBesideStart'), '2037-03-10');
+  await captureScreen(page, 'schedule-change-new-rotation');
+});

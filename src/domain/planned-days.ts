@@ -49,7 +49,7 @@ export function listScheduleVersions(versions: readonly ScheduleVersion[], sched
 
 export function partitionVersions(
   allVersions: readonly ScheduleVersion[],
-  assignment: ScheduleAssignment,
+  assignment: Pick<ScheduleAssignment, 'scheduleId' | 'anchorDate' | 'anchorVersion'>,
 ): AssignmentVersions {
   const versions = listScheduleVersions(allVersions, assignment.scheduleId);
   const anchorVersion =

@@ -1,7 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { IsoDate } from '../../domain/dates';
 import type { ScheduleVersion } from '../../domain/schedule';
+import { formatDate } from '../../shared/i18n/format-date';
 import { DateField } from '../../shared/ui/DateTimeField';
 import { ListRow } from '../../shared/ui/ListRow';
 import { OptionSheet } from '../../shared/ui/OptionSheet';
@@ -14,14 +16,18 @@ type ScheduleFieldsProps = {
   catalog: ScheduleCatalog;
   version: ScheduleVersion | null;
   hasStartDateConflict: boolean;
+  /** The first day of a cycle that the anchor date must precede. */
+  conflictingCycleStart: IsoDate | null;
   onChange: (changes: Partial<ScheduleDraft>) => void;
 };
 
 export function ScheduleFields(props: ScheduleFieldsProps): ReactElement {
   const { t } = useTranslation('schedule');
-  const { draft, hasStartDateConflict, onChange } = props;
+  const { draft, hasStartDateConflict, conflictingCycleStart, onChange } = props;
   const isScheduleFixed = draft.mode === 'anchor';
   const startDate = isScheduleFixed ? null : draft.validFrom;
+  const anchorDateError =
+    conflictingCycleStart && t('setup.anchorDateConflict', { date: formatDate(conflictingCycleStart, 'dayMonthYear') });
 
   /** The anchor date follows the start date until the user sets it separately. */
   function changeStartDate(validFrom: string): void {
@@ -47,6 +53,7 @@ export function ScheduleFields(props: ScheduleFieldsProps): ReactElement {
           variant="row"
           label={t(startDate === null ? 'setup.anchorDate' : 'setup.anchorDateBesideStart')}
           value={draft.anchorDate}
+          error={anchorDateError}
           onChange={(anchorDate) => onChange({ anchorDate })}
         />
       )}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 
+import type { IsoDate } from '../../domain/dates';
 import { formatDate } from '../../shared/i18n/format-date';
 import type { RootScreenProps } from '../../shared/navigation/routes';
 import { Banner } from '../../shared/ui/Banner';
@@ -10,6 +11,7 @@ import { EmptyState } from '../../shared/ui/EmptyState';
 import { Screen } from '../../shared/ui/Screen';
 import { useCalendarInputs } from '../../state/calendar-hooks';
 import { useToday } from '../../state/clock-hooks';
+import { applyCycleBoundary, findCycleBoundary } from './draft-cycle';
 import { LaterAssignmentsBanner } from './LaterAssignmentsBanner';
 import { MissingDataState } from './MissingDataState';
 import {
@@ -44,25 +46,28 @@ export function ScheduleSetupScreen({ navigation, route }: RootScreenProps<'Sche
   // The screen is still visible just after the save, when the new assignment must not conflict with itself.
   const assignments = inputs.assignments.filter(({ id }) => id !== newId);
   const hasConflict = hasStartDateConflict(draft, assignments);
-  const pending = buildPendingAssignment(draft, { assignments, today, newId });
-  const assignment = buildAssignment(draft, version, { assignments, today, newId });
+  const boundary = findCycleBoundary(draft, catalog.versions, assignments);
+  const isRefused = hasConflict || boundary?.kind === 'conflict';
+  const draftToSave = applyCycleBoundary(draft, boundary);
+  const pending = buildPendingAssignment(draftToSave, { assignments, today, newId });
+  const assignment = buildAssignment(draftToSave, version, { assignments, today, newId });
 
   const title = t(`setup.title.${draft.mode}`);
   useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   const header = (
     <>
-      {draft.mode === 'anchor' && draft.validFrom !== null && (
-        <Banner variant="info" message={t('setup.anchorHint', { date: formatDate(draft.validFrom, 'short') })} />
-      )}
+      {draft.mode === 'anchor' && draft.validFrom !== null && <NewCycleBanner startDate={draft.validFrom} />}
       <ScheduleFields
         draft={draft}
         catalog={catalog}
         version={version}
         hasStartDateConflict={hasConflict}
+        conflictingCycleStart={boundary?.kind === 'conflict' ? boundary.startDate : null}
         onChange={changeDraft}
       />
-      {pending !== null && !hasConflict && <LaterAssignmentsBanner assignments={assignments} pending={pending} />}
+      {boundary?.kind === 'split' && <NewCycleBanner startDate={boundary.startDate} />}
+      {pending !== null && !isRefused && <LaterAssignmentsBanner assignments={assignments} pending={pending} />}
     </>
   );
 
@@ -93,7 +98,7 @@ export function ScheduleSetupScreen({ navigation, route }: RootScreenProps<'Sche
       assignment={assignment}
       versions={catalog.versions}
       isDirty={draft !== initialDraft && assignment !== null}
-      isDisabled={hasConflict}
+      isDisabled={isRefused}
     />
   );
   return (
@@ -101,6 +106,11 @@ export function ScheduleSetupScreen({ navigation, route }: RootScreenProps<'Sche
       <WeekPicker version={version} selectedWeekIndex={draft.weekIndex} onSelect={selectWeek} header={header} />
     </Screen>
   );
+}
+
+function NewCycleBanner({ startDate }: { startDate: IsoDate }): ReactElement {
+  const { t } = useTranslation('schedule');
+  return <Banner variant="info" message={t('setup.anchorHint', { date: formatDate(startDate, 'short') })} />;
 }
 
 const styles = StyleSheet.create({

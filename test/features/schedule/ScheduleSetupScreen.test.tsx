@@ -1,7 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { MILLISECONDS_PER_DAY } from '../../../src/domain/dates';
+import { resolveDay } from '../../../src/domain/resolve-days';
 import type { ScheduleAssignment, ScheduleVersion } from '../../../src/domain/schedule';
-import { saveAssignment } from '../../../src/state/schedule-actions';
+import { saveAssignment, storeScheduleVersions } from '../../../src/state/schedule-actions';
+import { selectCalendarInputs } from '../../../src/state/selectors';
 import { createAssignment, createScheduleVersion } from '../../factories/calendar';
 import { renderApp } from '../../support/render-app';
 import { fillFields, pressControl } from '../../support/user-actions';
@@ -105,5 +108,54 @@ describe('a change to Drivers B', () => {
     await openChangeBefore({ scheduleName: 'Drivers A' });
 
     expect(await screen.findByText(/also replaces the week that you chose in Drivers A from 1 Jun/)).toBeOnTheScreen();
+  });
+});
+
+describe('on 10 March, with a rotation of 8 weeks since 2 March', () => {
+  async function openHistoryInNewCycle() {
+    const testAccount = await renderApp({
+      async arrange({ account, platform }) {
+        const { id: scheduleId, versions } = platform.server.schedules.schedules[0]!;
+        const version = createScheduleVersion({ scheduleId, version: 2, validFrom: '2026-03-02', weekCount: 8 });
+        versions.push(version);
+        await storeScheduleVersions(account, [version]);
+        platform.clock.advanceTime(6 * MILLISECONDS_PER_DAY);
+      },
+    });
+    await openHistory();
+    return testAccount;
+  }
+
+  async function pickDate(label: RegExp, date: string) {
+    await pressControl(label);
+    await fillFields({ 'Date picker': date });
+    await pressControl('Done');
+  }
+
+  it('a correction with today’s date leaves February on the earlier version', async () => {
+    const { account } = await openHistoryInNewCycle();
+    const getPlannedDay = (date: string) => resolveDay(selectCalendarInputs(account.store.getState()), date).planned;
+    await pressControl(/^Correct a mistake/);
+    await pickDate(/^On this date/, '2026-03-10');
+
+    await pressControl(/^Week 8\./, 'radio');
+    await pressControl('Use this schedule');
+
+    await screen.findByText('Schedule saved');
+    expect(getPlannedDay('2026-02-27')).toMatchObject({ weekCount: 6, weekIndex: 1 });
+    expect(getPlannedDay('2026-03-02')).toMatchObject({ weekCount: 8, weekIndex: 6 });
+  });
+
+  it('a change that starts in February refuses a week of the new rotation', async () => {
+    await openHistoryInNewCycle();
+    await pressControl(/^Change schedule/);
+    await pressControl(/^Drivers A/);
+    await pickDate(/^Starts on/, '2026-02-16');
+
+    await pickDate(/^Week as of/, '2026-03-10');
+    await pressControl(/^Week 8\./, 'radio');
+
+    expect(screen.getByText('A new rotation starts on 2 Mar 2026. Choose a date before it.')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Use this schedule' })).toBeDisabled();
   });
 });

@@ -13,6 +13,7 @@ export const schedule = {
     validFromConflict: 'Another schedule starts that day. Correct that one, or choose another date.',
     anchorDate: 'On this date',
     anchorDateBesideStart: 'Week as of',
+    anchorDateConflict: 'A new rotation starts on {{date}}. Choose a date before it.',
     anchorHint: 'This is the new rotation from {{date}}. Earlier days stay as they are.',
     laterKept: 'Your change to {{name}} on {{date}} still applies. You can remove it in History.',
     laterReplaced: 'This also replaces the week that you chose in {{name}} from {{date}}.',

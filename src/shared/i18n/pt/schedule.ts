@@ -20,6 +20,7 @@ export const schedule: typeof english = {
     validFromConflict: 'Já há uma escala a começar nesse dia. Corrija essa ou escolha outra data.',
     anchorDate: 'Nesta data',
     anchorDateBesideStart: 'Semana de',
+    anchorDateConflict: 'Começa uma nova rotação em {{date}}. Escolha uma data anterior.',
     anchorHint: 'Esta é a nova rotação a partir de {{date, lowercase}}. Os dias anteriores ficam como estão.',
     laterKept: 'A mudança para {{name}} em {{date}} mantém-se. Pode removê-la no Histórico.',
     laterReplaced: 'Isto também substitui a semana que escolheu em {{name}} a partir de {{date}}.',
