@@ -105,3 +105,9 @@ def test_missing_day_is_named():
     content = build_csv(*build_week().decode().splitlines()[:-1])
 
     assert "has no row for Sunday" in get_issues(parse_roster, content, "days.csv")[0].message
+
+
+def test_shift_with_am_or_pm_on_one_time_is_refused():
+    content = build_csv("week,weekday,start,end", "1,Mon,2:00,10:00 p.m.")
+
+    assert "am or pm" in get_issues(parse_roster, content, "days.csv")[0].message

@@ -155,3 +155,8 @@ def test_grid_at_the_week_limit_is_accepted():
 
 def test_grid_over_the_week_limit_is_refused():
     assert "520 weeks" in get_issues(parse_roster, build_grid(week_count=521), "grid.csv")[0].message
+
+
+@pytest.mark.parametrize("cell", ["2:00-10:00pm", "101 10:00 PM - 6:00"])
+def test_range_with_am_or_pm_on_one_time_is_refused(cell):
+    assert "am or pm" in get_issues(parse_monday, cell)[0].message

@@ -4,7 +4,7 @@ import re
 
 from turnout.importers.issues import quote_value
 from turnout.importers.rows import normalize_word
-from turnout.importers.values import MINUTES_PER_DAY, RANGE_SEPARATOR, format_time, parse_time
+from turnout.importers.values import MINUTES_PER_DAY, RANGE_SEPARATOR, format_time, has_day_period, parse_time
 from turnout.schedules.schemas import RestType, Rotation
 
 SPARE_CODE = "Spare"
@@ -50,6 +50,15 @@ def parse_end_time(text: str) -> int:
     return minutes
 
 
+def check_day_periods(start_text: str, end_text: str) -> None:
+    """In "2:00-10:00pm" the start could be 02:00 or 14:00."""
+    if has_day_period(start_text) != has_day_period(end_text):
+        raise ValueError(
+            f"Only one of {quote_value(start_text)} and {quote_value(end_text)} has am or pm. "
+            "Add it to both, or write both in the 24-hour clock."
+        )
+
+
 def get_shift_fields(code: str, start_minutes: int, end_minutes: int) -> dict[str, object]:
     """Returns the Rotation fields that follow from a shift's code (which may be empty) and times."""
     return {
@@ -84,6 +93,7 @@ def parse_grid_cell(text: str) -> dict[str, object]:
     if is_rest_word(match["code"] or ""):
         raise ValueError("A rest day cannot have times.")
     start_minutes, end_minutes = parse_start_time(match["start"]), parse_end_time(match["end"])
+    check_day_periods(match["start"], match["end"])
     if start_minutes == end_minutes:
         raise ValueError(f"{quote_value(text)} starts and ends at the same time. Write 24 hours as 06:00-30:00.")
     return dict(REST_DAY) | get_shift_fields(match["code"] or "", start_minutes, end_minutes)

@@ -7,6 +7,7 @@ from turnout.importers.limits import MAX_WEEK_COUNT
 from turnout.importers.roster_cells import (
     REST_DAY,
     SPARE_DAY,
+    check_day_periods,
     get_shift_fields,
     is_rest_word,
     is_spare_word,
@@ -84,6 +85,10 @@ def _parse_shift_fields(row: Row) -> dict[str, object]:
         row.reject("start_time", "A rest day cannot have times.")
     start_minutes = row.parse_required("start_time", parse_start_time)
     end_minutes = row.parse_required("end_time", parse_end_time)
+    try:
+        check_day_periods(row.get_text("start_time"), row.get_text("end_time"))
+    except ValueError as error:
+        row.reject("start_time", str(error))
     values = get_shift_fields(row.get_text("code"), start_minutes, end_minutes)
     if row.parse_optional("ends_next_day", parse_boolean):
         values["ends_next_day"] = True

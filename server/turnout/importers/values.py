@@ -43,6 +43,12 @@ def parse_time(text: str) -> int:
     return hour * 60 + int(match["minute"])
 
 
+def has_day_period(text: str) -> bool:
+    """True for a time that is written with am or pm."""
+    match = _TIME.fullmatch(text)
+    return match is not None and match["period"] is not None
+
+
 def format_time(minutes: int) -> str:
     """Returns the clock time: 1510 is "01:10"."""
     return f"{minutes // 60 % 24:02}:{minutes % 60:02}"
