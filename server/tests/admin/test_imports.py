@@ -2,6 +2,7 @@ import re
 
 import pytest
 
+from tests.importers.files import build_day_rows
 from turnout.admin.views.imports import IMPORT_PAGES
 from turnout.importers.limits import MAX_TABLE_BYTES
 
@@ -19,7 +20,7 @@ EXAMPLES = [(kind, name) for kind, page in IMPORT_PAGES.items() for name in page
 @pytest.fixture
 def upload_file(admin_client, depot):
     def upload(kind, content, **form):
-        fields = {"depot_id": str(depot.id), "name": "Drivers A", "week_starts_on": "monday"} | form
+        fields = {"depot_id": str(depot.id), "name": "Drivers A", "week_starts_on": ""} | form
         return admin_client.post(f"/admin/uploads/{kind}", data=fields, files={"file": ("upload.csv", content)})
 
     return upload
@@ -56,6 +57,20 @@ def test_a_preview_shows_the_published_and_the_imported_day(admin_client, upload
     page = upload_file("roster", ROSTER.replace("06:20", "07:00")).text
 
     assert re.search(r"Changed</span></td>.*06:20.14:20.*07:00.14:20", page, re.DOTALL)
+
+
+def test_the_weeks_of_a_new_schedule_start_on_monday(upload_file):
+    assert "weeks start on Monday" in upload_file("roster", build_day_rows("RD")).text
+
+
+def test_a_new_version_keeps_the_week_start(admin_client, upload_file, user_client):
+    publish_preview(admin_client, upload_file("roster", build_day_rows("RD"), week_starts_on="sunday"))
+
+    publish_preview(admin_client, upload_file("roster", build_day_rows("SPARE")))
+
+    [schedule] = user_client.get("/schedules").json()
+    versions = user_client.get(f"/schedules/{schedule['id']}/templates").json()["versions"]
+    assert [version["weekStartsOn"] for version in versions] == ["sunday", "sunday"]
 
 
 def test_an_error_names_its_row_and_column(upload_file):

@@ -33,6 +33,11 @@ def build_grid(monday_cell="RD", week_count=1):
     return build_csv(GRID_HEADER, *weeks)
 
 
+def build_day_rows(code):
+    """A one-week roster with one row a day, in which every day has `code`."""
+    return build_csv("week,weekday,code,start,end", *(f"1,{weekday},{code},," for weekday in range(1, 8)))
+
+
 def create_workbook(*rows):
     workbook = openpyxl.Workbook()
     for row in rows:

@@ -2,10 +2,13 @@ import json
 import subprocess
 import sys
 
+import pytest
+from sqlalchemy import select
 from typer.testing import CliRunner
 
-from tests.importers.files import GTFS_FILES, build_csv, build_grid, build_zip
+from tests.importers.files import GTFS_FILES, build_csv, build_day_rows, build_grid, build_zip
 from turnout.cli import create_cli
+from turnout.schedules.models import PublishedVersion
 
 CODES_FILE = build_csv("kind,code,label", "absence,SL,Sick leave")
 
@@ -66,6 +69,16 @@ def test_imported_schedule_is_listed(tmp_path, depot):
     run_command("schedules", "import", path, "--depot", depot.name, "--name", "Drivers A")
 
     assert f"{depot.name}\tDrivers A\t2 weeks\tversion 1" in run_command("schedules", "list")
+
+
+@pytest.mark.parametrize(("options", "expected"), [([], "sunday"), (["--week-starts-on", "monday"], "monday")])
+def test_new_version_keeps_the_week_start_unless_one_is_given(tmp_path, session, depot, options, expected):
+    command = ["schedules", "import", "--depot", depot.name, "--name", "Drivers A"]
+    run_command(*command, write_file(tmp_path, "a.csv", build_day_rows("RD")), "--week-starts-on", "sunday")
+
+    run_command(*command, write_file(tmp_path, "b.csv", build_day_rows("SPARE")), *options)
+
+    assert session.scalar(select(PublishedVersion.week_starts_on).filter_by(version=2)) == expected
 
 
 def test_dry_run_publishes_nothing(tmp_path, depot):

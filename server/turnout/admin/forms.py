@@ -180,6 +180,7 @@ class RosterImportForm(TableImportForm):
     valid_from = DateField("Effective date", [Optional()], description="Leave empty for today.")
     week_starts_on = SelectField(
         "Weeks start on",
-        choices=[(day.value, day.value.title()) for day in WeekStart],
+        choices=[("", "As before (Monday for a new schedule)"), *((day.value, day.value.title()) for day in WeekStart)],
+        coerce=lambda value: value or None,
         description="Only for a file with one row a day. A grid starts on its first day column.",
     )

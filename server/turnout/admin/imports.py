@@ -11,6 +11,7 @@ from sqlalchemy.orm import Session
 
 from turnout.admin.models import PendingImport
 from turnout.clock import get_current_time
+from turnout.depots.models import Depot
 from turnout.depots.service import get_depot
 from turnout.errors import NotFoundError
 from turnout.importers.reference_tables import parse_reference_table
@@ -19,8 +20,8 @@ from turnout.importers.timetables import parse_timetable
 from turnout.reference.schemas import ReferenceTable, count_timetable
 from turnout.reference.service import preview_table, publish_table
 from turnout.reference.timetables import preview_timetable, publish_timetable
-from turnout.schedules.publishing import preview_roster, publish_roster
-from turnout.schedules.schemas import WeekStart
+from turnout.schedules.publishing import get_default_week_start, preview_roster, publish_roster
+from turnout.schedules.schemas import Roster, WeekStart
 from turnout.schemas import Schema
 
 PREVIEW_LIFETIME = timedelta(hours=12)
@@ -41,7 +42,7 @@ class RosterOptions(Schema):
     depot_id: UUID
     name: str
     valid_from: date | None
-    week_starts_on: WeekStart
+    week_starts_on: WeekStart | None
 
 
 @dataclass(frozen=True)
@@ -56,7 +57,7 @@ def preview_import(
     """Store a valid file for publish_import, or raise InvalidFileError. Only a roster has `options`."""
     if options is not None:
         depot = get_depot(session, options.depot_id)
-        roster = parse_roster(content, file_name, options.week_starts_on)
+        roster = _parse_roster_upload(session, depot, file_name, content, options)
         preview = preview_roster(session, depot, options.name, roster, options.valid_from)
         context = {"changes": preview.changes, "depot": depot, "name": options.name, "roster": roster, "plan": preview}
     elif kind is ImportKind.TIMETABLE:
@@ -87,11 +88,19 @@ def publish_import(session: Session, import_id: UUID) -> ImportKind:
     kind = ImportKind(upload.kind)
     if kind is ImportKind.ROSTER:
         options = RosterOptions.model_validate(upload.options)
-        roster = parse_roster(upload.content, upload.file_name, options.week_starts_on)
-        publish_roster(session, get_depot(session, options.depot_id), options.name, roster, options.valid_from)
+        depot = get_depot(session, options.depot_id)
+        roster = _parse_roster_upload(session, depot, upload.file_name, upload.content, options)
+        publish_roster(session, depot, options.name, roster, options.valid_from)
     elif kind is ImportKind.TIMETABLE:
         publish_timetable(session, parse_timetable(upload.content, upload.file_name))
     else:
         table = ReferenceTable(kind)
         publish_table(session, table, parse_reference_table(table, upload.content, upload.file_name))
     return kind
+
+
+def _parse_roster_upload(
+    session: Session, depot: Depot, file_name: str, content: bytes, options: RosterOptions
+) -> Roster:
+    week_starts_on = options.week_starts_on or get_default_week_start(session, depot, options.name)
+    return parse_roster(content, file_name, week_starts_on)

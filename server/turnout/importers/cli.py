@@ -23,16 +23,18 @@ schedules_app = typer.Typer(help="Check, import and list schedules.", no_args_is
 timetables_app = typer.Typer(help="Check and import the timetable.", no_args_is_help=True)
 reference_app = typer.Typer(help="Check and import the reference tables.", no_args_is_help=True)
 
+WEEK_START_HELP = "For the layout with one row a day; a grid sets its own."
+
 TableFile = Annotated[Path, typer.Argument(exists=True, dir_okay=False, help="A CSV or XLSX file.")]
 TimetablePath = Annotated[Path, typer.Argument(exists=True, help="A GTFS zip or directory, or a CSV or XLSX file.")]
-WeekStartOption = Annotated[
-    WeekStart, typer.Option(case_sensitive=False, help="For the layout with one row a day; a grid sets its own.")
-]
 DryRunOption = Annotated[bool, typer.Option("--dry-run", help="Show the changes without publishing them.")]
 
 
 @schedules_app.command("validate")
-def validate_roster(file: TableFile, week_starts_on: WeekStartOption = WeekStart.MONDAY) -> None:
+def validate_roster(
+    file: TableFile,
+    week_starts_on: Annotated[WeekStart, typer.Option(case_sensitive=False, help=WEEK_START_HELP)] = WeekStart.MONDAY,
+) -> None:
     """Print a roster as JSON, or its errors."""
     typer.echo(parse_roster(read_limited_file(file), file.name, week_starts_on).model_dump_json(indent=2))
 
@@ -45,17 +47,21 @@ def import_roster(
     valid_from: Annotated[
         datetime | None, typer.Option(formats=["%Y-%m-%d"], help="The effective date.", show_default="today")
     ] = None,
-    week_starts_on: WeekStartOption = WeekStart.MONDAY,
+    week_starts_on: Annotated[
+        WeekStart | None,
+        typer.Option(case_sensitive=False, help=WEEK_START_HELP, show_default="the previous version's, or monday"),
+    ] = None,
     is_dry_run: DryRunOption = False,
 ) -> None:
     """Publish a roster as a schedule's next version."""
     from turnout.database import open_session
     from turnout.depots.service import find_depot
-    from turnout.schedules.publishing import preview_roster, publish_roster
+    from turnout.schedules.publishing import get_default_week_start, preview_roster, publish_roster
 
-    roster = parse_roster(read_limited_file(file), file.name, week_starts_on)
     with open_session() as session:
         target_depot = find_depot(session, depot)
+        week_starts_on = week_starts_on or get_default_week_start(session, target_depot, name)
+        roster = parse_roster(read_limited_file(file), file.name, week_starts_on)
         preview = preview_roster(session, target_depot, name, roster, valid_from.date() if valid_from else None)
         if not is_dry_run:
             publish_roster(session, target_depot, name, roster, preview.valid_from)

@@ -10,7 +10,7 @@ from turnout.depots.models import Depot
 from turnout.importers.changes import Changes, compare_items
 from turnout.schedules.errors import InvalidPublicationError
 from turnout.schedules.models import PublishedVersion, Schedule
-from turnout.schedules.schemas import Roster, RotationTemplate, ScheduleVersion
+from turnout.schedules.schemas import Roster, RotationTemplate, ScheduleVersion, WeekStart
 
 MAX_NAME_LENGTH = 100
 
@@ -21,6 +21,12 @@ class RosterPreview:
     version: int
     valid_from: date
     changes: Changes[RotationTemplate]
+
+
+def get_default_week_start(session: Session, depot: Depot, name: str) -> WeekStart:
+    """Returns the week start of the newest version of the schedule called `name`, or Monday for a new schedule."""
+    previous = _find_newest_version(session, depot, _normalize_name(name))
+    return previous.week_starts_on if previous else WeekStart.MONDAY
 
 
 def preview_roster(
