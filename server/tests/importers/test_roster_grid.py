@@ -11,6 +11,9 @@ from tests.importers.files import (
 )
 from turnout.importers.rosters import parse_roster
 
+DAY_HEADER = GRID_HEADER.removeprefix("Week,")
+REST_WEEK = "RD,RD,RD,RD,RD,RD,RD"
+
 
 def parse_monday(cell):
     return parse_roster(build_grid(cell), "grid.csv").templates[0]
@@ -124,10 +127,26 @@ def test_grid_with_an_unclear_week_start_is_refused(days):
         ),
         pytest.param([GRID_HEADER + ",Hours", "Week 1,RD,RD,RD,RD,RD,RD,RD,0"], id="extra-column"),
         pytest.param([GRID_HEADER, "1,RD,RD,RD,RD,RD,RD,RD", "RD means rest day"], id="footnote"),
+        pytest.param([DAY_HEADER, REST_WEEK, "RD means rest day", "Issued in May"], id="footnotes-without-week"),
     ],
 )
 def test_grid_variations_give_the_same_roster(lines):
     assert parse_roster(build_csv(*lines), "grid.csv") == parse_roster(build_grid(), "grid.csv")
+
+
+@pytest.mark.parametrize(
+    "lines",
+    [
+        pytest.param([DAY_HEADER, REST_WEEK, "Cover as required", REST_WEEK], id="week-in-one-cell"),
+        pytest.param([DAY_HEADER, REST_WEEK, "Link B", DAY_HEADER, REST_WEEK], id="stacked-rosters"),
+        pytest.param([DAY_HEADER, REST_WEEK, "SPARE WEEK"], id="last-week-in-one-cell"),
+    ],
+)
+def test_row_that_could_change_the_cycle_length_is_refused_without_a_week_column(lines):
+    [issue] = get_issues(parse_roster, build_csv(*lines), "grid.csv")
+
+    assert issue.row == 3
+    assert "could be a week" in issue.message
 
 
 def test_workbook_gives_the_same_roster_as_csv():

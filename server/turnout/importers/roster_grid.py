@@ -4,8 +4,8 @@ import re
 
 from turnout.importers.issues import ImportIssue, InvalidFileError, IssueCollector, quote_value
 from turnout.importers.limits import MAX_WEEK_COUNT, check_count
-from turnout.importers.roster_cells import parse_grid_cell
-from turnout.importers.rows import Layout, Row
+from turnout.importers.roster_cells import is_rest_word, is_spare_word, parse_grid_cell
+from turnout.importers.rows import Layout, Row, normalize_word
 from turnout.importers.tables import Table
 from turnout.importers.values import WEEKDAY_NAMES, get_weekday_spellings
 from turnout.schedules.schemas import Roster, RotationTemplate, WeekStart
@@ -25,9 +25,13 @@ def parse_grid(table: Table) -> Roster:
     if not rows:
         raise InvalidFileError(ImportIssue("There are no weeks below the column headings.", table.header.row_number))
     check_count(len(rows), MAX_WEEK_COUNT, "weeks")
+    if "week" in table.header.column_indexes:
+        rows = _sort_by_week(rows)
+    else:
+        _check_notes(table, last_week_row_number=rows[-1].number)
     issues = IssueCollector()
     templates: list[RotationTemplate] = []
-    for week_index, row in enumerate(_sort_by_week(rows) if "week" in table.header.column_indexes else rows):
+    for week_index, row in enumerate(rows):
         for weekday, name in enumerate(WEEKDAY_NAMES, start=1):
             with issues.capture():
                 values = row.parse_required(name, parse_grid_cell) | {"week_index": week_index, "weekday": weekday}
@@ -65,6 +69,25 @@ def _is_note(row: Row) -> bool:
             continue
         return False
     return True
+
+
+def _check_notes(table: Table, last_week_row_number: int) -> None:
+    """Without week numbers, skipping a merged week or the title of a second roster would change the cycle's length."""
+    issues = IssueCollector()
+    for row in filter(_is_note, table.rows):
+        if row.number < last_week_row_number or _is_week_label(row.cells[0]):
+            message = (
+                f"{quote_value(row.cells[0])} could be a week, a note or the title of another roster. "
+                'Fill in all seven days, remove the row, or add a "Week" column. A file holds one roster.'
+            )
+            issues.add(row.create_issue(None, message))
+    issues.raise_if_any()
+
+
+def _is_week_label(text: str) -> bool:
+    """True for "Spare week" and "Rest week"."""
+    word = normalize_word(text).removesuffix("week")
+    return is_spare_word(word) or is_rest_word(word)
 
 
 def _sort_by_week(rows: list[Row]) -> list[Row]:
