@@ -37,6 +37,18 @@ def test_service_dates_are_read_from_the_first_stop():
     assert (trip.added_dates, trip.removed_dates) == ([date(2026, 4, 3)], [date(2026, 4, 4), date(2026, 4, 11)])
 
 
+def test_train_with_only_added_dates_runs_on_no_other_day():
+    [trip] = parse_rows("9,A,,10:00,,,,2026-12-25,", "9,B,11:00,")
+
+    assert (trip.weekdays, trip.added_dates) == ([], [date(2026, 12, 25)])
+
+
+def test_train_with_a_date_range_and_added_dates_runs_on_every_weekday():
+    [trip] = parse_rows("9,A,,10:00,,2026-06-01,2026-08-31,2026-12-25,", "9,B,11:00,")
+
+    assert trip.weekdays == [1, 2, 3, 4, 5, 6, 7]
+
+
 def test_different_service_dates_make_variants():
     trips = parse_rows("1,A,,14:02,Mon-Fri", "1,B,15:26,,Mon-Fri", "1,A,,14:10,Sat Sun", "1,B,15:30,")
 

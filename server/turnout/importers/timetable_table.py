@@ -94,8 +94,10 @@ def _parse_stop_time(text: str) -> int | None:
 
 
 def _parse_service_dates(row: Row) -> ServiceDates:
+    has_only_added_dates = [name for name in CALENDAR_FIELDS if row.get_text(name)] == ["added_dates"]
+    default_weekdays = () if has_only_added_dates else ServiceDates().weekdays
     dates = ServiceDates(
-        weekdays=tuple(row.parse_optional("weekdays", parse_weekdays) or ServiceDates().weekdays),
+        weekdays=tuple(row.parse_optional("weekdays", parse_weekdays) or default_weekdays),
         start_date=row.parse_optional("start_date", parse_date),
         end_date=row.parse_optional("end_date", parse_date),
         added_dates=tuple(row.parse_optional("added_dates", parse_dates) or ()),
