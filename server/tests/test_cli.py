@@ -42,13 +42,22 @@ def test_duplicate_depot_name_is_refused(run_command, create_depot):
     ("option", "expected"),
     [
         ("--time-zone Lisbon", "'Lisbon'"),
+        ("--time-zone localtime", "'localtime'"),
+        ("--time-zone Factory", "'Factory'"),
         ("--country XX", "'XX'"),
+        ("--country GB", "ENG (England), WLS (Wales), SCT (Scotland) or NIR (Northern Ireland)"),
         ("--subdivision X", "'X'"),
         ("--currency E", "currency"),
     ],
 )
 def test_invalid_depot_field_is_named(run_command, option, expected):
     assert expected in run_command(f"{CREATE_DEPOT} {option}").error
+
+
+def test_depot_in_england_has_easter_monday(run_command):
+    run_command(f"{CREATE_DEPOT} --country GB --subdivision ENG")
+
+    assert "2026-04-06\tEaster Monday" in run_command("public-holidays list 2026 --depot Central").output
 
 
 def test_added_public_holiday_is_listed(run_command, depot):

@@ -33,6 +33,21 @@ def test_an_unknown_country_keeps_the_entered_values(admin_client):
     assert 'value="Harbour"' in response.text
 
 
+def test_a_depot_in_gb_needs_a_region(admin_client):
+    response = admin_client.post("/admin/depot/create", data=DEPOT | {"country": "gb"})
+
+    assert response.status_code == 400
+    assert "needs a region" in response.text
+
+
+def test_only_time_zones_that_a_phone_knows_are_offered(admin_client):
+    page = admin_client.get("/admin/depot/create").text
+
+    assert [name for name in ("Europe/London", "Factory", "localtime") if f'value="{name}"' in page] == [
+        "Europe/London"
+    ]
+
+
 def test_a_depot_with_workers_is_not_deleted(admin_client, user):
     admin_client.delete(f"/admin/depot/delete?pks={user.depot_id}")
 

@@ -2,7 +2,6 @@
 
 from collections.abc import Iterable
 from uuid import UUID
-from zoneinfo import available_timezones
 
 from sqlalchemy.orm import Session
 from starlette.datastructures import FormData
@@ -23,6 +22,7 @@ from wtforms.validators import EqualTo, InputRequired, Length, NumberRange, Opti
 
 from turnout.admin.administrators import MIN_PASSWORD_LENGTH
 from turnout.admin.code_batches import MAX_BATCH_SIZE
+from turnout.depots.schemas import GB_SUBDIVISIONS_TEXT, list_time_zones
 from turnout.depots.service import list_depots
 from turnout.reference.schemas import CodeKind
 from turnout.schedules.schemas import WeekStart
@@ -101,14 +101,14 @@ class DepotForm(BackOfficeForm):
     time_zone = SelectField(
         "Time zone",
         REQUIRED,
-        choices=lambda: [("", "Choose…"), *((name, name) for name in sorted(available_timezones()))],
+        choices=lambda: [("", "Choose…"), *((name, name) for name in list_time_zones())],
         description="All shift times and alarms of the depot's workers are in this zone.",
     )
     country = create_text_field("Country", "Two letters, such as PT or GB. It sets the public holidays.")
     subdivision = StringField(
         "Region",
         filters=[lambda text: normalize_text(text) or None],
-        description="Optional. The code of a region with public holidays of its own, such as SCT for Scotland.",
+        description=f"The code of a region with public holidays of its own. Required in GB: {GB_SUBDIVISIONS_TEXT}.",
     )
     currency = create_text_field("Currency", "Three letters, such as EUR or GBP.")
 

@@ -6,7 +6,7 @@ import typer
 from turnout.cli_options import DepotOption
 from turnout.database import open_session
 from turnout.depots import public_holidays, service
-from turnout.depots.schemas import DepotInput
+from turnout.depots.schemas import GB_SUBDIVISIONS_TEXT, DepotInput
 
 DateArgument = Annotated[datetime, typer.Argument(formats=["%Y-%m-%d"], metavar="DATE")]
 
@@ -20,7 +20,9 @@ def create_depot(
     time_zone: Annotated[str, typer.Option(help="IANA name, e.g. Europe/Lisbon.")],
     country: Annotated[str, typer.Option(help="ISO 3166-1 alpha-2 code, e.g. PT.")],
     currency: Annotated[str, typer.Option(help="ISO 4217 code, e.g. EUR.")],
-    subdivision: Annotated[str | None, typer.Option(help="Region for public holidays, e.g. SCT.")] = None,
+    subdivision: Annotated[
+        str | None, typer.Option(help=f"Region for public holidays. Required in GB: {GB_SUBDIVISIONS_TEXT}.")
+    ] = None,
 ) -> None:
     """Create a depot and print its id."""
     fields = DepotInput(name=name, time_zone=time_zone, country=country, subdivision=subdivision, currency=currency)

@@ -14,6 +14,13 @@ Name = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max
 
 Language = Literal["en", "pt"]
 
+GB_SUBDIVISIONS_TEXT = "ENG (England), WLS (Wales), SCT (Scotland) or NIR (Northern Ireland)"
+
+
+def list_time_zones() -> list[str]:
+    """Omits two entries of the system's zone directory that name no region, and that the phone's Intl rejects."""
+    return sorted(available_timezones() - {"localtime", "Factory"})
+
 
 class DepotResponse(Schema):
     id: UUID
@@ -35,7 +42,7 @@ class DepotInput(InputSchema):
     @field_validator("time_zone")
     @classmethod
     def check_time_zone(cls, time_zone: str) -> str:
-        if time_zone not in available_timezones():
+        if time_zone not in list_time_zones():
             raise ValueError(f"{time_zone!r} is not an IANA time zone such as 'Europe/Lisbon'")
         return time_zone
 
@@ -44,6 +51,9 @@ class DepotInput(InputSchema):
         subdivisions = holidays.list_supported_countries(include_aliases=False).get(self.country)
         if subdivisions is None:
             raise ValueError(f"country {self.country!r} is not an ISO 3166-1 code with known public holidays")
+        # GB alone has only the holidays that its four nations share, which excludes Easter Monday.
+        if self.country == "GB" and self.subdivision is None:
+            raise ValueError(f"country 'GB' needs a region (subdivision): {GB_SUBDIVISIONS_TEXT}")
         if self.subdivision is not None and self.subdivision not in subdivisions:
             raise ValueError(f"subdivision {self.subdivision!r} is not one of {subdivisions}")
         return self
