@@ -9,8 +9,14 @@ class RecordingHandler:
     def __init__(self):
         self.messages = []
         self.refused_recipients = set()
+        self.attempt_count = 0
+        self.is_dropping_connections = False
 
-    async def handle_DATA(self, _server, _session, envelope):  # noqa: N802
+    async def handle_DATA(self, server, _session, envelope):  # noqa: N802
+        self.attempt_count += 1
+        if self.is_dropping_connections:
+            server.transport.abort()
+            return "421 Closing the connection"
         if self.refused_recipients.intersection(envelope.rcpt_tos):
             return "451 Try again later"
         self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
