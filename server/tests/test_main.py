@@ -1,8 +1,10 @@
 import io
 from concurrent.futures import ThreadPoolExecutor
 
+import pytest
 from alembic import command
 
+from turnout.main import create_app
 from turnout.migration import get_alembic_config
 from turnout.openapi import OPENAPI_PATH, render_openapi_document
 
@@ -35,6 +37,22 @@ def test_body_over_one_megabyte_is_refused_with_the_limit(client):
 
     assert response.status_code == 413
     assert response.json() == {"code": "request_too_large", "detail": "The request body exceeds the limit of 1 MB"}
+
+
+def test_start_creates_the_backup_directory(override_settings, tmp_path):
+    override_settings(backup_directory=tmp_path / "turnout" / "backups")
+
+    create_app()
+
+    assert (tmp_path / "turnout" / "backups").is_dir()
+
+
+def test_start_is_refused_when_the_backup_directory_is_unusable(override_settings, tmp_path):
+    (tmp_path / "file").touch()
+    override_settings(backup_directory=tmp_path / "file" / "backups")
+
+    with pytest.raises(RuntimeError, match=r"BACKUP_DIRECTORY=.*/file/backups"):
+        create_app()
 
 
 def test_migrations_match_the_models(database):

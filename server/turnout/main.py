@@ -13,6 +13,7 @@ from turnout.accounts.router import public_router as public_accounts_router
 from turnout.accounts.router import router as accounts_router
 from turnout.admin.application import mount_back_office
 from turnout.backups.router import router as backups_router
+from turnout.backups.storage import prepare_backup_directory
 from turnout.colleagues.router import router as colleagues_router
 from turnout.config import get_settings
 from turnout.depots.router import router as depots_router
@@ -87,6 +88,7 @@ def create_api(backup_max_bytes: int = GIGABYTE) -> FastAPI:
 def create_app() -> FastAPI:
     """Build the complete application. Raises ValidationError when a setting is missing or invalid."""
     configure_logging()
+    prepare_backup_directory()
     app = create_api(get_settings().backup_max_bytes)
     mount_back_office(app)
     app.add_middleware(BodyLimitMiddleware, max_body_size=MAX_JSON_BODY_BYTES)

@@ -3,6 +3,7 @@
 import hashlib
 import os
 import shutil
+import tempfile
 import time
 from collections.abc import AsyncIterator, Awaitable, Callable, Iterable
 from contextlib import asynccontextmanager, suppress
@@ -37,6 +38,19 @@ def _get_staging_directory() -> Path:
 
 def _get_user_directory(user_id: UUID) -> Path:
     return get_settings().backup_directory / str(user_id)
+
+
+def prepare_backup_directory() -> None:
+    """Create BACKUP_DIRECTORY if it is missing. Raises RuntimeError when this process cannot write to it."""
+    directory = get_settings().backup_directory
+    try:
+        directory.mkdir(mode=0o700, parents=True, exist_ok=True)
+        tempfile.TemporaryFile(dir=directory).close()
+    except OSError as error:
+        raise RuntimeError(
+            f"BACKUP_DIRECTORY={directory} cannot be created or written ({error.strerror}). "
+            "Create it with this process's user as its owner, or set BACKUP_DIRECTORY to another directory."
+        ) from None
 
 
 def get_backup_path(user_id: UUID, backup_id: UUID) -> Path:
