@@ -4,7 +4,13 @@ import type { SocketHandlers } from '../../src/platform/network';
 import type { FakeSharing } from './routes/sharing';
 import type { FakeOffer } from './routes/swap-records';
 
-export type FakeAuthSession = { id: string; userId: string; deviceName: string | null; createdAt: string };
+export type FakeAuthSession = {
+  id: string;
+  userId: string;
+  deviceId: string | null;
+  deviceName: string | null;
+  createdAt: string;
+};
 
 /** The state that several resources read. A resource keeps the rest of its state to itself. */
 export type ServerContext = {

@@ -44,10 +44,15 @@ export function createAccountsResource({
     return user;
   }
 
-  function signIn(user: Api.UserResponse, deviceName: string | null = null): Api.AuthResponse {
+  function signIn(
+    user: Api.UserResponse,
+    deviceName: string | null = null,
+    deviceId: string | null = null,
+  ): Api.AuthResponse {
+    if (deviceId !== null) revokeDeviceTokens(user, deviceId);
     const token = crypto.randomUUID();
     const createdAt = new Date(clock.now()).toISOString();
-    authSessionsByToken.set(token, { id: crypto.randomUUID(), userId: user.id, deviceName, createdAt });
+    authSessionsByToken.set(token, { id: crypto.randomUUID(), userId: user.id, deviceId, deviceName, createdAt });
     return { token, user };
   }
 
@@ -60,6 +65,12 @@ export function createAccountsResource({
   function revokeTokens(user: Api.UserResponse, keptToken?: string): void {
     for (const [token, { userId }] of authSessionsByToken) {
       if (userId === user.id && token !== keptToken) authSessionsByToken.delete(token);
+    }
+  }
+
+  function revokeDeviceTokens(user: Api.UserResponse, deviceId: string): void {
+    for (const [token, authSession] of authSessionsByToken) {
+      if (authSession.userId === user.id && authSession.deviceId === deviceId) authSessionsByToken.delete(token);
     }
   }
 
@@ -79,15 +90,15 @@ export function createAccountsResource({
       if (code.isUsed) throw new HttpError(409, 'code_already_used', 'code already used');
       if (findUserByEmail(body.email)) throw new HttpError(409, 'email_already_used', 'E-mail address already used');
       code.isUsed = true;
-      const { name, email, password, deviceName } = body;
-      return signIn(addUser({ name, email: email.toLowerCase(), password, depot: code.depot }), deviceName);
+      const { name, email, password, deviceName, deviceId } = body;
+      return signIn(addUser({ name, email: email.toLowerCase(), password, depot: code.depot }), deviceName, deviceId);
     }),
     defineRoute<Api.LogInData, Api.AuthResponse>('POST', '/login', ({ body }) => {
       const user = findUserByEmail(body.email);
       if (!user || passwordsByUserId.get(user.id) !== body.password) {
         throw new HttpError(400, 'invalid_credentials', 'Incorrect e-mail address or password');
       }
-      return signIn(user, body.deviceName);
+      return signIn(user, body.deviceName, body.deviceId);
     }),
     defineRoute<Api.RequestPasswordResetData>('POST', '/password-reset', () => undefined),
     defineRoute<Api.ConfirmPasswordResetData, Api.AuthResponse>('POST', '/password-reset/confirm', ({ body }) => {
@@ -97,7 +108,7 @@ export function createAccountsResource({
       }
       passwordsByUserId.set(user.id, body.newPassword);
       revokeTokens(user);
-      return signIn(user, body.deviceName);
+      return signIn(user, body.deviceName, body.deviceId);
     }),
     defineRoute<Api.RefreshTokenData, Api.AuthResponse>('POST', '/refresh', ({ authenticate }) => authenticate()),
     defineRoute<Api.LogOutData>('POST', '/logout', ({ authenticate }) => {

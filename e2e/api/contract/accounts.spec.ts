@@ -26,7 +26,7 @@ import {
 const NEW_PASSWORD = 'battery staple';
 
 async function logInOnSecondPhone(backend: Backend, { api, user }: Client) {
-  const body = { ...DEVICE, deviceName: 'iPhone 15', email: user.email, password: PASSWORD };
+  const body = { deviceId: 'second-phone', deviceName: 'iPhone 15', email: user.email, password: PASSWORD };
   return connectClient(backend, await logIn(api, body));
 }
 
@@ -60,6 +60,14 @@ describeEachBackend(() => {
     const body = { ...DEVICE, email: client.user.email, password: NEW_PASSWORD };
 
     await expectRefusal(logIn(anonymousApi, body), 400, 'invalid_credentials');
+  });
+
+  test('a phone that signs in again is listed once', async ({ anonymousApi, backend, client }) => {
+    const body = { ...DEVICE, email: client.user.email, password: PASSWORD };
+
+    const { api } = connectClient(backend, await logIn(anonymousApi, body));
+
+    expect(await createAuthSessionsQuery(api).queryFn()).toMatchObject([{ isCurrent: true }]);
   });
 
   test('a renewal leaves the previous token valid', async ({ client }) => {

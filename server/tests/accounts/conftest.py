@@ -24,8 +24,8 @@ def activate(client):
 
 @pytest.fixture
 def log_in(client):
-    def post(email, password="correct horse"):
-        return client.post("/login", json={"email": email, "password": password, "deviceId": "phone"})
+    def post(email, password="correct horse", **fields):
+        return client.post("/login", json={"email": email, "password": password} | fields)
 
     return post
 

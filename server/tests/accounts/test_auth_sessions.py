@@ -33,6 +33,26 @@ def test_existing_account_signs_in_without_a_code(log_in, user, get_me):
     assert get_me(token).json()["id"] == str(user.id)
 
 
+def test_sign_ins_without_a_device_id_are_separate_auth_sessions(log_in, user, get_me):
+    tokens = [log_in(user.email).json()["token"] for _ in range(2)]
+
+    assert [get_me(token).status_code for token in tokens] == [200, 200]
+
+
+def test_sign_in_replaces_only_the_auth_session_of_the_same_device(log_in, user, get_me):
+    tokens = [log_in(user.email, deviceId=device_id).json()["token"] for device_id in ("phone", "tablet", "phone")]
+
+    assert [get_me(token).status_code for token in tokens] == [401, 200, 200]
+
+
+def test_sign_in_keeps_the_auth_session_of_another_user_on_the_same_device(log_in, user, create_user, get_me):
+    token = log_in(user.email, deviceId="phone").json()["token"]
+
+    log_in(create_user().email, deviceId="phone")
+
+    assert get_me(token).status_code == 200
+
+
 def test_email_ignores_case_and_surrounding_spaces(log_in, user):
     assert log_in(f" {user.email.upper()} ").status_code == 200
 

@@ -1,6 +1,6 @@
 from collections.abc import Sequence
 from datetime import timedelta
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import delete, select, update
 from sqlalchemy.orm import Session
@@ -12,7 +12,10 @@ from turnout.errors import NotFoundError, UnauthorizedError
 from turnout.websocket.publisher import revalidate_sockets
 
 
-def create_auth_session(session: Session, user: User, device_id: str, device_name: str | None) -> AuthSession:
+def create_auth_session(session: Session, user: User, device_id: str | None, device_name: str | None) -> AuthSession:
+    """Replace the user's auth session on `device_id`. Without a `device_id`, the client counts as a new device."""
+    device_id = device_id or uuid4().hex
+    _revoke_device_auth_sessions(session, user, device_id)
     now = get_current_time()
     auth_session = AuthSession(
         user=user, device_id=device_id, device_name=device_name, renewed_at=now, expires_at=now + _get_lifetime()
@@ -20,6 +23,16 @@ def create_auth_session(session: Session, user: User, device_id: str, device_nam
     session.add(auth_session)
     session.flush()
     return auth_session
+
+
+def _revoke_device_auth_sessions(session: Session, user: User, device_id: str) -> None:
+    deleted_ids = session.scalars(
+        delete(AuthSession)
+        .where(AuthSession.user_id == user.id, AuthSession.device_id == device_id)
+        .returning(AuthSession.id)
+    ).all()
+    if deleted_ids:
+        revalidate_sockets(session, user.id)
 
 
 def _get_lifetime() -> timedelta:

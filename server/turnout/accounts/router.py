@@ -43,7 +43,7 @@ def _create_auth_response(auth_session: AuthSession) -> AuthResponse:
     return AuthResponse(token=create_token(auth_session), user=UserResponse.model_validate(auth_session.user))
 
 
-def _sign_in_user(session: Session, user: User, device: Device) -> AuthResponse:
+def _sign_in_user(session: Session, user: User, device: Device | LoginRequest) -> AuthResponse:
     return _create_auth_response(auth_sessions.create_auth_session(session, user, device.device_id, device.device_name))
 
 

@@ -10,11 +10,12 @@ Email = Annotated[EmailStr, AfterValidator(str.lower)]
 Code = Annotated[str, Field(max_length=100, description="Case, spaces and hyphens are ignored.")]
 Password = Annotated[str, Field(min_length=1, max_length=256)]
 NewPassword = Annotated[str, Field(min_length=8, max_length=256)]
+DeviceId = Annotated[str, Field(min_length=1, max_length=200)]
 DeviceName = Annotated[str, StringConstraints(strip_whitespace=True, max_length=200)]
 
 
 class Device(InputSchema):
-    device_id: str = Field(min_length=1, max_length=200)
+    device_id: DeviceId
     device_name: DeviceName | None = None
 
 
@@ -25,9 +26,11 @@ class ActivateRequest(Device):
     password: NewPassword
 
 
-class LoginRequest(Device):
+class LoginRequest(InputSchema):
     email: Email
     password: Password
+    device_id: DeviceId | None = Field(None, description="Revokes the user's earlier auth session with this deviceId.")
+    device_name: DeviceName | None = None
 
 
 class PasswordResetRequest(InputSchema):

@@ -3,7 +3,7 @@ import type { ActivateRequest, ConfirmPasswordResetRequest, LoginRequest } from 
 import type { AppRuntime } from '../../state/runtime';
 import { startSession } from '../../state/session-actions';
 
-type DeviceFields = Pick<LoginRequest, 'deviceId' | 'deviceName'>;
+type DeviceFields = Pick<ActivateRequest, 'deviceId' | 'deviceName'>;
 type UserFields<Request> = Omit<Request, keyof DeviceFields>;
 
 export async function signInWithActivationCode(
