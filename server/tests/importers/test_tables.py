@@ -105,6 +105,15 @@ def test_file_over_the_row_limit_is_refused():
         (101, "General", "101"),
         (7, "000", "007"),
         (2079460100, "000\\ 0000\\ 0000", "02079460100"),
+        (2079460100, "0##########", "02079460100"),
+        (612345678, '0#" "##" "##" "##" "##', "0612345678"),
+        (2079460100, '000" "0000" "0000', "02079460100"),
+        (2079460100, "(000)\\ 0000\\ 0000", "02079460100"),
+        (2079460100, '"0"##########', "02079460100"),
+        (210000100, '"+351 "000\\ 000\\ 000', "+351210000100"),
+        (1234, "000", "1234"),
+        (2.1, "0.00", "2.10"),
+        (2, "0.0", "2.0"),
         (6.2, "00.00", "06.20"),
         (time(6, 20), "h:mm", "06:20"),
         (0.26388888, "h:mm", "06:20"),
@@ -125,6 +134,14 @@ def test_cell_merged_downwards_applies_to_each_row():
     workbook.active.merge_cells("B2:B3")
 
     assert read_cells(save_workbook(workbook), "table.xlsx") == [("1", "Central"), ("2", "Central")]
+
+
+def test_cell_merged_downwards_keeps_its_leading_zeros_in_each_row():
+    workbook = create_workbook(["code", "start_place"], [7, "Central"], [None, "Harbour"])
+    workbook.active["A2"].number_format = "000"
+    workbook.active.merge_cells("A2:A3")
+
+    assert read_cells(save_workbook(workbook), "table.xlsx") == [("007", "Central"), ("007", "Harbour")]
 
 
 def test_formula_error_is_refused():

@@ -1,5 +1,6 @@
 """Reads the sheets of an XLSX workbook as text."""
 
+import html
 import io
 import re
 import zipfile
@@ -10,11 +11,12 @@ from python_calamine import CalamineSheet, CalamineWorkbook, CellError, SheetTyp
 
 from turnout.importers.issues import ImportIssue, InvalidFileError
 from turnout.importers.limits import MAX_HEADER_ROW, MAX_ROW_COUNT, MAX_UNCOMPRESSED_BYTES, check_count, check_size
+from turnout.importers.number_formats import apply_digit_format, is_digit_format
 
 Cells = list[list[str]]
 
 _STYLES_PATH = "xl/styles.xml"
-_ZERO_PADDED_FORMAT = re.compile(r"(?P<integer>00[0 \\-]*)(?P<fraction>\.0+)?")
+_TWO_DECIMALS_FORMAT_ID = 'numFmtId="2"'  # The built-in format 0.00 has no formatCode in the file.
 # A time cell of 24 hours or more is stored as a date and time this long after the workbook's epoch.
 _EPOCH = datetime.fromisoformat("1899-12-31")
 _MAX_TIME_OFFSET = timedelta(days=4)
@@ -27,13 +29,16 @@ def read_sheets(content: bytes) -> dict[str, Cells]:
             byte_count = sum(member.file_size for member in archive.infolist())
         check_size(byte_count, MAX_UNCOMPRESSED_BYTES, "The uncompressed workbook")
         workbook = CalamineWorkbook.from_filelike(io.BytesIO(content))
-        sheets = {
-            sheet.name: _read_cells(workbook.get_sheet_by_name(sheet.name, load_merged_cells=True))
+        visible_sheets = {
+            sheet.name: workbook.get_sheet_by_name(sheet.name, load_merged_cells=True)
             for sheet in workbook.sheets_metadata
             if sheet.visible == SheetVisibleEnum.Visible and sheet.typ == SheetTypeEnum.WorkSheet
         }
-        if _has_zero_padded_format(content):
-            _restore_leading_zeros(content, sheets)
+        sheets = {name: _read_cells(sheet) for name, sheet in visible_sheets.items()}
+        if _has_digit_format(content):
+            _restore_shown_digits(content, sheets)
+        for name, sheet in visible_sheets.items():
+            _fill_merged_cells(sheet, sheets[name])
     except InvalidFileError:
         raise
     # The three libraries report a damaged file with many unrelated exception types.
@@ -45,23 +50,27 @@ def read_sheets(content: bytes) -> dict[str, Cells]:
 
 def _read_cells(sheet: CalamineSheet) -> Cells:
     check_count(sheet.height - MAX_HEADER_ROW, MAX_ROW_COUNT, "rows")
-    cells = [
+    return [
         [_format_cell(value) for value in row] for row in sheet.to_python(skip_empty_area=False, preserve_errors=True)
     ]
-    # A cell merged downwards, such as a week number beside its seven days, applies to each of its rows.
+
+
+def _fill_merged_cells(sheet: CalamineSheet, cells: Cells) -> None:
+    """A cell merged downwards, such as a week number beside its seven days, applies to each of its rows."""
     for (first_row, column), (last_row, _) in sheet.merged_cell_ranges:
         for row in cells[first_row + 1 : last_row + 1]:
             if column < len(row) and any(row):
                 row[column] = cells[first_row][column]
-    return cells
 
 
-def _has_zero_padded_format(content: bytes) -> bool:
+def _has_digit_format(content: bytes) -> bool:
     with zipfile.ZipFile(io.BytesIO(content)) as archive:
-        return _STYLES_PATH in archive.namelist() and b'formatCode="00' in archive.read(_STYLES_PATH)
+        styles = archive.read(_STYLES_PATH).decode(errors="replace") if _STYLES_PATH in archive.namelist() else ""
+    custom_formats = map(html.unescape, re.findall(r'formatCode="([^"]*)"', styles))
+    return _TWO_DECIMALS_FORMAT_ID in styles or any(map(is_digit_format, custom_formats))
 
 
-def _restore_leading_zeros(content: bytes, sheets: dict[str, Cells]) -> None:
+def _restore_shown_digits(content: bytes, sheets: dict[str, Cells]) -> None:
     """Writes the number 7 in the format 000 as "007". Only openpyxl, which is much slower, reads number formats."""
     import openpyxl  # Imported here, because it loads slowly and few files need it.
 
@@ -69,11 +78,8 @@ def _restore_leading_zeros(content: bytes, sheets: dict[str, Cells]) -> None:
         for name, cells in sheets.items():
             for row, styled_row in zip(cells, workbook[name].iter_rows(), strict=False):
                 for index, cell in enumerate(styled_row[: len(row)]):
-                    match = _ZERO_PADDED_FORMAT.fullmatch(cell.number_format or "")
-                    if match and isinstance(cell.value, int | float):
-                        fraction = match["fraction"] or ""
-                        width = match["integer"].count("0") + len(fraction)
-                        row[index] = f"{cell.value:0{width}.{fraction.count('0')}f}"
+                    if isinstance(cell.value, int | float):
+                        row[index] = apply_digit_format(cell.value, cell.number_format or "") or row[index]
 
 
 def _format_cell(value: object) -> str:
