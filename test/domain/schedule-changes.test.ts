@@ -20,6 +20,14 @@ describe('findAnchorRequest', () => {
     expect(findAnchorRequest(inputs, '2026-05-01')).toBeNull();
   });
 
+  test('asks for an anchor from the date of a new cycle that replaces a pending version', () => {
+    const pendingVersion = createScheduleVersion({ version: 2, validFrom: '2027-06-01' });
+    const version = createScheduleVersion({ version: 3, validFrom: '2026-06-01', weekCount: 8 });
+    const inputs = createCalendarInputs({ scheduleVersions: [firstVersion, pendingVersion, version] });
+
+    expect(findAnchorRequest(inputs, '2026-05-01')).toMatchObject({ version, validFrom: '2026-06-01' });
+  });
+
   test('needs no anchor once an assignment has one on the new version', () => {
     const inputs = createCalendarInputs({
       scheduleVersions: [firstVersion, createScheduleVersion({ ...secondVersionFields, weekCount: 8 })],
@@ -44,6 +52,28 @@ describe('listPlanChanges', () => {
 
     expect(changes).toMatchObject([
       { date: '2026-06-01', previous: { startTime: '07:00' }, next: { startTime: '05:00' } },
+      { date: '2026-07-13' },
+    ]);
+  });
+
+  test('lists the days that change when a later version moves a pending one to an earlier date', () => {
+    const movedVersion = { ...version, version: 3 };
+    const inputs = createCalendarInputs({
+      scheduleVersions: [firstVersion, { ...version, validFrom: '2027-06-01' }, movedVersion],
+    });
+
+    expect(listPlanChanges(inputs, movedVersion, '2026-04-01').map(({ date }) => date)).toEqual([
+      '2026-06-01',
+      '2026-07-13',
+    ]);
+  });
+
+  test('restores the days of a pending version that a later one replaces', () => {
+    const replacement = { ...firstVersion, version: 3, validFrom: '2026-05-25' };
+    const inputs = createCalendarInputs({ scheduleVersions: [...scheduleVersions, replacement] });
+
+    expect(listPlanChanges(inputs, replacement, '2026-04-01')).toMatchObject([
+      { date: '2026-06-01', previous: { startTime: '05:00' }, next: { startTime: '07:00' } },
       { date: '2026-07-13' },
     ]);
   });

@@ -73,6 +73,36 @@ def test_a_new_version_keeps_the_week_start(admin_client, upload_file, user_clie
     assert [version["weekStartsOn"] for version in versions] == ["sunday", "sunday"]
 
 
+def test_a_preview_names_the_pending_version_that_it_replaces(admin_client, upload_file):
+    publish_preview(admin_client, upload_file("roster", ROSTER))
+    publish_preview(admin_client, upload_file("roster", ROSTER.replace("06:20", "07:00"), valid_from="2101-03-01"))
+
+    assert "This replaces version 2" in upload_file("roster", ROSTER, valid_from="2100-03-01").text
+
+
+def test_a_preview_warns_that_the_date_of_a_new_cycle_is_final(admin_client, upload_file):
+    publish_preview(admin_client, upload_file("roster", ROSTER))
+
+    page = upload_file("roster", ROSTER + "2,RD,RD,RD,RD,RD,RD,RD\n", valid_from="2101-03-01").text
+
+    assert "no other version can take effect before" in page
+
+
+def test_a_schedule_marks_its_replaced_version(admin_client, upload_file, user_client):
+    publish_preview(admin_client, upload_file("roster", ROSTER))
+    for valid_from in ("2101-03-01", "2100-03-01"):
+        publish_preview(admin_client, upload_file("roster", ROSTER.replace("06:20", "07:00"), valid_from=valid_from))
+    [schedule] = user_client.get("/schedules").json()
+
+    page = admin_client.get(f"/admin/schedule/details/{schedule['id']}").text
+
+    assert ["replaced" in summary for summary in re.findall(r"<summary>.*?</summary>", page, re.DOTALL)] == [
+        False,
+        True,
+        False,
+    ]
+
+
 def test_an_error_names_its_row_and_column(upload_file):
     assert "row 2, column &#34;mon&#34;" in upload_file("roster", ROSTER.replace("06:20", "6h99")).text
 

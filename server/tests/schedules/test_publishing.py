@@ -46,11 +46,33 @@ def test_new_version_cannot_start_in_the_past(publish):
         publish("SPARE", valid_from=date(2021, 1, 1))
 
 
-def test_new_version_cannot_start_before_the_previous_one(publish):
-    publish(valid_from=date(2100, 6, 1))
+@pytest.mark.parametrize(("monday_cell", "week_count"), [("SPARE", 1), ("06:20-14:20", 1), ("SPARE", 2)])
+def test_new_version_can_start_before_a_pending_one(publish, monday_cell, week_count):
+    publish()
+    publish("SPARE", valid_from=date(2101, 3, 1))
 
-    with pytest.raises(InvalidPublicationError, match="2100-06-01"):
-        publish("SPARE", valid_from=date(2100, 5, 1))
+    version = publish(monday_cell, week_count, valid_from=date(2100, 3, 1))
+
+    assert (version.version, version.valid_from) == (3, date(2100, 3, 1))
+
+
+def test_new_version_cannot_start_before_a_pending_change_of_cycle(publish):
+    publish()
+    publish(week_count=2, valid_from=date(2100, 6, 1))
+    publish("SPARE", week_count=2, valid_from=date(2100, 7, 1))
+
+    with pytest.raises(InvalidPublicationError, match="Version 2 changes the cycle on 2100-06-01"):
+        publish(week_count=2, valid_from=date(2100, 5, 1))
+
+
+def test_preview_lists_the_pending_versions_that_it_replaces(session, depot, publish):
+    publish()
+    publish("SPARE", valid_from=date(2102, 3, 1))
+    publish("SPARE", valid_from=date(2101, 3, 1))
+
+    preview = preview_roster(session, depot, "Drivers A", parse_roster(build_grid(), "grid.csv"), date(2100, 3, 1))
+
+    assert [version.version for version in preview.replaced_versions] == [3]
 
 
 def test_published_version_cannot_be_updated(session, publish):

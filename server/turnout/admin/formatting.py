@@ -6,6 +6,7 @@ from collections.abc import Callable, Iterable
 from datetime import UTC, date, datetime, time
 
 from turnout.importers.roster_cells import get_time_of_day_label
+from turnout.schedules.publishing import is_replaced
 from turnout.schedules.schemas import Roster, RotationTemplate
 
 
@@ -41,6 +42,7 @@ def group_by_week(templates: Iterable[RotationTemplate]) -> dict[int, dict[int, 
 
 
 TEMPLATE_FILTERS: dict[str, Callable[..., object]] = {
+    "is_replaced": is_replaced,
     "format_date": format_date,
     "format_timestamp": format_timestamp,
     "format_stop_time": format_stop_time,

@@ -1,7 +1,9 @@
 """Previews and publishes a parsed roster as the next version of a depot's schedule."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
+from itertools import pairwise
 
 from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.orm import Session
@@ -21,12 +23,13 @@ class RosterPreview:
     version: int
     valid_from: date
     changes: Changes[RotationTemplate]
+    replaced_versions: Sequence[PublishedVersion]  # Those that were to take effect after valid_from.
 
 
 def get_default_week_start(session: Session, depot: Depot, name: str) -> WeekStart:
     """Returns the week start of the newest version of the schedule called `name`, or Monday for a new schedule."""
-    previous = _find_newest_version(session, depot, _normalize_name(name))
-    return previous.week_starts_on if previous else WeekStart.MONDAY
+    versions = _list_versions(session, depot, _normalize_name(name))
+    return WeekStart(versions[-1].week_starts_on) if versions else WeekStart.MONDAY
 
 
 def preview_roster(
@@ -37,13 +40,18 @@ def preview_roster(
     `valid_from` defaults to today in the depot. Raises InvalidPublicationError when publish_roster would.
     """
     valid_from = valid_from or depot.get_current_date()
-    previous = _find_newest_version(session, depot, _normalize_name(name))
+    versions = _list_versions(session, depot, _normalize_name(name))
+    previous = ScheduleVersion.model_validate(versions[-1]) if versions else None
     if previous is not None:
         _check_successor(previous, roster, valid_from, depot.get_current_date())
+        _check_pending_cycle_changes(versions, valid_from)
     changes = compare_items(
         previous.templates if previous else [], roster.templates, lambda day: (day.week_index, day.weekday)
     )
-    return RosterPreview(previous, previous.version + 1 if previous else 1, valid_from, changes)
+    replaced_versions = [
+        version for version in versions[1:] if version.valid_from > valid_from and not is_replaced(version, versions)
+    ]
+    return RosterPreview(previous, previous.version + 1 if previous else 1, valid_from, changes, replaced_versions)
 
 
 def publish_roster(
@@ -68,6 +76,16 @@ def publish_roster(
     return version
 
 
+def is_replaced(version: PublishedVersion, versions: Sequence[PublishedVersion]) -> bool:
+    """True when `version` applies to no date, because a later one of `versions` starts on or before its date.
+
+    The first version is never replaced, since it also covers all earlier dates.
+    """
+    return version.version > 1 and any(
+        other.version > version.version and other.valid_from <= version.valid_from for other in versions
+    )
+
+
 def _normalize_name(name: str) -> str:
     name = " ".join(name.split())
     if not 0 < len(name) <= MAX_NAME_LENGTH or "\x00" in name:
@@ -79,18 +97,25 @@ def _match_schedule(depot: Depot, name: str) -> ColumnElement[bool]:
     return (Schedule.depot_id == depot.id) & (func.lower(Schedule.name) == func.lower(name))
 
 
-def _find_newest_version(session: Session, depot: Depot, name: str) -> ScheduleVersion | None:
+def _list_versions(session: Session, depot: Depot, name: str) -> Sequence[PublishedVersion]:
     query = select(PublishedVersion).join(Schedule).where(_match_schedule(depot, name))
-    version = session.scalar(query.order_by(PublishedVersion.version.desc()).limit(1))
-    return ScheduleVersion.model_validate(version) if version else None
+    return session.scalars(query.order_by(PublishedVersion.version)).all()
 
 
 def _check_successor(previous: ScheduleVersion, roster: Roster, valid_from: date, today: date) -> None:
-    if (previous.week_starts_on, previous.templates) == (roster.week_starts_on, roster.templates):
+    is_identical = (previous.week_starts_on, previous.templates) == (roster.week_starts_on, roster.templates)
+    if is_identical and valid_from >= previous.valid_from:
         raise InvalidPublicationError(f"The roster is identical to version {previous.version}.")
     if valid_from < today:
         raise InvalidPublicationError(f"A new version cannot change days already worked. Choose {today} or later.")
-    if valid_from < previous.valid_from:
-        raise InvalidPublicationError(
-            f"Version {previous.version} takes effect on {previous.valid_from}. Choose that date or a later one."
-        )
+
+
+def _check_pending_cycle_changes(versions: Sequence[PublishedVersion], valid_from: date) -> None:
+    """Phones may already hold an anchor that starts on a new cycle's date, which would outlive a replaced version."""
+    for earlier, later in reversed(list(pairwise(versions))):
+        is_new_cycle = (earlier.week_count, earlier.week_starts_on) != (later.week_count, later.week_starts_on)
+        if is_new_cycle and later.valid_from > valid_from:
+            raise InvalidPublicationError(
+                f"Version {later.version} changes the cycle on {later.valid_from}, and workers have been asked for "
+                "their week on that date. Choose that date or a later one, or import the file under a new name."
+            )

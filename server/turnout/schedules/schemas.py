@@ -67,7 +67,7 @@ class ScheduleVersion(Roster):
 class ScheduleTemplates(Schema):
     schedule_id: UUID
     versions: list[ScheduleVersion] = Field(
-        description="Ascending by version and by validFrom. Of two with equal validFrom, the later version applies."
+        description="Ascending by version. On a date, the last version whose validFrom is on or before it applies."
     )
 
 

@@ -13,7 +13,7 @@
 <details class="card section" {{ "open" if loop.first }}>
   <summary>
     <strong>Version {{ version.version }}</strong> · from {{ version.valid_from | format_date }} ·
-    {{ version.week_count }}-week cycle
+    {{ version.week_count }}-week cycle {{ "· replaced by a later version" if version | is_replaced(model.versions) }}
   </summary>
   {{ render_roster(version | to_roster) }}
 </details>

@@ -22,8 +22,17 @@ It becomes version {{ plan.version }} at {{ depot.name }} from {{ plan.valid_fro
   (plan.previous.week_count, plan.previous.week_starts_on) != (roster.week_count, roster.week_starts_on) %}
 <div class="notice notice-warning">
   The length of the cycle or its first weekday changes, so each worker will be asked which week they are on.
+  {% if plan.valid_from > depot.get_current_date() %}
+  <strong>Check the date:</strong> once this is published, no other version can take effect before
+  {{ plan.valid_from | format_date }}.
+  {% endif %}
 </div>
 {% endif %}
+{% for version in (plan.replaced_versions if kind == "roster" else []) %}
+<div class="notice notice-warning">
+  This replaces version {{ version.version }}, which was to take effect on {{ version.valid_from | format_date }}.
+</div>
+{% endfor %}
 {% if kind != "roster" or plan.previous %}{{ render_changes(kind, changes) }}{% endif %}
 {% if kind == "roster" %}<div class="card section">{{ render_roster(roster) }}</div>{% endif %}
 {% endblock %}
