@@ -6,11 +6,9 @@ import { sumBy } from './numbers';
 /** What the user copied from a payslip: minor currency units by line id. `checkedAt` is in epoch milliseconds. */
 export type PayslipCheck = { month: IsoMonth; paidAmounts: Record<string, number>; checkedAt: number };
 
-/** Amounts are in minor currency units, and positive for a deduction and for withholding too. */
+/** Amounts are in minor currency units, and positive for a deduction too. */
 type ExpectedLine = { id: string; expectedAmount: number; dates: IsoDate[] } & (
-  | { kind: 'allowance'; allowanceLine: AllowanceLine }
-  | { kind: 'entry'; entry: AccountingEntry }
-  | { kind: 'withholding' }
+  { kind: 'allowance'; allowanceLine: AllowanceLine } | { kind: 'entry'; entry: AccountingEntry }
 );
 
 export type PayslipLine = ExpectedLine & {
@@ -39,12 +37,8 @@ export function reconcilePayslip(
   return { lines, netDifference: sumBy(lines, ({ difference }) => difference ?? 0), status: getStatus(lines) };
 }
 
-function listExpectedLines({
-  allowanceLines,
-  entries,
-  withholdingAmount,
-  taxableAmount,
-}: MonthAccounting): ExpectedLine[] {
+/** Withholding has no line: a payslip's tax includes the base salary, which the estimate leaves out. */
+function listExpectedLines({ allowanceLines, entries }: MonthAccounting): ExpectedLine[] {
   const lines: ExpectedLine[] = [];
   for (const allowanceLine of allowanceLines) {
     const { id, amount, dates } = allowanceLine;
@@ -53,14 +47,11 @@ function listExpectedLines({
   for (const entry of entries) {
     lines.push({ kind: 'entry', id: `entry:${entry.id}`, expectedAmount: entry.amount, dates: [entry.date], entry });
   }
-  if (taxableAmount > 0) {
-    lines.push({ kind: 'withholding', id: 'withholding', expectedAmount: withholdingAmount, dates: [] });
-  }
   return lines;
 }
 
 function getDifference(line: ExpectedLine, paidAmount: number): number {
-  const lowersNet = line.kind === 'withholding' || (line.kind === 'entry' && line.entry.type === 'deduction');
+  const lowersNet = line.kind === 'entry' && line.entry.type === 'deduction';
   return lowersNet ? line.expectedAmount - paidAmount : paidAmount - line.expectedAmount;
 }
 

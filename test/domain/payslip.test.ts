@@ -11,7 +11,7 @@ const accounting = calculateMonthAccounting(
   [createAccountingEntry({ type: 'deduction', amount: 500 })],
   '2026-03',
 );
-const EXPECTED_AMOUNTS = { 'allowance:allowance-1': 2000, 'entry:entry-1': 500, withholding: 200 };
+const EXPECTED_AMOUNTS = { 'allowance:allowance-1': 2000, 'entry:entry-1': 500 };
 
 test('an underpaid allowance has a negative difference and the days behind it', () => {
   expect(reconcilePayslip(accounting, { 'allowance:allowance-1': 1000 }).lines[0]).toMatchObject({
@@ -20,16 +20,24 @@ test('an underpaid allowance has a negative difference and the days behind it', 
   });
 });
 
-test.each([{ 'entry:entry-1': 550 }, { withholding: 250 }])('deducting 0.50 too much in %o lowers the net', (paid) => {
-  expect(reconcilePayslip(accounting, { ...EXPECTED_AMOUNTS, ...paid }).netDifference).toBe(-50);
+test('deducting 0.50 too much lowers the net', () => {
+  expect(reconcilePayslip(accounting, { ...EXPECTED_AMOUNTS, 'entry:entry-1': 550 }).netDifference).toBe(-50);
+});
+
+test('a stored withholding amount is ignored', () => {
+  expect(reconcilePayslip(accounting, { ...EXPECTED_AMOUNTS, withholding: 31_000 })).toMatchObject({
+    lines: [{ kind: 'allowance' }, { kind: 'entry' }],
+    netDifference: 0,
+    status: 'matches',
+  });
 });
 
 test.each([
   ['unchecked', {}],
-  ['incomplete', { withholding: 200 }],
+  ['incomplete', { 'entry:entry-1': 500 }],
   ['matches', EXPECTED_AMOUNTS],
   ['differs', { 'allowance:allowance-1': 0 }],
-  ['differs', { 'allowance:allowance-1': 2050, withholding: 250 }],
+  ['differs', { 'allowance:allowance-1': 2050, 'entry:entry-1': 550 }],
 ])('the status is %s for %o', (status, paidAmounts) => {
   expect(reconcilePayslip(accounting, paidAmounts).status).toBe(status);
 });

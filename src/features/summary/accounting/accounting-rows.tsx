@@ -48,7 +48,7 @@ export function EntryRow({ entry, icon, subtitle = describeEntry(entry) }: Entry
 
 type EstimateRowsProps = { accounting: MonthAccounting; onPress?: () => void };
 
-export function WithholdingRow({ accounting, onPress }: EstimateRowsProps): ReactElement {
+function WithholdingRow({ accounting, onPress }: EstimateRowsProps): ReactElement {
   const { t } = useTranslation('pay');
   const currency = useCurrency();
   return (

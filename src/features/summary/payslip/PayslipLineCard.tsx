@@ -5,7 +5,6 @@ import { useWindowDimensions, StyleSheet, View } from 'react-native';
 
 import type { MonthAccounting } from '../../../domain/accounting';
 import type { PayslipLine } from '../../../domain/payslip';
-import { useRootNavigation } from '../../../shared/navigation/routes';
 import { spacing } from '../../../shared/theme/tokens';
 import { Badge, type BadgeVariant } from '../../../shared/ui/Badge';
 import { Button } from '../../../shared/ui/Button';
@@ -13,7 +12,7 @@ import { bindTextField } from '../../../shared/ui/form';
 import { RowContainer } from '../../../shared/ui/RowContainer';
 import { RowGroup } from '../../../shared/ui/RowGroup';
 import { useCurrency } from '../../../state/pay-hooks';
-import { AllowanceRow, EntryRow, WithholdingRow } from '../accounting/accounting-rows';
+import { AllowanceRow, EntryRow } from '../accounting/accounting-rows';
 import { formatAmountField, getEntryTitle } from '../accounting/pay-texts';
 import { AmountField } from '../number-fields';
 import { useOutlineStyle } from '../use-outline-style';
@@ -35,7 +34,6 @@ export function PayslipLineCard({ line, accounting, form }: PayslipLineCardProps
   const field = bindTextField(form, line.id);
 
   function getTitle(): string {
-    if (line.kind === 'withholding') return t('accounting.withholding');
     return line.kind === 'entry' ? getEntryTitle(line.entry) : line.allowanceLine.allowance.name;
   }
 
@@ -76,15 +74,11 @@ function getBadgeVariant(difference: number): BadgeVariant {
 
 /** Turnout's own figure, which opens what it is made of. */
 function ExpectedRow({ line, accounting }: ExpectedRowProps): ReactElement {
-  const navigation = useRootNavigation();
-  const { month } = accounting;
   switch (line.kind) {
     case 'allowance':
-      return <AllowanceRow line={line.allowanceLine} month={month} />;
+      return <AllowanceRow line={line.allowanceLine} month={accounting.month} />;
     case 'entry':
       return <EntryRow entry={line.entry} />;
-    case 'withholding':
-      return <WithholdingRow accounting={accounting} onPress={() => navigation.navigate('NetEstimate', { month })} />;
   }
 }
 

@@ -20,12 +20,12 @@ export function PayslipRow({ accounting }: { accounting: MonthAccounting }): Rea
   const check = usePayslipCheck(accounting.month);
   const currency = useCurrency();
   const openCheck = (): void => navigation.navigate('PayslipCheck', { month: accounting.month });
-  if (check === null)
+  const reconciliation = reconcilePayslip(accounting, check?.paidAmounts ?? {});
+  if (check === null || reconciliation.status === 'unchecked')
     return (
       <ListRow icon="receipt_long" title={t('payslip.title')} subtitle={t('payslip.prompt')} onPress={openCheck} />
     );
 
-  const reconciliation = reconcilePayslip(accounting, check.paidAmounts);
   return (
     <ListRow
       icon={reconciliation.status === 'matches' ? 'check_circle' : 'receipt_long'}
