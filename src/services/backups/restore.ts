@@ -1,6 +1,6 @@
 import type { Platform } from '../../platform/platform';
 import type { SqliteConnection } from '../../platform/sqlite';
-import type { Account } from '../../state/account';
+import type { Account, AccountState } from '../../state/account';
 import { selectIsInstallationEmpty } from '../../state/backup-state';
 import type { AppRuntime } from '../../state/runtime';
 import { reopenAccount } from '../../state/session-actions';
@@ -120,11 +120,18 @@ async function switchToStagedData(
     await createDeviceBackup(account, startStep, { isBeforeRestore: true });
   }
   assertAccountOpen(account);
+  const backupTarget = chooseBackupTarget(account.store.getState(), settings);
   // This one atomic write is the only change to the current data.
   await reopenAccount(runtime, () =>
     account.platform.keyValueStore.setMany({
       [getDataDirectoryKey(account.userId)]: dataDirectory,
-      [getSettingsKey(account.userId)]: JSON.stringify(settings),
+      [getSettingsKey(account.userId)]: JSON.stringify({ ...settings, backupTarget }),
     }),
   );
+}
+
+/** Keeps the current target. On an empty installation `account` is only the default, so an archived `device` applies. */
+function chooseBackupTarget(state: AccountState, archivedSettings: Settings): Settings['backupTarget'] {
+  if (selectIsInstallationEmpty(state) && archivedSettings.backupTarget === 'device') return 'device';
+  return state.settings.backupTarget;
 }

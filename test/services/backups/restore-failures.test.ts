@@ -173,7 +173,9 @@ describe('a failure at each storage call of a restore', () => {
   async function restoreWithFault(sourcePhone: TestAccount, callIndex: number, fault: Fault) {
     const phone = await openPhoneWithData(sourcePhone);
     await updateSettings(phone.account, { backupTarget: 'device' });
-    const dataByOutcome = { current: await readUserData(phone), restored: await readUserData(sourcePhone) };
+    const sourceData = await readUserData(sourcePhone);
+    const restoredData = { ...sourceData, settings: { ...sourceData.settings, backupTarget: 'device' } };
+    const dataByOutcome = { current: await readUserData(phone), restored: restoredData };
 
     const removeFault = injectFault(phone.platform, callIndex, fault);
     await restoreNewestBackup(phone).catch(() => undefined);

@@ -6,6 +6,7 @@ import { restoreFile } from '../../../src/services/backups/restore';
 import { backUpIfDue, backUpNow } from '../../../src/services/backups/run-backup';
 import { saveHoliday } from '../../../src/state/holiday-actions';
 import { deleteOverride } from '../../../src/state/override-actions';
+import { updateSettings } from '../../../src/state/settings-actions';
 import { sendOffer } from '../../../src/state/swap-actions';
 import { createHoliday, createOverride, createRotation, parseRotation } from '../../factories/calendar';
 import {
@@ -58,6 +59,31 @@ test('the backup before a restore prunes nothing on the phone or in the account'
   await backUpIfDue(restoredPhone.account);
   expect([listDeviceBackups(restoredPhone).length, listAccountBackupIds(restoredPhone).length]).toEqual([8, 8]);
 });
+
+test.each([
+  ['account', 'device'],
+  ['device', 'account'],
+] as const)('an archive with the %s target leaves the %s target', async (archivedTarget, backupTarget) => {
+  const phone = await openTestAccount({ settings: { backupTarget: archivedTarget } });
+  const archive = await createArchive(phone);
+  await updateSettings(phone.account, { backupTarget });
+  const { account } = await restoreArchive(phone, archive);
+  expect(account.store.getState().settings.backupTarget).toBe(backupTarget);
+});
+
+test.each([
+  ['account', 'device'],
+  ['device', 'account'],
+] as const)(
+  'a new phone uploads nothing when its target is %s and the archived one %s',
+  async (target, archivedTarget) => {
+    const archive = await createArchive(await openTestAccount({ settings: { backupTarget: archivedTarget } }));
+    const newPhone = await openTestAccount({ scheduleVersion: null, settings: { backupTarget: target } });
+    const restoredPhone = await restoreArchive(newPhone, archive);
+    await backUpIfDue(restoredPhone.account);
+    expect(listAccountBackupIds(restoredPhone)).toEqual([]);
+  },
+);
 
 test('an empty installation makes no backup before a restore', async () => {
   const oldPhone = await openTestAccount();
