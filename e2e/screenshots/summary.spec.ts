@@ -190,6 +190,17 @@ test('lines that disappear while their screen is open', async ({ page }) => {
   await captureScreen(page, 'pay-payslip-empty');
 });
 
+test('payslip amounts whose lines were removed', async ({ page }) => {
+  const paidAmounts = { 'allowance:away': 2450, 'entry:dues': 1200 };
+  await openSummary(page, {
+    payRules: [createPayRules({ allowances: [{ ...AWAY_ALLOWANCE, unit: 'public-holiday-worked' }] })],
+    payslipChecks: [{ month: '2026-03', paidAmounts, checkedAt: Date.parse('2026-03-04T09:00:00Z') }],
+  });
+  await pressFirstButton(page, translate('pay:payslip.title'));
+  await waitForText(page, translate('pay:payslip.result.removedEntry'));
+  await captureScreen(page, 'pay-payslip-removed-lines');
+});
+
 test('without rates', async ({ page }) => {
   await openSummary(page, {});
   await captureEnd(page, 'summary-no-rates', translate('pay:accounting.setRates'));

@@ -1,6 +1,6 @@
 import { MINUTES_PER_HOUR, type IsoDate } from './dates';
 import type { FigureName, MeasuredDay } from './day-figures';
-import { isHourlyUnit, type Allowance, type AllowanceUnit } from './pay-rules';
+import { isHourlyUnit, type Allowance, type AllowanceUnit, type PayRules } from './pay-rules';
 
 export type AllowanceLine = {
   /** "allowance:<id>", with ":2" appended for the second line of an allowance whose terms changed in the period. */
@@ -40,6 +40,13 @@ export function calculateAllowances(days: readonly MeasuredDay[]): AllowanceLine
     }
   }
   return lines;
+}
+
+/** The allowance behind an `AllowanceLine` id, from the latest rules that have it. Null once it is deleted. */
+export function findLineAllowance(payRules: readonly PayRules[], lineId: string): Allowance | null {
+  const [, allowanceId] = lineId.split(':');
+  const allowances = payRules.flatMap((rules) => rules.allowances);
+  return allowances.filter(({ id }) => id === allowanceId).at(-1) ?? null;
 }
 
 function findOrAddLine(lines: AllowanceLine[], allowance: Allowance, withholdingBasisPoints: number): AllowanceLine {

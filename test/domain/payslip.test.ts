@@ -41,3 +41,24 @@ test.each([
 ])('the status is %s for %o', (status, paidAmounts) => {
   expect(reconcilePayslip(accounting, paidAmounts).status).toBe(status);
 });
+
+test('an amount for an allowance that the month no longer has is an overpayment', () => {
+  const reconciliation = reconcilePayslip(accounting, { ...EXPECTED_AMOUNTS, 'allowance:away': 2450 });
+
+  expect(reconciliation).toMatchObject({ status: 'differs', netDifference: 2450 });
+  expect(reconciliation.lines.at(-1)).toMatchObject({ id: 'allowance:away', expectedAmount: 0, difference: 2450 });
+});
+
+test('an amount for a removed entry, which may have been a deduction, leaves the net difference unknown', () => {
+  expect(reconcilePayslip(accounting, { ...EXPECTED_AMOUNTS, 'entry:removed': 1200 })).toMatchObject({
+    status: 'differs',
+    netDifference: null,
+  });
+});
+
+test('an amount of 0 for a removed entry matches', () => {
+  expect(reconcilePayslip(accounting, { ...EXPECTED_AMOUNTS, 'entry:removed': 0 })).toMatchObject({
+    status: 'matches',
+    netDifference: 0,
+  });
+});

@@ -2,20 +2,21 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import type { AccountingEntry } from '../../../src/domain/accounting';
 import type { PayRules } from '../../../src/domain/pay-rules';
-import { saveEntry, savePayRules } from '../../../src/state/pay-actions';
+import { saveEntry, savePayRules, savePayslipCheck } from '../../../src/state/pay-actions';
 import { createOverride, parseRotation } from '../../factories/calendar';
 import { createAccountingEntry, createAllowance, createPayRules } from '../../factories/pay';
 import { renderApp } from '../../support/render-app';
 
-type SummaryOptions = { rules?: PayRules; entry?: AccountingEntry };
+type SummaryOptions = { rules?: PayRules; entry?: AccountingEntry; paidAmounts?: Record<string, number> };
 
 /** On 4 March 2026, with 8 hours from Monday to Friday and a spare day on 3 February. */
-async function openSummary({ rules = createPayRules(), entry }: SummaryOptions = {}) {
+async function openSummary({ rules = createPayRules(), entry, paidAmounts }: SummaryOptions = {}) {
   const testAccount = await renderApp({
     overrides: [createOverride({ date: '2026-02-03', rotation: parseRotation('SPARE') })],
     async arrange({ account }) {
       await savePayRules(account, rules);
       if (entry) await saveEntry(account, entry);
+      if (paidAmounts) await savePayslipCheck(account, '2026-03', paidAmounts);
     },
   });
   await pressLabel(/^Summary/);
@@ -139,4 +140,38 @@ test('Summary shows the difference of a saved payslip check', async () => {
 
   await screen.findByText('Checked today at 09:41');
   expect(screen.getByText('€20.00 short')).toBeOnTheScreen();
+});
+
+describe('a payslip amount whose line the month no longer has', () => {
+  const rules = createPayRules({
+    allowances: [createAllowance({ id: 'away', name: 'Away', unit: 'rest-day-worked' })],
+  });
+
+  test('counts in the result on Summary', async () => {
+    await openSummary({ rules, paidAmounts: { 'allowance:away': 2450 } });
+
+    expect(await screen.findByText('€24.50 over')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['allowance:away', 'Away'],
+    ['allowance:away:2', 'Away'],
+    ['allowance:deleted', 'Removed allowance'],
+    ['entry:deleted', 'Removed entry'],
+  ])('with the id %s has the title %s', async (lineId, title) => {
+    await openSummary({ rules, paidAmounts: { [lineId]: 2450 } });
+
+    await pressText('Payslip check');
+
+    expect(await screen.findByLabelText(`${title} on the payslip`)).toHaveDisplayValue('24.50');
+  });
+
+  test('keeps its field while that is blank', async () => {
+    await openSummary({ rules, paidAmounts: { 'allowance:away': 2450 } });
+    await pressText('Payslip check');
+
+    await typeText('Away on the payslip', '');
+
+    expect(screen.getByLabelText('Away on the payslip')).toHaveDisplayValue('');
+  });
 });

@@ -11,7 +11,7 @@ import { useRootNavigation } from '../../../shared/navigation/routes';
 import { RowGroup } from '../../../shared/ui/RowGroup';
 import { SectionHeader } from '../../../shared/ui/SectionHeader';
 import { useToday } from '../../../state/clock-hooks';
-import { useMonthAccounting } from '../../../state/pay-hooks';
+import { useMonthAccounting, usePayslipCheck } from '../../../state/pay-hooks';
 import { PayRulesRow } from '../pay-rules/PayRulesRow';
 import { PayslipRow } from '../payslip/PayslipRow';
 import { AllowanceRow, EntryRow, EstimateRows } from './accounting-rows';
@@ -22,6 +22,7 @@ export function AccountingSection({ month }: { month: IsoMonth }): ReactElement 
   const navigation = useRootNavigation();
   const today = useToday();
   const accounting = useMonthAccounting(month);
+  const hasPayslipCheck = usePayslipCheck(month) !== null;
   const { allowanceLines, entries, hasRates } = accounting;
   const hasLines = allowanceLines.length + entries.length > 0;
   const hasFutureDays = allowanceLines.some(({ dates }) => dates.some((date) => date >= today));
@@ -56,7 +57,7 @@ export function AccountingSection({ month }: { month: IsoMonth }): ReactElement 
       </RowGroup>
       {hasFutureDays && <Footnote>{t('accounting.includesFutureDays')}</Footnote>}
       <RowGroup>
-        {hasLines && <PayslipRow accounting={accounting} />}
+        {(hasLines || hasPayslipCheck) && <PayslipRow accounting={accounting} />}
         {hasRates && <PayRulesRow />}
       </RowGroup>
     </>

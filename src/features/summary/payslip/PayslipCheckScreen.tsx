@@ -37,7 +37,12 @@ export function PayslipCheckScreen({ route }: RootScreenProps<'PayslipCheck'>): 
     },
   });
 
-  const reconciliation = reconcilePayslip(accounting, parsePaidAmounts(form.values, currency));
+  // The form's ids keep a removed line on the screen while its field is blank or invalid.
+  const reconciliation = reconcilePayslip(
+    accounting,
+    parsePaidAmounts(form.values, currency),
+    Object.keys(form.values),
+  );
   if (reconciliation.lines.length === 0) {
     return (
       <Screen background="plain">

@@ -11,20 +11,19 @@ import { Button } from '../../../shared/ui/Button';
 import { bindTextField } from '../../../shared/ui/form';
 import { RowContainer } from '../../../shared/ui/RowContainer';
 import { RowGroup } from '../../../shared/ui/RowGroup';
+import { useAccountState } from '../../../state/context';
 import { useCurrency } from '../../../state/pay-hooks';
-import { AllowanceRow, EntryRow } from '../accounting/accounting-rows';
-import { formatAmountField, getEntryTitle } from '../accounting/pay-texts';
+import { AllowanceRow, AmountRow, EntryRow } from '../accounting/accounting-rows';
+import { formatAmountField } from '../accounting/pay-texts';
 import { AmountField } from '../number-fields';
 import { useOutlineStyle } from '../use-outline-style';
 import type { PayslipFormValues } from './payslip-form';
-import { describeDifference } from './payslip-texts';
+import { describeDifference, getLineTitle } from './payslip-texts';
 
 /** Points at the default font scale. The result moves under the field when both do not fit. */
 const MIN_WIDTHS = { field: 100, result: 125 };
 
-type ExpectedRowProps = { line: PayslipLine; accounting: MonthAccounting };
-
-type PayslipLineCardProps = ExpectedRowProps & { form: FormikProps<PayslipFormValues> };
+type PayslipLineCardProps = { line: PayslipLine; accounting: MonthAccounting; form: FormikProps<PayslipFormValues> };
 
 export function PayslipLineCard({ line, accounting, form }: PayslipLineCardProps): ReactElement {
   const { t } = useTranslation('pay');
@@ -32,30 +31,28 @@ export function PayslipLineCard({ line, accounting, form }: PayslipLineCardProps
   const outlineStyle = useOutlineStyle();
   const { fontScale } = useWindowDimensions();
   const field = bindTextField(form, line.id);
-
-  function getTitle(): string {
-    return line.kind === 'entry' ? getEntryTitle(line.entry) : line.allowanceLine.allowance.name;
-  }
+  const payRules = useAccountState((state) => state.payRules);
+  const title = getLineTitle(line, payRules);
 
   return (
     <RowGroup style={outlineStyle}>
-      <ExpectedRow line={line} accounting={accounting} />
+      <ExpectedRow line={line} accounting={accounting} title={title} />
       <RowContainer style={styles.paidRow}>
         <AmountField
           {...field}
           value={form.values[line.id] ?? ''}
           label={t('payslip.paid')}
-          aria-label={t('payslip.paidFor', { line: getTitle() })}
+          aria-label={t('payslip.paidFor', { line: title })}
           style={[styles.field, { flexBasis: MIN_WIDTHS.field * fontScale }]}
         />
         <View style={[styles.result, { flexBasis: MIN_WIDTHS.result * fontScale }]}>
-          {line.difference === null ? (
+          {line.paidAmount === null ? (
             <Button
               variant="text"
               icon="content_copy"
               size="small"
               label={t('payslip.same')}
-              aria-label={t('payslip.sameFor', { line: getTitle() })}
+              aria-label={t('payslip.sameFor', { line: title })}
               onPress={() => field.onChangeText(formatAmountField(line.expectedAmount, currency))}
             />
           ) : (
@@ -67,18 +64,24 @@ export function PayslipLineCard({ line, accounting, form }: PayslipLineCardProps
   );
 }
 
-function getBadgeVariant(difference: number): BadgeVariant {
+function getBadgeVariant(difference: number | null): BadgeVariant {
   if (difference === 0) return 'accent';
-  return difference < 0 ? 'danger' : 'warning';
+  return difference !== null && difference < 0 ? 'danger' : 'warning';
 }
 
+type ExpectedRowProps = { line: PayslipLine; accounting: MonthAccounting; title: string };
+
 /** Turnout's own figure, which opens what it is made of. */
-function ExpectedRow({ line, accounting }: ExpectedRowProps): ReactElement {
+function ExpectedRow({ line, accounting, title }: ExpectedRowProps): ReactElement {
+  const { t } = useTranslation('pay');
   switch (line.kind) {
     case 'allowance':
       return <AllowanceRow line={line.allowanceLine} month={accounting.month} />;
     case 'entry':
       return <EntryRow entry={line.entry} />;
+    case 'removed-allowance':
+    case 'removed-entry':
+      return <AmountRow title={title} subtitle={t('payslip.notExpected')} amount={line.expectedAmount} />;
   }
 }
 

@@ -8,7 +8,7 @@ import { useCurrency } from '../../../state/pay-hooks';
 
 export function PayslipResult({ lines, status, netDifference }: PayslipReconciliation): ReactElement {
   const { t } = useTranslation('pay');
-  const amount = formatMoney(Math.abs(netDifference), useCurrency());
+  const currency = useCurrency();
   const enteredCount = lines.filter(({ paidAmount }) => paidAmount !== null).length;
   const message = t('payslip.progress', { entered: enteredCount, total: lines.length });
 
@@ -16,6 +16,9 @@ export function PayslipResult({ lines, status, netDifference }: PayslipReconcili
     const icon = status === 'matches' ? 'check_circle' : 'receipt_long';
     return <Banner variant="info" icon={icon} title={t(`payslip.result.${status}`)} message={message} />;
   }
+  if (netDifference === null) return <Banner title={t('payslip.result.removedEntry')} message={message} />;
+
+  const amount = formatMoney(Math.abs(netDifference), currency);
   if (netDifference < 0)
     return <Banner variant="danger" title={t('payslip.result.less', { amount })} message={message} />;
   const title = netDifference > 0 ? t('payslip.result.more', { amount }) : t('payslip.result.balanced');

@@ -29,7 +29,7 @@ export function PayslipRow({ accounting }: { accounting: MonthAccounting }): Rea
   return (
     <ListRow
       icon={reconciliation.status === 'matches' ? 'check_circle' : 'receipt_long'}
-      variant={reconciliation.netDifference < 0 ? 'danger' : 'default'}
+      variant={(reconciliation.netDifference ?? 0) < 0 ? 'danger' : 'default'}
       title={t('payslip.title')}
       subtitle={t('payslip.checkedAt', { time: formatTimestamp(check.checkedAt, now, timeZone) })}
       value={describeReconciliation(reconciliation, currency)}
