@@ -2,9 +2,10 @@ import { hasErrorCode } from '../api/errors';
 import type { SharedDay, SharingStatus } from '../api/generated/types.gen';
 import { createSharingQuery, putSharedDays } from '../api/sharing';
 import type { DateRange } from '../domain/dates';
-import { getActualRotation, resolveDays } from '../domain/resolve-days';
+import { getActualRotation, isWorkingDay, resolveDays } from '../domain/resolve-days';
 import type { CalendarInputs } from '../domain/resolved-day';
 import { normalizeRotation } from '../domain/rotation';
+import { getSwappableRotation } from '../domain/swaps';
 import type { Account } from '../state/account';
 import { selectCalendarInputs } from '../state/selectors';
 import { storeSharingStatus } from '../state/sharing-actions';
@@ -19,7 +20,7 @@ export const uploadSharedDays = coalesceRuns(async (account) => {
   const inputs = selectCalendarInputs(store.getState());
   if (!status?.uploadRange || inputs.assignments.length === 0) return;
 
-  const days = listSharedDays(inputs, status.uploadRange);
+  const days = listSharedDays(inputs, status.uploadRange, status.calendarFeedCreatedAt !== null);
   // Revoking a feed deletes days on the server, so a new feed needs an upload even when the days are the same.
   const contentKey = JSON.stringify([status.calendarFeedCreatedAt, days]);
   if (status.uploadedAt !== null && contentKey === (await readProperty(deviceDatabase, sharedDaysKeyProperty))) return;
@@ -40,12 +41,15 @@ export async function synchronizeSharing(account: Account): Promise<void> {
   await uploadSharedDays(account);
 }
 
-/** An absence or a confirmed holiday has a null rotation, and no description leaves the phone. */
-function listSharedDays(inputs: CalendarInputs, range: DateRange): SharedDay[] {
+/**
+ * A day that the user cannot swap has a null rotation, and no description leaves the phone. The calendar feed reads the
+ * same days, so with `hasCalendarFeed` a day worked inside a confirmed holiday keeps its rotation.
+ */
+function listSharedDays(inputs: CalendarInputs, range: DateRange, hasCalendarFeed: boolean): SharedDay[] {
   return resolveDays(inputs, range)
     .filter(({ actual }) => actual.kind !== 'unscheduled')
     .map((day) => {
-      const rotation = getActualRotation(day);
+      const rotation = hasCalendarFeed && isWorkingDay(day) ? getActualRotation(day) : getSwappableRotation(day);
       return { date: day.date, rotation: rotation && { ...normalizeRotation(rotation), description: '' } };
     });
 }

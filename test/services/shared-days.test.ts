@@ -1,10 +1,11 @@
 import { NetworkError } from '../../src/api/errors';
+import { createSharingQuery } from '../../src/api/sharing';
 import { MILLISECONDS_PER_DAY } from '../../src/domain/dates';
 import { synchronizeSharing, uploadSharedDays } from '../../src/services/shared-days';
 import { commitPersonalChange } from '../../src/state/commit';
 import { saveHoliday } from '../../src/state/holiday-actions';
 import { saveOverride } from '../../src/state/override-actions';
-import { setSwapFinderConsent } from '../../src/state/sharing-actions';
+import { createCalendarFeed, setSwapFinderConsent } from '../../src/state/sharing-actions';
 import { buildPutStatement } from '../../src/storage/table';
 import { absenceTable } from '../../src/storage/tables/time-off';
 import { createAbsence, createHoliday, createOverride, parseRotation } from '../factories/calendar';
@@ -29,8 +30,8 @@ function getSharedDays({ platform, account }: TestAccount) {
   return platform.server.sharing.getSharing(account.userId).days;
 }
 
-function getSharedRotation(testAccount: TestAccount) {
-  return getSharedDays(testAccount).find(({ date }) => date === DATE)?.rotation;
+function getSharedRotation(testAccount: TestAccount, date = DATE) {
+  return getSharedDays(testAccount).find((day) => day.date === date)?.rotation;
 }
 
 function countUploads({ platform }: TestAccount) {
@@ -84,6 +85,33 @@ test.each([
   await uploadSharedDays(testAccount.account);
 
   expect(getSharedRotation(testAccount) === null).toBe(isUnavailable);
+});
+
+describe('inside a confirmed holiday', () => {
+  const REST_DATE = '2026-03-14';
+
+  async function uploadHoliday({ hasCalendarFeed }: { hasCalendarFeed: boolean }) {
+    const testAccount = await openSharingAccount({ overrides: [OVERRIDE] });
+    const { account } = testAccount;
+    if (hasCalendarFeed) {
+      await createCalendarFeed(account, await account.queryClient.fetchQuery(createSharingQuery(account.api)));
+    }
+    await saveHoliday(account, createHoliday({ startDate: DATE, endDate: '2026-03-17', status: 'confirmed' }), null);
+    await uploadSharedDays(account);
+    return testAccount;
+  }
+
+  test.each([false, true])('a rest day is uploaded as unavailable (calendar feed: %s)', async (hasCalendarFeed) => {
+    expect(getSharedRotation(await uploadHoliday({ hasCalendarFeed }), REST_DATE)).toBeNull();
+  });
+
+  test('a recorded shift is uploaded as unavailable', async () => {
+    expect(getSharedRotation(await uploadHoliday({ hasCalendarFeed: false }))).toBeNull();
+  });
+
+  test('a recorded shift is uploaded for a calendar feed', async () => {
+    expect(getSharedRotation(await uploadHoliday({ hasCalendarFeed: true }))?.startTime).toBe('09:00');
+  });
 });
 
 test('unchanged days are not uploaded again after a restart', async () => {
