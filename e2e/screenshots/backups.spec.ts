@@ -46,12 +46,12 @@ test('backups', async ({ page }) => {
   await pressButton(page, translate('common:actions.cancel'));
   await pressButton(page, translate('backups:detail.restore'));
   await captureScreen(page, 'backup-confirm');
+  // The backup of the restored data starts without a tap.
+  const resume = await suspendTransfers(page);
   await pressButton(page, translate('backups:restore.confirm'));
   await page.getByText(translate('backups:toasts.restored')).waitFor();
 
   await openBackups(page);
-  const resume = await suspendTransfers(page);
-  await pressButton(page, translate('backups:backUpNow'));
   await page.getByText(translate('backups:steps.uploading')).waitFor();
   await captureScreen(page, 'backups-progress');
   resume();

@@ -9,7 +9,7 @@ import { reportError } from '../report-error';
 import { refreshUploadStatus, uploadDeviceBackup } from './account-backup';
 import { hasChangesSince, markBackupDue } from './backup-due';
 import { BackupError, getBackupProblem } from './backup-errors';
-import { runExclusively, runWithProgress } from './backup-operation';
+import { runExclusively, runWithProgress, type StartStep } from './backup-operation';
 import { createDeviceBackup } from './device-backup';
 
 /** These are retried at every synchronisation. Another problem waits a day, since an attempt can cost a whole upload. */
@@ -20,14 +20,15 @@ export function backUpNow(account: Account): Promise<BackupProblem | null> {
   return runExclusively(account, () => runBackup(account, { shouldCreateArchive: true }));
 }
 
-/** Writes at most one archive a day, and only of changed data. Also retries a failed upload. */
+/** Writes one archive a day and one after a restore, and only of changed data. Also retries a failed upload. */
 export async function backUpIfDue(account: Account): Promise<void> {
   await markBackupDue(account).catch(reportError);
   await runExclusively(account, async () => {
     await refreshUploadStatus(account).catch(reportError);
     if (account.signal.aborted || !isAttemptAllowed(account)) return;
     const newestBackup = getNewestDeviceBackup(account);
-    const hasBackupToday = newestBackup !== null && isToday(account, newestBackup.createdAt);
+    const hasBackupToday =
+      newestBackup !== null && !newestBackup.isBeforeRestore && isToday(account, newestBackup.createdAt);
     if (hasBackupToday && findPendingUpload(account) === null) return;
     await runBackup(account, {
       shouldCreateArchive: !hasBackupToday && (await hasChangesSince(account, newestBackup)),
@@ -69,7 +70,10 @@ async function runBackup(
     if (account.backupStore.getState().failure === null) await recordFailure(account, { reason: 'interrupted' });
     if (shouldCreateArchive) await createDeviceBackup(account, startStep, { isBeforeRestore: false });
     const pendingUpload = findPendingUpload(account);
-    if (pendingUpload !== null) await uploadDeviceBackup(account, pendingUpload, startStep('uploading'));
+    if (pendingUpload !== null) {
+      await uploadBackupBeforeRestore(account, startStep);
+      await uploadDeviceBackup(account, pendingUpload, startStep('uploading'));
+    }
     await saveBackupFailure(account, null);
     await saveBackupDueSince(account, null);
     return null;
@@ -78,6 +82,16 @@ async function runBackup(
   // The data can have changed since the snapshot.
   await markBackupDue(account).catch(reportError);
   return problem;
+}
+
+/** Precedes the upload of the newest backup, so that the account's newest one holds the restored data. */
+async function uploadBackupBeforeRestore(account: Account, startStep: StartStep): Promise<void> {
+  const [, previousBackup] = account.backupStore.getState().deviceBackups;
+  if (!previousBackup?.isBeforeRestore || previousBackup.isUploaded) return;
+  await uploadDeviceBackup(account, previousBackup, startStep('uploading')).catch((error: unknown) => {
+    // A refused archive stays on the phone, and must not keep the restored data out of the account.
+    if (TRANSIENT_REASONS.includes(getBackupProblem(error).reason)) throw error;
+  });
 }
 
 async function handleBackupError(account: Account, error: unknown): Promise<BackupProblem> {

@@ -1,6 +1,7 @@
 import { strToU8, unzipSync } from 'fflate';
 
 import { synchronizeAll } from '../../../src/app/synchronize';
+import { fetchAccountBackups } from '../../../src/services/backups/account-backup';
 import { getArchivePath } from '../../../src/services/backups/backup-files';
 import { restoreFile } from '../../../src/services/backups/restore';
 import { backUpIfDue, backUpNow } from '../../../src/services/backups/run-backup';
@@ -122,6 +123,55 @@ test('an entry that the manifest does not list stays out of the data directory',
   const { account, platform } = await restoreArchive(phone, archive);
   expect(Object.keys(unzipSync(archive))).toContain('personal.db-journal');
   expect(await platform.fileSystem.exists(`${account.dataDirectory}/personal.db-journal`)).toBe(false);
+});
+
+describe('the backup after a restore', () => {
+  /** Has a full set of 7 backups, the last of today, and then rejects a note by restoring that one. */
+  async function restoreOverNote() {
+    const phone = await openTestAccount();
+    await backUpDaily(phone, 7);
+    await addNote(phone, 'Rejected');
+    return restoreNewestBackup(phone);
+  }
+
+  test('gives a new phone the restored data', async () => {
+    const phone = await restoreOverNote();
+    await backUpIfDue(phone.account);
+    const newPhone = await restoreNewestBackup(await openNewPhone(phone));
+    expect(await readNoteTexts(newPhone.account)).toEqual(await readNoteTexts(phone.account));
+  });
+
+  test('keeps the backup before the restore as the second newest, on the phone and in the account', async () => {
+    const phone = await restoreOverNote();
+    const beforeRestoreId = listDeviceBackups(phone)[0]!.id;
+    await backUpIfDue(phone.account);
+    expect([listDeviceBackups(phone)[1]?.id, listAccountBackupIds(phone)[1]]).toEqual([
+      beforeRestoreId,
+      beforeRestoreId,
+    ]);
+  });
+
+  test('is uploaded last after a time offline', async () => {
+    const phone = await restoreOverNote();
+    const beforeRestoreId = listDeviceBackups(phone)[0]!.id;
+    phone.platform.network.setOnline(false);
+    await backUpIfDue(phone.account);
+    phone.platform.network.setOnline(true);
+    await backUpIfDue(phone.account);
+    expect(listAccountBackupIds(phone).slice(0, 2)).toEqual([listDeviceBackups(phone)[0]!.id, beforeRestoreId]);
+  });
+
+  test('is uploaded although the quota has no room for the backup before the restore', async () => {
+    const phone = await restoreOverNote();
+    const { usedBytes } = await fetchAccountBackups(phone.account);
+    phone.platform.server.backups.limits.quotaBytes =
+      usedBytes + Math.floor(listDeviceBackups(phone)[0]!.byteCount / 2);
+    await backUpIfDue(phone.account);
+    expect(listDeviceBackups(phone).slice(0, 2)).toMatchObject([
+      { isBeforeRestore: false, isUploaded: true },
+      { isBeforeRestore: true, isUploaded: false },
+    ]);
+  });
 });
 
 describe('the synchronisation after a restore', () => {
