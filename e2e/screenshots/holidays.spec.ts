@@ -123,6 +123,15 @@ test('holiday over a changed day', async ({ page }) => {
   await captureScreen(page, 'holiday-form-changed-day');
 });
 
+test('holiday across New Year', async ({ page }) => {
+  await launchSignedIn(page, { settings: { leaveEntitlements: { 2026: 22, 2027: 2 } }, now: '2026-12-01T09:41:00Z' });
+  await openMoreRow(page, translate('holidays:title'));
+  await getDayCell(page, '2026-12-28').click();
+  await pressButton(page, translate('holidays:nextMonth'));
+  await getDayCell(page, '2027-01-08').click();
+  await captureScreen(page, 'holiday-form-new-year');
+});
+
 test('leave planner on the last day of the year', async ({ page }) => {
   await launchSignedIn(page, { settings: SETTINGS, now: '2026-12-31T09:41:00Z' });
   await openYearView(page, '2026-12');

@@ -47,7 +47,19 @@ test('a picked range shows its cost, its days off and the balance', async () => 
   await pickRange(/^Monday 9 March/, /^Friday 13 March/);
 
   expect(screen.getByText('5 days of leave, 9 days off')).toBeOnTheScreen();
-  expect(screen.getByText('Off 7–15 Mar · 17 days left in 2026')).toBeOnTheScreen();
+  expect(screen.getByText('Off 7–15 Mar')).toBeOnTheScreen();
+  expect(screen.getByText('17 days left in 2026')).toBeOnTheScreen();
+});
+
+test('a range across New Year shows the balance of each year', async () => {
+  await openHolidays([], { now: '2026-12-01T09:00:00Z', settings: { leaveEntitlements: { 2026: 22, 2027: 4 } } });
+  await pressControl(/^Monday 28 December/);
+  await pressControl('Next month');
+
+  await pressControl(/^Friday 8 January/);
+
+  expect(screen.getByText('18 days left in 2026')).toBeOnTheScreen();
+  expect(screen.getByText('2 days over in 2027')).toBeOnTheScreen();
 });
 
 test('a new holiday is planned and private', async () => {
