@@ -15,6 +15,11 @@ export function getErrorMessage(error: unknown): string {
   return error.detail;
 }
 
+/** The `failure` of a LoadFailureState, which as a shared component cannot import the API's errors. */
+export function describeLoadFailure(error: unknown): { isOffline: boolean; message: string } {
+  return { isOffline: error instanceof NetworkError, message: getErrorMessage(error) };
+}
+
 function isTranslatedCode(code: string | null): code is keyof typeof errors {
   return code !== null && Object.hasOwn(errors, code);
 }

@@ -3,19 +3,17 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { NetworkError } from '../../api/errors';
 import type { Code } from '../../api/generated/types.gen';
 import { createCodesQuery } from '../../api/reference';
 import { matchesSearchTerms, normalizeSearchText, toSearchTerms } from '../../domain/text-search';
-import { getErrorMessage } from '../../services/error-message';
+import { describeLoadFailure } from '../../services/error-message';
 import { useTheme } from '../../shared/theme/ThemeProvider';
 import { radius, spacing } from '../../shared/theme/tokens';
 import { Badge } from '../../shared/ui/Badge';
 import type { SheetProps } from '../../shared/ui/BottomSheet';
 import { EmptyState } from '../../shared/ui/EmptyState';
-import { ErrorState } from '../../shared/ui/ErrorState';
+import { LoadFailureState } from '../../shared/ui/LoadFailureState';
 import { OfflineBanner } from '../../shared/ui/OfflineBanner';
-import { OfflineState } from '../../shared/ui/OfflineState';
 import { OptionSheet } from '../../shared/ui/OptionSheet';
 import { SearchField } from '../../shared/ui/SearchField';
 import { SelectField } from '../../shared/ui/SelectField';
@@ -71,9 +69,14 @@ function CodeSheet({ value, onChange, ...sheetProps }: CodeSheetProps): ReactEle
   function renderStatus(): ReactElement {
     if (isFetching) return <SkeletonList rowCount={3} />;
     if (error) {
-      const FailureState = error instanceof NetworkError ? OfflineState : ErrorState;
+      const title = t('codes.notCached');
       return (
-        <FailureState title={t('codes.notCached')} message={getErrorMessage(error)} onRetry={() => void refetch()} />
+        <LoadFailureState
+          failure={describeLoadFailure(error)}
+          errorTitle={title}
+          offlineTitle={title}
+          onRetry={() => void refetch()}
+        />
       );
     }
     const action = { label: t('codes.checkAgain'), onPress: () => void refetch() };

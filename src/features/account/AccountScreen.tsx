@@ -1,5 +1,5 @@
-import { useQuery } from '@tanstack/react-query';
-import { type ReactElement, useState } from 'react';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -20,15 +20,10 @@ export function AccountScreen({ navigation }: RootScreenProps<'Account'>): React
   const { t } = useTranslation('account');
   const user = useAccountState((state) => state.user);
   const authSessionsQuery = useQuery(createAuthSessionsQuery(useAccount().api));
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  function refreshAuthSessions(): void {
-    setIsRefreshing(true);
-    void authSessionsQuery.refetch().finally(() => setIsRefreshing(false));
-  }
+  const refresh = useMutation({ mutationFn: () => authSessionsQuery.refetch() });
 
   return (
-    <Screen onRefresh={refreshAuthSessions} isRefreshing={isRefreshing}>
+    <Screen onRefresh={() => refresh.mutate()} isRefreshing={refresh.isPending}>
       <View style={styles.identity}>
         <Avatar initials={user.initials} size={72} />
         <Text variant="subtitle" align="center" style={styles.name}>

@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Backup } from '../../services/backups/backup-list';
+import { capitalizeText } from '../../shared/i18n/capitalize-text';
 import { formatByteCount, formatNumber } from '../../shared/i18n/format-number';
 import { spacing } from '../../shared/theme/tokens';
 import { Icon } from '../../shared/ui/Icon';
 import { ListRow } from '../../shared/ui/ListRow';
 import { RowContainer } from '../../shared/ui/RowContainer';
 import { RowGroup } from '../../shared/ui/RowGroup';
-import { capitalize, CONTENT_KINDS, describePhone } from './backup-texts';
+import { CONTENT_KINDS, describePhone } from './backup-texts';
 import { BackupHeading } from './BackupHeading';
 import { useFormatBackupTime } from './use-backups';
 
@@ -24,7 +25,7 @@ export function BackupContents({ backup }: { backup: Backup }): ReactElement {
         <View style={styles.heading}>
           <BackupHeading
             icon={backup.isInAccount ? 'cloud_done' : 'mobile'}
-            title={capitalize(formatTime(backup.createdAt))}
+            title={capitalizeText(formatTime(backup.createdAt))}
             subtitle={`${describePhone(backup)} · ${formatByteCount(backup.byteCount)}`}
           />
         </View>

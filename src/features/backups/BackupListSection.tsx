@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Backup } from '../../services/backups/backup-list';
 import { RETAINED_BACKUP_COUNT } from '../../services/backups/device-backup';
+import { capitalizeText } from '../../shared/i18n/capitalize-text';
 import { formatByteCount } from '../../shared/i18n/format-number';
 import { useRootNavigation } from '../../shared/navigation/routes';
 import { spacing } from '../../shared/theme/tokens';
@@ -23,7 +24,7 @@ import { Text } from '../../shared/ui/Text';
 import { useAccountState } from '../../state/context';
 import { useIsOnline } from '../../state/network-hooks';
 import { selectTimeZone } from '../../state/selectors';
-import { capitalize, describeContents, describeLocation, describePhone } from './backup-texts';
+import { describeContents, describeLocation, describePhone } from './backup-texts';
 import { useBackups, useFormatBackupTime } from './use-backups';
 
 export function BackupListSection(): ReactElement {
@@ -67,7 +68,7 @@ export function BackupListSection(): ReactElement {
 function BackupRow({ backup }: { backup: Backup }): ReactElement {
   const { t } = useTranslation('backups');
   const navigation = useRootNavigation();
-  const time = capitalize(useFormatBackupTime()(backup.createdAt));
+  const time = capitalizeText(useFormatBackupTime()(backup.createdAt));
   // Another phone's backup is always in the account, so its name says more than its location.
   const source = backup.isOnDevice ? describeLocation(backup) : describePhone(backup);
   const origin = `${source} · ${formatByteCount(backup.byteCount)}`;

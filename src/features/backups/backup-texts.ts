@@ -41,7 +41,3 @@ export function describeLocation({ isOnDevice, isInAccount }: Backup): string {
   if (!isInAccount) return t('backups:location.device');
   return t(isOnDevice ? 'backups:location.both' : 'backups:location.account');
 }
-
-export function capitalize(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}

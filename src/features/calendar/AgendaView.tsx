@@ -4,6 +4,7 @@ import { FlatList, StyleSheet, type ViewToken } from 'react-native';
 
 import { addDays, type DateRange, getMonth, getWeekStart, type IsoDate, type IsoMonth } from '../../domain/dates';
 import { findPlanVersion } from '../../domain/schedule-rotations';
+import { capitalizeText } from '../../shared/i18n/capitalize-text';
 import { formatDateRange } from '../../shared/i18n/format-date';
 import { DayRow } from '../../shared/rotation/DayRow';
 import { spacing } from '../../shared/theme/tokens';
@@ -13,7 +14,7 @@ import { screenStyles } from '../../shared/ui/Screen';
 import { SectionHeader } from '../../shared/ui/SectionHeader';
 import { listAgendaWeeks } from './agenda-weeks';
 import { type CalendarSource, listCalendarDays } from './calendar-day';
-import { capitalizeClause, formatRotationWeek, listDayRemarks } from './calendar-texts';
+import { formatRotationWeek, listDayRemarks } from './calendar-texts';
 
 const WEEKS_PER_PAGE = 12;
 const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 10 };
@@ -87,7 +88,7 @@ const AgendaWeek = memo(function AgendaWeek({ week, source, onSelectDate }: Agen
             key={day.date}
             date={day.date}
             day={day.actual}
-            subtitle={capitalizeClause(listDayRemarks(day).join(' · ')) || undefined}
+            subtitle={capitalizeText(listDayRemarks(day).join(' · ')) || undefined}
             indicators={day.indicators}
             hasConflict={day.hasConflict}
             isToday={day.isToday}

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { capitalizeText } from '../../shared/i18n/capitalize-text';
 import { DAY_INDICATOR_NAMES } from '../../shared/rotation/day-indicators';
 import { DAY_INDICATOR_ICONS } from '../../shared/rotation/DayIndicatorIcons';
 import { useTheme } from '../../shared/theme/ThemeProvider';
@@ -10,7 +11,6 @@ import { BottomSheet } from '../../shared/ui/BottomSheet';
 import { Divider } from '../../shared/ui/Divider';
 import { Icon } from '../../shared/ui/Icon';
 import { Text } from '../../shared/ui/Text';
-import { capitalizeClause } from './calendar-texts';
 import { DAY_HINT_ICONS, DAY_HINTS } from './day-hints';
 
 const BANDS = ['early', 'day', 'late', 'night'] as const;
@@ -52,7 +52,7 @@ function LegendItem({ label, children }: { label: string; children: ReactNode })
   return (
     <View style={styles.item}>
       {children}
-      <Text style={styles.label}>{capitalizeClause(label)}</Text>
+      <Text style={styles.label}>{capitalizeText(label)}</Text>
     </View>
   );
 }

@@ -21,8 +21,3 @@ export function listDayRemarks({ publicHolidayName, hints }: CalendarDay): strin
 export function formatRotationWeek({ weekIndex, weekCount }: PlannedDay): string {
   return i18next.t('calendar:rotationWeek', { week: weekIndex + 1, weekCount });
 }
-
-/** The clauses of an accessible name start in lower case. This makes one fit to stand alone. */
-export function capitalizeClause(clause: string): string {
-  return clause.charAt(0).toUpperCase() + clause.slice(1);
-}

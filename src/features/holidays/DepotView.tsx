@@ -3,18 +3,16 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { NetworkError } from '../../api/errors';
 import type { BusiestPeriod } from '../../domain/date-runs';
 import { getYear, intersectRanges } from '../../domain/dates';
-import { getErrorMessage } from '../../services/error-message';
+import { describeLoadFailure } from '../../services/error-message';
 import { formatDateRange } from '../../shared/i18n/format-date';
 import { spacing } from '../../shared/theme/tokens';
 import { Card } from '../../shared/ui/Card';
-import { ErrorState } from '../../shared/ui/ErrorState';
 import { IconButton } from '../../shared/ui/IconButton';
 import { ListRow } from '../../shared/ui/ListRow';
+import { LoadFailureState } from '../../shared/ui/LoadFailureState';
 import { OfflineBanner } from '../../shared/ui/OfflineBanner';
-import { OfflineState } from '../../shared/ui/OfflineState';
 import { RowGroup } from '../../shared/ui/RowGroup';
 import { Text } from '../../shared/ui/Text';
 import { useAccountState } from '../../state/context';
@@ -90,13 +88,15 @@ function TimelineFooter({ query, year, hasColleagues }: TimelineFooterProps): Re
   const { t } = useTranslation('holidays');
   if (query.isPending) return <TimelineSkeleton />;
   if (query.data === undefined) {
-    const retry = (): void => void query.refetch();
-    if (query.error instanceof NetworkError) {
-      return (
-        <OfflineState title={t('depot.offlineTitle')} message={t('depot.offlineMessage', { year })} onRetry={retry} />
-      );
-    }
-    return <ErrorState title={t('depot.loadFailed')} message={getErrorMessage(query.error)} onRetry={retry} />;
+    return (
+      <LoadFailureState
+        failure={describeLoadFailure(query.error)}
+        errorTitle={t('depot.loadFailed')}
+        offlineTitle={t('depot.offlineTitle')}
+        offlineMessage={t('depot.offlineMessage', { year })}
+        onRetry={() => void query.refetch()}
+      />
+    );
   }
   if (hasColleagues) return <HolidayLegend />;
   return (

@@ -1,16 +1,15 @@
-import { OfflineState } from '../../shared/ui/OfflineState';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { NetworkError } from '../../api/errors';
-import { getErrorMessage } from '../../services/error-message';
+import { describeLoadFailure } from '../../services/error-message';
 import { formatTimestamp } from '../../shared/i18n/format-date';
 import { formatPercent } from '../../shared/i18n/format-number';
 import { spacing } from '../../shared/theme/tokens';
 import { Card } from '../../shared/ui/Card';
-import { ErrorState } from '../../shared/ui/ErrorState';
 import { Icon } from '../../shared/ui/Icon';
+import { LoadFailureState } from '../../shared/ui/LoadFailureState';
 import { ProgressBar } from '../../shared/ui/ProgressBar';
 import { SkeletonList } from '../../shared/ui/Skeleton';
 import { Text } from '../../shared/ui/Text';
@@ -33,11 +32,15 @@ export function MissingTable({ status }: StatusProps): ReactElement {
     );
   if (status.error === null) return <SkeletonList />;
   const title = t('status.notDownloaded');
-  const retryDownload = (): void => void status.refresh();
-  if (status.error instanceof NetworkError) {
-    return <OfflineState title={title} message={t('status.connectOnce')} onRetry={retryDownload} />;
-  }
-  return <ErrorState title={title} message={getErrorMessage(status.error)} onRetry={retryDownload} />;
+  return (
+    <LoadFailureState
+      failure={describeLoadFailure(status.error)}
+      errorTitle={title}
+      offlineTitle={title}
+      offlineMessage={t('status.connectOnce')}
+      onRetry={() => void status.refresh()}
+    />
+  );
 }
 
 export function DownloadProgress({ fraction }: { fraction: number }): ReactElement {

@@ -1,11 +1,9 @@
-import { OfflineState } from '../../shared/ui/OfflineState';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { NetworkError } from '../../api/errors';
-import { getErrorMessage } from '../../services/error-message';
-import { ErrorState } from '../../shared/ui/ErrorState';
+import { describeLoadFailure } from '../../services/error-message';
+import { LoadFailureState } from '../../shared/ui/LoadFailureState';
 import { SkeletonList } from '../../shared/ui/Skeleton';
 
 type MissingDataStateProps = { query: UseQueryResult; onRetry: () => Promise<unknown> };
@@ -14,14 +12,12 @@ type MissingDataStateProps = { query: UseQueryResult; onRetry: () => Promise<unk
 export function MissingDataState({ query, onRetry }: MissingDataStateProps): ReactElement {
   const { t } = useTranslation('schedule');
   if (!query.isError || query.isFetching) return <SkeletonList />;
-  if (query.error instanceof NetworkError) {
-    return (
-      <OfflineState
-        title={t('setup.offlineTitle')}
-        message={t('setup.offlineMessage')}
-        onRetry={() => void onRetry()}
-      />
-    );
-  }
-  return <ErrorState message={getErrorMessage(query.error)} onRetry={() => void onRetry()} />;
+  return (
+    <LoadFailureState
+      failure={describeLoadFailure(query.error)}
+      offlineTitle={t('setup.offlineTitle')}
+      offlineMessage={t('setup.offlineMessage')}
+      onRetry={() => void onRetry()}
+    />
+  );
 }

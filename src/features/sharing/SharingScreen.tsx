@@ -2,16 +2,14 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { NetworkError } from '../../api/errors';
 import type { SharingStatus } from '../../api/generated/types.gen';
 import { createSharingQuery } from '../../api/sharing';
-import { getErrorMessage } from '../../services/error-message';
+import { describeLoadFailure } from '../../services/error-message';
 import { synchronizeSharing } from '../../services/shared-days';
 import { formatTimestamp } from '../../shared/i18n/format-date';
 import { Banner } from '../../shared/ui/Banner';
-import { ErrorState } from '../../shared/ui/ErrorState';
+import { LoadFailureState } from '../../shared/ui/LoadFailureState';
 import { OfflineBanner } from '../../shared/ui/OfflineBanner';
-import { OfflineState } from '../../shared/ui/OfflineState';
 import { Screen } from '../../shared/ui/Screen';
 import { SkeletonList } from '../../shared/ui/Skeleton';
 import { Text } from '../../shared/ui/Text';
@@ -31,12 +29,16 @@ export function SharingScreen(): ReactElement {
   const refresh = useMutation({ mutationFn: () => synchronizeSharing(account) });
 
   function renderStatus(): ReactElement {
-    const retry = (): void => refresh.mutate();
     if (isPending) return <SkeletonList />;
-    if (error instanceof NetworkError) {
-      return <OfflineState title={t('offlineTitle')} message={t('offlineMessage')} onRetry={retry} />;
-    }
-    return <ErrorState title={t('loadFailed')} message={getErrorMessage(error)} onRetry={retry} />;
+    return (
+      <LoadFailureState
+        failure={describeLoadFailure(error)}
+        errorTitle={t('loadFailed')}
+        offlineTitle={t('offlineTitle')}
+        offlineMessage={t('offlineMessage')}
+        onRetry={() => refresh.mutate()}
+      />
+    );
   }
 
   if (status === undefined) return <Screen>{renderStatus()}</Screen>;

@@ -1,10 +1,9 @@
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
 
-import { NetworkError } from '../../api/errors';
-import { getErrorMessage } from '../../services/error-message';
+import { describeLoadFailure } from '../../services/error-message';
 import { reportError } from '../../services/report-error';
 import { synchronizeSwaps } from '../../services/swaps/swap-sync';
 import type { RootScreenProps } from '../../shared/navigation/routes';
@@ -12,8 +11,7 @@ import { useHeaderAction } from '../../shared/navigation/use-header-action';
 import { useTheme } from '../../shared/theme/ThemeProvider';
 import { spacing } from '../../shared/theme/tokens';
 import { EmptyState } from '../../shared/ui/EmptyState';
-import { ErrorState } from '../../shared/ui/ErrorState';
-import { OfflineState } from '../../shared/ui/OfflineState';
+import { LoadFailureState } from '../../shared/ui/LoadFailureState';
 import { RowGroupItem } from '../../shared/ui/RowGroup';
 import { Screen, screenStyles } from '../../shared/ui/Screen';
 import { SectionHeader } from '../../shared/ui/SectionHeader';
@@ -36,7 +34,7 @@ export function SwapsScreen({ navigation, route }: RootScreenProps<'Swaps'>): Re
   const [initialScope] = useState(() => chooseInitialScope(offers));
   const scope = route.params?.scope ?? initialScope;
   const items = useOfferList(offers, scope);
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refresh = useMutation({ mutationFn: () => synchronizeSwaps(account), onError: reportError });
 
   useEffect(() => {
     synchronizeSwaps(account).catch(reportError);
@@ -48,13 +46,6 @@ export function SwapsScreen({ navigation, route }: RootScreenProps<'Swaps'>): Re
     navigation.navigate('OfferSwap');
   }
 
-  function refresh(): void {
-    setIsRefreshing(true);
-    void synchronizeSwaps(account)
-      .catch(reportError)
-      .finally(() => setIsRefreshing(false));
-  }
-
   return (
     <Screen variant="fixed">
       <FlatList
@@ -64,12 +55,16 @@ export function SwapsScreen({ navigation, route }: RootScreenProps<'Swaps'>): Re
         initialNumToRender={8}
         contentContainerStyle={screenStyles.listContent}
         refreshControl={
-          <RefreshControl refreshing={isRefreshing} onRefresh={refresh} tintColor={colors.text.secondary} />
+          <RefreshControl
+            refreshing={refresh.isPending}
+            onRefresh={() => refresh.mutate()}
+            tintColor={colors.text.secondary}
+          />
         }
         ListHeaderComponent={
           <SwapsHeader offers={offers} scope={scope} onScopeChange={(scope) => navigation.setParams({ scope })} />
         }
-        ListEmptyComponent={<EmptyOfferList scope={scope} onRetry={refresh} onOffer={openOfferForm} />}
+        ListEmptyComponent={<EmptyOfferList scope={scope} onRetry={() => refresh.mutate()} onOffer={openOfferForm} />}
       />
     </Screen>
   );
@@ -110,11 +105,16 @@ function EmptyOfferList({ scope, onRetry, onOffer }: EmptyOfferListProps): React
   const { t } = useTranslation('swaps');
   const { data, error } = useQuery({ ...getOffersQuery(useAccount()), enabled: false });
 
-  if (data === undefined && error instanceof NetworkError) {
-    return <OfflineState title={t('offline.title')} message={t('offline.message')} onRetry={onRetry} />;
-  }
   if (data === undefined && error !== null) {
-    return <ErrorState title={t('loadFailed')} message={getErrorMessage(error)} onRetry={onRetry} />;
+    return (
+      <LoadFailureState
+        failure={describeLoadFailure(error)}
+        errorTitle={t('loadFailed')}
+        offlineTitle={t('offline.title')}
+        offlineMessage={t('offline.message')}
+        onRetry={onRetry}
+      />
+    );
   }
   if (data === undefined) {
     return (

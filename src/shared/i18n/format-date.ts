@@ -15,6 +15,7 @@ import {
   type IsoMonth,
 } from '../../domain/dates';
 import { getClockTimeAt, getDateAt } from '../../domain/time-zone';
+import { capitalizeText } from './capitalize-text';
 import { getLanguage } from './i18n';
 import type { Language } from './language';
 
@@ -49,7 +50,7 @@ export type DateStyle = keyof typeof DATE_PATTERNS;
 
 function formatPattern(dateOrMonth: string, pattern: string): string {
   const text = format(parseISO(dateOrMonth), pattern, { locale: DATE_LOCALES[getLanguage()] });
-  return text.charAt(0).toUpperCase() + text.slice(1);
+  return capitalizeText(text);
 }
 
 export function formatDate(date: IsoDate, style: DateStyle = 'short'): string {
