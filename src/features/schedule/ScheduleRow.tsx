@@ -7,7 +7,7 @@ import { useResolvedDay } from '../../state/calendar-hooks';
 import { useToday } from '../../state/clock-hooks';
 
 export function ScheduleRow(): ReactElement {
-  const { t } = useTranslation(['schedule', 'common']);
+  const { t } = useTranslation(['schedule', 'calendar', 'common']);
   const navigation = useRootNavigation();
   const { planned } = useResolvedDay(useToday());
   return (
@@ -16,7 +16,7 @@ export function ScheduleRow(): ReactElement {
       title={t('title')}
       value={
         planned
-          ? t('weekOfCycle', { week: planned.weekIndex + 1, weekCount: planned.weekCount })
+          ? t('calendar:rotationWeek', { week: planned.weekIndex + 1, weekCount: planned.weekCount })
           : t('common:controls.choose')
       }
       onPress={() => (planned ? navigation.navigate('ScheduleHistory') : navigation.navigate('ScheduleSetup'))}

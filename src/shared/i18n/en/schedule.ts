@@ -1,7 +1,6 @@
 export const schedule = {
   title: 'Schedule',
   week: 'Week {{week}}',
-  weekOfCycle: 'Week {{week}} of {{weekCount}}',
   weekCount_one: '{{count}} week',
   weekCount_other: '{{count}} weeks',
   setup: {

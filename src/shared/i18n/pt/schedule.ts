@@ -3,7 +3,6 @@ import type { schedule as english } from '../en/schedule';
 export const schedule: typeof english = {
   title: 'Escala',
   week: 'Semana {{week}}',
-  weekOfCycle: 'Semana {{week}} de {{weekCount}}',
   weekCount_one: '{{count}} semana',
   weekCount_other: '{{count}} semanas',
   setup: {
