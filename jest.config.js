@@ -31,7 +31,8 @@ function createPhoneProject(platformName, testMatch) {
 
 module.exports = {
   testTimeout: 30_000,
-  workerIdleMemoryLimit: '1500MB',
+  // Jest gives a worker 500 ms to exit and then warns of a leak. A worker with a 1 GB heap can take longer than that.
+  workerIdleMemoryLimit: '512MB',
   projects: [
     {
       ...commonOptions,
