@@ -41,6 +41,7 @@ def test_one_code_can_be_both_an_absence_and_a_due_date():
     [
         ("errors", ["code,meaning,procedure", "1,Fault,"], (2, "procedure")),
         ("errors", ["code,meaning,procedure", "1,Fault,Stop", "1,Other,Stop"], (3, "code")),
+        ("radio", ["Line,Channel", "Coast Line,08", "Total,"], (3, "Channel")),
         ("contacts", ["Name,Phone", "Control,4.42079E+11"], (2, "Phone")),
         ("contacts", ["Name,Phone", "Control,0100 / 0101"], (2, "Phone")),
         ("contacts", ["Name,Phone", "Control,020 7946 0100 ext. 12"], (2, "Phone")),
