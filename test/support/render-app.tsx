@@ -21,7 +21,9 @@ afterEach(() => setActEnvironment(true));
 
 /** Launches the whole app on `platform`, as its entry point does. */
 export async function launchApp(platform: FakePlatform) {
-  // Sync tasks update the screens at any time, as on a phone, so no act() can enclose them. Await results with findBy.
+  // Sync tasks, queries and timers update the screens between a test's steps, where no act() can enclose them and React
+  // would warn. Testing Library clears the same flag during findBy and waitFor, and sets it for each render and event.
+  // Await asynchronous results with findBy.
   setActEnvironment(false);
   const runtime = closeAfterTest(createAppRuntime(platform));
   await waitForSession(runtime);
