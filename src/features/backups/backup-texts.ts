@@ -2,12 +2,9 @@ import { t } from 'i18next';
 
 import type { Backup } from '../../services/backups/backup-list';
 import type { ContentName } from '../../services/backups/snapshot';
-import { formatByteCount } from '../../shared/i18n/format-number';
+import { formatByteCount, NO_BREAK_SPACE } from '../../shared/i18n/format-number';
 import type { IconName } from '../../shared/ui/Icon';
 import type { BackupProblem } from '../../storage/backup-records';
-
-/** Keeps a count on the same line as its noun. */
-const NO_BREAK_SPACE = '\u00a0';
 
 export const CONTENT_KINDS = [
   { name: 'overrides', icon: 'edit' },
@@ -19,7 +16,7 @@ export const CONTENT_KINDS = [
   { name: 'holidays', icon: 'beach_access' },
 ] as const satisfies { name: ContentName; icon: IconName }[];
 
-/** E.g. "3 changed days, 1 note". */
+/** E.g. "3 changed days, 1 note". A count stays on the same line as its noun. */
 export function describeContents(contentCounts: Backup['contentCounts']): string {
   const parts = CONTENT_KINDS.flatMap(({ name }) => {
     const count = contentCounts[name] ?? 0;

@@ -2,6 +2,8 @@ import { getMinorDigits } from '../../domain/number-input';
 import { MINUTES_PER_HOUR } from '../../domain/dates';
 import { getLocale } from './i18n';
 
+export const NO_BREAK_SPACE = '\u00a0';
+
 const BYTE_UNITS = ['B', 'kB', 'MB', 'GB'];
 const MINUS_SIGN = '−';
 
@@ -31,15 +33,15 @@ export function formatMoney(minorUnits: number, currency: string): string {
   return getSign(minorUnits) + getNumberFormat({ style: 'currency', currency }).format(amount);
 }
 
-/** 450 gives "7 h 30", 720 "12 h" and 45 "45 min". */
+/** 450 gives "7 h 30", 720 "12 h" and 45 "45 min", with no-break spaces. Use `formatHoursInput` for a field. */
 export function formatDuration(totalMinutes: number): string {
   const sign = getSign(totalMinutes);
   const magnitude = Math.round(Math.abs(totalMinutes));
   const hours = Math.floor(magnitude / MINUTES_PER_HOUR);
   const minutes = magnitude % MINUTES_PER_HOUR;
-  if (hours === 0) return `${sign}${minutes} min`;
-  const hoursText = `${sign}${formatNumber(hours)} h`;
-  return minutes === 0 ? hoursText : `${hoursText} ${String(minutes).padStart(2, '0')}`;
+  if (hours === 0) return `${sign}${minutes}${NO_BREAK_SPACE}min`;
+  const hoursText = `${sign}${formatNumber(hours)}${NO_BREAK_SPACE}h`;
+  return minutes === 0 ? hoursText : `${hoursText}${NO_BREAK_SPACE}${String(minutes).padStart(2, '0')}`;
 }
 
 /** Decimal units: 1,500,000 gives "1.5 MB". */

@@ -27,17 +27,17 @@ function measureYear() {
 
 test('each month with overtime has its own total', () => {
   expect(listMonthSections(measureYear(), { figure: 'overtimeMinutes' })).toMatchObject([
-    { month: '2026-02', total: '1 h 30', data: [{ date: '2026-02-10' }] },
-    { month: '2026-03', total: '1 h', data: [{ date: '2026-03-10' }] },
+    { month: '2026-02', total: '1\u00a0h\u00a030', data: [{ date: '2026-02-10' }] },
+    { month: '2026-03', total: '1\u00a0h', data: [{ date: '2026-03-10' }] },
   ]);
 });
 
 test('absences total full days and partial hours separately', () => {
-  expect(formatTotal(measureYear(), { figure: 'absences' })).toBe('1 day + 1 h 30');
+  expect(formatTotal(measureYear(), { figure: 'absences' })).toBe('1 day + 1\u00a0h\u00a030');
 });
 
 test('an absence code lists its own days only', () => {
   expect(listMonthSections(measureYear(), { figure: 'absences', absenceCode: 'MED' })).toMatchObject([
-    { total: '1 h 30', data: [{ date: '2026-03-12' }] },
+    { total: '1\u00a0h\u00a030', data: [{ date: '2026-03-12' }] },
   ]);
 });

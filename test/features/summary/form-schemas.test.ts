@@ -41,7 +41,7 @@ describe('pay rules', () => {
   test.each<[Partial<PayRulesFormValues>, object]>([
     [{ validFrom: '2026-06-01' }, { validFrom: 'Other rules already start on this date' }],
     [{ nightEnd: '22:00' }, { nightEnd: 'Choose a different time from the start' }],
-    [{ dailyHours: '25' }, { dailyHours: 'Use at most 24 h' }],
+    [{ dailyHours: '25' }, { dailyHours: 'Use at most 24\u00a0h' }],
     [{ withholdingRate: '101' }, { withholdingRate: 'Use at most 100%' }],
     [
       { allowances: [{ ...createAllowance(), name: ' ', rate: '1' }] },

@@ -62,7 +62,10 @@ test('the sender gets the rest check with the acceptance', async () => {
   addAcceptedOffer(testAccount, LATE_ROTATION);
 
   expect(await collectNotifications(testAccount)).toMatchObject([
-    { title: 'MR accepted your offer for Tue 10 Mar', body: 'You work 216 at 14:10 · Only 9 h 30 rest for you' },
+    {
+      title: 'MR accepted your offer for Tue 10 Mar',
+      body: 'You work 216 at 14:10 · Only 9\u00a0h\u00a030 rest for you',
+    },
   ]);
 });
 

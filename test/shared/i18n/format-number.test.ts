@@ -4,12 +4,12 @@ import { initializeI18n } from '../../../src/shared/i18n/i18n';
 beforeEach(() => initializeI18n('en'));
 
 test.each([
-  [0, '0 min'],
-  [45, '45 min'],
-  [425, '7 h 05'],
-  [720, '12 h'],
-  [109_080, '1,818 h'],
-  [-90, '−1 h 30'],
+  [0, '0\u00a0min'],
+  [45, '45\u00a0min'],
+  [425, '7\u00a0h\u00a005'],
+  [720, '12\u00a0h'],
+  [109_080, '1,818\u00a0h'],
+  [-90, '−1\u00a0h\u00a030'],
 ])('%i minutes are "%s"', (minutes, expected) => {
   expect(formatDuration(minutes)).toBe(expected);
 });

@@ -3,7 +3,7 @@ import i18next from 'i18next';
 import type { Figures, MeasuredDay } from '../../../domain/day-figures';
 import type { Period, SummaryFigureName } from '../../../domain/period';
 import { formatMonth } from '../../../shared/i18n/format-date';
-import { formatDuration, formatNumber } from '../../../shared/i18n/format-number';
+import { formatDuration, formatNumber, NO_BREAK_SPACE } from '../../../shared/i18n/format-number';
 
 type DurationFigureName = Extract<SummaryFigureName, `${string}Minutes`>;
 
@@ -20,7 +20,7 @@ export function formatPeriod(period: Period): string {
 
 /** Like `formatDuration`, with "0 h" for none. */
 export function formatHours(minutes: number): string {
-  return minutes === 0 ? '0 h' : formatDuration(minutes);
+  return minutes === 0 ? `0${NO_BREAK_SPACE}h` : formatDuration(minutes);
 }
 
 /** "18 h 40" for a duration and "19" for a count. */
