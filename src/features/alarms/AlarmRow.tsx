@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 
 import type { IsoDate } from '../../domain/dates';
 import { formatRelativeDate } from '../../shared/i18n/format-date';
@@ -13,7 +14,7 @@ import { AlarmSwitch } from './AlarmSwitch';
 
 type AlarmRowProps = { alarm: DisplayedAlarm; today: IsoDate; onSelectDate: (date: IsoDate) => void };
 
-export function AlarmRow({ alarm, today, onSelectDate }: AlarmRowProps): ReactElement {
+export const AlarmRow = memo(function AlarmRow({ alarm, today, onSelectDate }: AlarmRowProps): ReactElement {
   const { t } = useTranslation('alarms');
   const { date, rotation } = alarm;
   const isActive = willRing(alarm);
@@ -53,6 +54,13 @@ export function AlarmRow({ alarm, today, onSelectDate }: AlarmRowProps): ReactEl
       </RowContainer>
       <AlarmSwitch alarm={alarm} />
     </View>
+  );
+}, arePropsEqual);
+
+/** Every change and every minute plans new alarm objects, nearly all with the same fields as before. */
+function arePropsEqual(previous: AlarmRowProps, next: AlarmRowProps): boolean {
+  return (
+    shallow(previous.alarm, next.alarm) && previous.today === next.today && previous.onSelectDate === next.onSelectDate
   );
 }
 

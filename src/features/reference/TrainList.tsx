@@ -2,13 +2,14 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ReferenceEntry } from '../../domain/reference-search';
-import { getActualRotation } from '../../domain/resolve-days';
+import { getActualRotation, resolveDay } from '../../domain/resolve-days';
 import { normalizeSearchText } from '../../domain/text-search';
 import { listTrainNumberCandidates } from '../../domain/timetable';
 import { useRootNavigation } from '../../shared/navigation/routes';
 import { ListRow } from '../../shared/ui/ListRow';
-import { useResolvedDay } from '../../state/calendar-hooks';
 import { useToday } from '../../state/clock-hooks';
+import { useAccountState } from '../../state/context';
+import { selectCalendarInputs } from '../../state/selectors';
 import { pickEntries } from './list-rows';
 import { PinButton } from './PinButton';
 import { useRecordRecentEntry } from './recent-entries';
@@ -26,7 +27,9 @@ export function TrainList({ query }: { query: string }): ReactElement {
   const today = useToday();
   const [chosenDate, setChosenDate] = useState<string | null>(null);
   const { data: entries } = useTimetableEntries();
-  const description = getActualRotation(useResolvedDay(today))?.description ?? '';
+  const description = useAccountState(
+    (state) => getActualRotation(resolveDay(selectCalendarInputs(state), today))?.description ?? '',
+  );
 
   const sections = useMemo(() => {
     const ownTrainIds = listTrainNumberCandidates(description).map(getTrainEntryId);

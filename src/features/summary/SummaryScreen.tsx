@@ -1,7 +1,8 @@
-import { type ReactElement, useLayoutEffect, useMemo, useState } from 'react';
+import { memo, type ReactElement, useDeferredValue, useLayoutEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getYear, type IsoMonth } from '../../domain/dates';
+import type { TotalsInputs } from '../../domain/day-figures';
 import { createPeriod, getPeriodStatus, type Period } from '../../domain/period';
 import { calculateYearTotals } from '../../domain/totals';
 import type { TabScreenProps } from '../../shared/navigation/routes';
@@ -24,6 +25,8 @@ export function SummaryScreen({ navigation }: TabScreenProps<'Summary'>): ReactE
   const { t } = useTranslation('summary');
   const hasSchedule = useAccountState((state) => state.assignments.length > 0);
   const [monthStore] = useState(createMonthStore);
+  // Deferred, because the days change on other screens, which must show the change first.
+  const inputs = useDeferredValue(useTotalsInputs());
 
   useLayoutEffect(() => {
     navigation.setOptions({
@@ -34,7 +37,7 @@ export function SummaryScreen({ navigation }: TabScreenProps<'Summary'>): ReactE
   return (
     <Screen>
       {hasSchedule ? (
-        <SummaryContent monthStore={monthStore} />
+        <SummaryContent inputs={inputs} monthStore={monthStore} />
       ) : (
         <EmptyState
           icon="bar_chart"
@@ -47,9 +50,10 @@ export function SummaryScreen({ navigation }: TabScreenProps<'Summary'>): ReactE
   );
 }
 
-function SummaryContent({ monthStore }: { monthStore: MonthStore }): ReactElement {
+type SummaryContentProps = { inputs: TotalsInputs; monthStore: MonthStore };
+
+const SummaryContent = memo(function SummaryContent({ inputs, monthStore }: SummaryContentProps): ReactElement {
   const month = useSelectedMonth(monthStore);
-  const inputs = useTotalsInputs();
   const now = useNow();
   const today = useToday();
   const [periodKind, setPeriodKind] = useState<Period['kind']>('year');
@@ -82,4 +86,4 @@ function SummaryContent({ monthStore }: { monthStore: MonthStore }): ReactElemen
       </Deferred>
     </>
   );
-}
+});
