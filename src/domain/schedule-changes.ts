@@ -28,7 +28,8 @@ export function findAnchorRequest(inputs: CalendarInputs, today: IsoDate): Ancho
 
 /**
  * The upcoming planned days that differ because of `version` and the later versions of its schedule, all of which are
- * in `inputs`. It compares one whole cycle, and at least 60 days, from the later of `today` and `version.validFrom`.
+ * in `inputs`. It compares one whole cycle, and at least 60 days, from the later of `today` and `version.validFrom`,
+ * and again from the date of each pending version that `version` replaces.
  */
 export function listPlanChanges(inputs: CalendarInputs, version: ScheduleVersion, today: IsoDate): PlanChange[] {
   const earlierVersions = inputs.scheduleVersions.filter(
@@ -41,8 +42,13 @@ export function listPlanChanges(inputs: CalendarInputs, version: ScheduleVersion
   const getPreviousPlan = createPlanLookup({ assignments: earlierAssignments, scheduleVersions: earlierVersions });
   const getNextPlan = createPlanLookup(inputs);
   const dayCount = Math.max(MIN_COMPARED_DAYS, version.weekCount * DAYS_PER_WEEK);
+  const firstDate = getLaterDate(today, version.validFrom);
+  const replacedDates = earlierVersions
+    .filter(({ scheduleId, validFrom }) => scheduleId === version.scheduleId && validFrom > firstDate)
+    .map(({ validFrom }) => validFrom);
+  const dates = [firstDate, ...replacedDates].flatMap((startDate) => listDates(getRangeFrom(startDate, dayCount)));
 
-  return listDates(getRangeFrom(getLaterDate(today, version.validFrom), dayCount)).flatMap((date) => {
+  return [...new Set(dates)].sort().flatMap((date) => {
     const previous = getPreviousPlan(date)?.rotation;
     const next = getNextPlan(date)?.rotation;
     if (previous === undefined || next === undefined || areRotationsEqual(previous, next)) return [];

@@ -68,6 +68,16 @@ describe('listPlanChanges', () => {
     ]);
   });
 
+  test('lists the days of a replaced version that was to start months later', () => {
+    const replacement = { ...firstVersion, version: 3, validFrom: '2026-01-05' };
+    const inputs = createCalendarInputs({ scheduleVersions: [...scheduleVersions, replacement] });
+
+    expect(listPlanChanges(inputs, replacement, '2026-01-05').map(({ date }) => date)).toEqual([
+      '2026-06-01',
+      '2026-07-13',
+    ]);
+  });
+
   test('restores the days of a pending version that a later one replaces', () => {
     const replacement = { ...firstVersion, version: 3, validFrom: '2026-05-25' };
     const inputs = createCalendarInputs({ scheduleVersions: [...scheduleVersions, replacement] });
