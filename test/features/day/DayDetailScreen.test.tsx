@@ -1,7 +1,8 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { DEFAULT_WORKING_TIME_LIMITS } from '../../../src/domain/working-time-limits';
-import { createOverride } from '../../factories/calendar';
+import { updateAlarmSetting } from '../../../src/state/alarm-actions';
+import { createOverride, parseRotation } from '../../factories/calendar';
 import { pressButton } from '../../shared/ui/press-button';
 import { DATE, openDay } from './open-day';
 
@@ -40,6 +41,17 @@ test('Undo brings back the change that Restore plan deleted', async () => {
   await fireEventAsync.press(await screen.findByText('Undo'));
 
   await waitFor(() => expect(getOverride()).toEqual(override));
+});
+
+test('Undo after Restore plan switches the alarm off again', async () => {
+  const override = createOverride({ date: DATE, rotation: parseRotation('14:00-22:00') });
+  const { account } = await openDay({ overrides: [override] });
+  await updateAlarmSetting(account, DATE, { isEnabled: false });
+  await pressButton('Restore plan');
+
+  await fireEventAsync.press(await screen.findByText('Undo'));
+
+  await waitFor(() => expect(account.store.getState().alarmSettingsByDate.get(DATE)?.isEnabled).toBe(false));
 });
 
 test('restoring a swapped day first says that the colleague’s calendar stays swapped', async () => {
