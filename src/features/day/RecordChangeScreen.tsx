@@ -40,7 +40,7 @@ export function RecordChangeScreen({ route }: RootScreenProps<'RecordChange'>): 
       date,
       rotation: toRotation(values),
       reason: values.reason.trim(),
-      swapId: day.override?.swapId ?? null,
+      swapId: account.store.getState().overridesByDate.get(date)?.swapId ?? null,
       createdAt: account.platform.clock.now(),
     });
     showToast(t('changeSaved'));

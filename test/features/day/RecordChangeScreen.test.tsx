@@ -1,5 +1,6 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
+import { saveOverride } from '../../../src/state/override-actions';
 import { createOverride, parseRotation } from '../../factories/calendar';
 import { DATE, openDay } from './open-day';
 
@@ -25,6 +26,16 @@ test('a quick late finish moves the end time', async () => {
   await saveForm();
 
   expect(getOverride()?.rotation).toMatchObject({ code: '402', startTime: '07:00', endTime: '15:15' });
+});
+
+test('a change keeps the id of a swap that arrived while the form was open', async () => {
+  const { account, getOverride } = await openForm();
+  await pressText('+15 min');
+  await saveOverride(account, createOverride({ date: DATE, swapId: 'swap-1' }));
+
+  await saveForm();
+
+  expect(getOverride()).toMatchObject({ swapId: 'swap-1', rotation: { endTime: '15:15' } });
 });
 
 test('a working day can become a rest day', async () => {
