@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -20,10 +20,9 @@ export function AccountScreen({ navigation }: RootScreenProps<'Account'>): React
   const { t } = useTranslation('account');
   const user = useAccountState((state) => state.user);
   const authSessionsQuery = useQuery(createAuthSessionsQuery(useAccount().api));
-  const refresh = useMutation({ mutationFn: () => authSessionsQuery.refetch() });
 
   return (
-    <Screen onRefresh={() => refresh.mutate()} isRefreshing={refresh.isPending}>
+    <Screen onRefresh={authSessionsQuery.refetch}>
       <View style={styles.identity}>
         <Avatar initials={user.initials} size={72} />
         <Text variant="subtitle" align="center" style={styles.name}>

@@ -1,8 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { fetchAccountBackups } from '../../services/backups/account-backup';
+import { reportError } from '../../services/report-error';
 import { ListRow } from '../../shared/ui/ListRow';
 import { RowGroup } from '../../shared/ui/RowGroup';
 import { Screen } from '../../shared/ui/Screen';
@@ -19,11 +19,10 @@ export function BackupsScreen(): ReactElement {
   const { t } = useTranslation('backups');
   const account = useAccount();
   const { isRestoring, problem, startFileRestore } = useRestore();
-  const refresh = useMutation({ mutationFn: () => fetchAccountBackups(account) });
 
   if (isRestoring) return <RestoreProgressScreen />;
   return (
-    <Screen onRefresh={() => refresh.mutate()} isRefreshing={refresh.isPending}>
+    <Screen onRefresh={() => fetchAccountBackups(account).catch(reportError)}>
       <RestoreFailureBanner problem={problem} />
       <BackupStatusCard />
       <SectionHeader title={t('target.label')} />

@@ -1,4 +1,4 @@
-import { useMutation, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -13,6 +13,7 @@ import { IconButton } from '../../shared/ui/IconButton';
 import { ListRow } from '../../shared/ui/ListRow';
 import { LoadFailureState } from '../../shared/ui/LoadFailureState';
 import { OfflineBanner } from '../../shared/ui/OfflineBanner';
+import { PullToRefresh } from '../../shared/ui/PullToRefresh';
 import { RowGroup } from '../../shared/ui/RowGroup';
 import { Text } from '../../shared/ui/Text';
 import { useAccountState } from '../../state/context';
@@ -31,7 +32,6 @@ export function DepotView({ month, onChangeMonth }: MonthProps): ReactElement {
   const isOnline = useIsOnline();
   const timeZone = useAccountState(selectTimeZone);
   const { query, people, busiestPeriod } = useDepotTimeline(month);
-  const refresh = useMutation({ mutationFn: () => query.refetch() });
   // The filter belongs to one month's busiest period, so another month starts without it.
   const [filteredMonth, setFilteredMonth] = useState<string | null>(null);
   const isFiltered = filteredMonth === month && busiestPeriod !== null;
@@ -67,8 +67,7 @@ export function DepotView({ month, onChangeMonth }: MonthProps): ReactElement {
           getItemLayout={(_, index) => ({ index, length: TIMELINE_ROW_HEIGHT, offset: TIMELINE_ROW_HEIGHT * index })}
           initialNumToRender={14}
           windowSize={5}
-          refreshing={refresh.isPending}
-          onRefresh={() => refresh.mutate()}
+          refreshControl={<PullToRefresh onRefresh={query.refetch} />}
           ListFooterComponent={
             <>
               <TimelineFooter query={query} year={getYear(month)} hasColleagues={people.length > 1} />

@@ -1,18 +1,20 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { createHolidaysQuery } from '../../api/holidays';
 import { getYear, getYearRange, intersectRanges, type IsoDate } from '../../domain/dates';
 import { resolveDay } from '../../domain/resolve-days';
 import { synchronizeHolidays } from '../../services/holiday-sync';
+import { reportError } from '../../services/report-error';
 import { useRootNavigation } from '../../shared/navigation/routes';
 import { spacing } from '../../shared/theme/tokens';
 import { Banner } from '../../shared/ui/Banner';
 import { Card } from '../../shared/ui/Card';
 import { ListRow } from '../../shared/ui/ListRow';
 import { OfflineBanner } from '../../shared/ui/OfflineBanner';
+import { PullToRefresh } from '../../shared/ui/PullToRefresh';
 import { RowGroup } from '../../shared/ui/RowGroup';
 import { screenStyles } from '../../shared/ui/Screen';
 import { SectionHeader } from '../../shared/ui/SectionHeader';
@@ -37,7 +39,6 @@ export function PlanView({ month, onChangeMonth }: MonthProps): ReactElement {
   const isOnline = useIsOnline();
   // Only synchronizeHolidays fetches, because each response has to be merged with the unsent edits.
   const { dataUpdatedAt, isError } = useQuery({ ...createHolidaysQuery(account.api), enabled: false });
-  const refresh = useMutation({ mutationFn: () => synchronizeHolidays(account) });
   const requests = [...useHolidayRequests().values()];
   const refusedRequests = requests.filter(({ outcome }) => outcome.status === 'failed');
   const pendingDeletionCount = requests.filter(
@@ -52,7 +53,7 @@ export function PlanView({ month, onChangeMonth }: MonthProps): ReactElement {
 
   return (
     <ScrollView
-      refreshControl={<RefreshControl refreshing={refresh.isPending} onRefresh={() => refresh.mutate()} />}
+      refreshControl={<PullToRefresh onRefresh={() => synchronizeHolidays(account).catch(reportError)} />}
       contentContainerStyle={[screenStyles.listContent, styles.content]}
     >
       {(!isOnline || isError) && <OfflineBanner updatedAt={dataUpdatedAt} timeZone={inputs.timeZone} />}

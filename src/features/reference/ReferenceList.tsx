@@ -1,13 +1,12 @@
-import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { type ReferenceEntry, searchReference } from '../../domain/reference-search';
-import { useTheme } from '../../shared/theme/ThemeProvider';
 import { spacing } from '../../shared/theme/tokens';
 import { EmptyState } from '../../shared/ui/EmptyState';
 import type { IconName } from '../../shared/ui/Icon';
+import { PullToRefresh } from '../../shared/ui/PullToRefresh';
 import { RowGroupItem } from '../../shared/ui/RowGroup';
 import { screenStyles } from '../../shared/ui/Screen';
 import { SectionHeader } from '../../shared/ui/SectionHeader';
@@ -38,9 +37,7 @@ type ReferenceListProps<Item> = {
 export function ReferenceList<Item>(props: ReferenceListProps<Item>): ReactElement {
   const { query, status, entries, icon, renderEntry, expandedResult } = props;
   const { t } = useTranslation('reference');
-  const { colors } = useTheme();
   const rows = useListRows(props);
-  const refresh = useMutation({ mutationFn: () => status.refresh() });
 
   function renderPlaceholder(): ReactElement | null {
     if (!status.isDownloaded || entries === undefined) return <MissingTable status={status} />;
@@ -69,13 +66,7 @@ export function ReferenceList<Item>(props: ReferenceListProps<Item>): ReactEleme
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={[screenStyles.listContent, styles.content]}
-      refreshControl={
-        <RefreshControl
-          refreshing={refresh.isPending}
-          onRefresh={() => refresh.mutate()}
-          tintColor={colors.text.secondary}
-        />
-      }
+      refreshControl={<PullToRefresh onRefresh={() => status.refresh()} />}
       ListHeaderComponent={
         <View style={styles.header}>
           {status.isDownloaded && status.downloadFraction !== null && (

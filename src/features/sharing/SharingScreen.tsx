@@ -1,10 +1,11 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SharingStatus } from '../../api/generated/types.gen';
 import { createSharingQuery } from '../../api/sharing';
 import { describeLoadFailure } from '../../services/error-message';
+import { reportError } from '../../services/report-error';
 import { synchronizeSharing } from '../../services/shared-days';
 import { formatTimestamp } from '../../shared/i18n/format-date';
 import { Banner } from '../../shared/ui/Banner';
@@ -26,7 +27,7 @@ export function SharingScreen(): ReactElement {
   const isOnline = useIsOnline();
   const timeZone = useAccountState(selectTimeZone);
   const { data: status, dataUpdatedAt, error, isPending, isError } = useQuery(createSharingQuery(account.api));
-  const refresh = useMutation({ mutationFn: () => synchronizeSharing(account) });
+  const refreshSharing = (): Promise<void> => synchronizeSharing(account).catch(reportError);
 
   function renderStatus(): ReactElement {
     if (isPending) return <SkeletonList />;
@@ -36,7 +37,7 @@ export function SharingScreen(): ReactElement {
         errorTitle={t('loadFailed')}
         offlineTitle={t('offlineTitle')}
         offlineMessage={t('offlineMessage')}
-        onRetry={() => refresh.mutate()}
+        onRetry={() => void refreshSharing()}
       />
     );
   }
@@ -44,7 +45,7 @@ export function SharingScreen(): ReactElement {
   if (status === undefined) return <Screen>{renderStatus()}</Screen>;
 
   return (
-    <Screen onRefresh={() => refresh.mutate()} isRefreshing={refresh.isPending}>
+    <Screen onRefresh={refreshSharing}>
       {(!isOnline || isError) && <OfflineBanner updatedAt={dataUpdatedAt} timeZone={timeZone} />}
       <Banner variant="info" icon="lock" message={t('neverShared')} />
       <SwapFinderSection isEnabled={status.isSwapFinderEnabled} />

@@ -1,17 +1,17 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { describeLoadFailure } from '../../services/error-message';
 import { reportError } from '../../services/report-error';
 import { synchronizeSwaps } from '../../services/swaps/swap-sync';
 import type { RootScreenProps } from '../../shared/navigation/routes';
 import { useHeaderAction } from '../../shared/navigation/use-header-action';
-import { useTheme } from '../../shared/theme/ThemeProvider';
 import { spacing } from '../../shared/theme/tokens';
 import { EmptyState } from '../../shared/ui/EmptyState';
 import { LoadFailureState } from '../../shared/ui/LoadFailureState';
+import { PullToRefresh } from '../../shared/ui/PullToRefresh';
 import { RowGroupItem } from '../../shared/ui/RowGroup';
 import { Screen, screenStyles } from '../../shared/ui/Screen';
 import { SectionHeader } from '../../shared/ui/SectionHeader';
@@ -28,13 +28,12 @@ import { useOffers } from './use-offers';
 
 export function SwapsScreen({ navigation, route }: RootScreenProps<'Swaps'>): ReactElement {
   const { t } = useTranslation('swaps');
-  const { colors } = useTheme();
   const account = useAccount();
   const offers = useOffers();
   const [initialScope] = useState(() => chooseInitialScope(offers));
   const scope = route.params?.scope ?? initialScope;
   const items = useOfferList(offers, scope);
-  const refresh = useMutation({ mutationFn: () => synchronizeSwaps(account), onError: reportError });
+  const refreshOffers = (): Promise<void> => synchronizeSwaps(account).catch(reportError);
 
   useEffect(() => {
     synchronizeSwaps(account).catch(reportError);
@@ -54,17 +53,13 @@ export function SwapsScreen({ navigation, route }: RootScreenProps<'Swaps'>): Re
         renderItem={({ item }) => <OfferListEntry item={item} />}
         initialNumToRender={8}
         contentContainerStyle={screenStyles.listContent}
-        refreshControl={
-          <RefreshControl
-            refreshing={refresh.isPending}
-            onRefresh={() => refresh.mutate()}
-            tintColor={colors.text.secondary}
-          />
-        }
+        refreshControl={<PullToRefresh onRefresh={refreshOffers} />}
         ListHeaderComponent={
           <SwapsHeader offers={offers} scope={scope} onScopeChange={(scope) => navigation.setParams({ scope })} />
         }
-        ListEmptyComponent={<EmptyOfferList scope={scope} onRetry={() => refresh.mutate()} onOffer={openOfferForm} />}
+        ListEmptyComponent={
+          <EmptyOfferList scope={scope} onRetry={() => void refreshOffers()} onOffer={openOfferForm} />
+        }
       />
     </Screen>
   );

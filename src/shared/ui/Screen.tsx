@@ -1,18 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type ReactElement, type ReactNode, useContext, useState } from 'react';
-import {
-  KeyboardAvoidingView,
-  RefreshControl,
-  ScrollView,
-  type StyleProp,
-  StyleSheet,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import { KeyboardAvoidingView, ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../theme/ThemeProvider';
 import { spacing } from '../theme/tokens';
+import { PullToRefresh } from './PullToRefresh';
 import { type Surface, SurfaceContext } from './surface';
 
 type ScreenProps = {
@@ -24,9 +17,8 @@ type ScreenProps = {
   hasTopInset?: boolean;
   /** Stays under the content and above the keyboard. */
   footer?: ReactNode;
-  /** Enables pull to refresh on a scrolling screen. */
-  onRefresh?: () => void;
-  isRefreshing?: boolean;
+  /** Enables pull to refresh on a scrolling screen. Must not reject. */
+  onRefresh?: () => Promise<unknown>;
   contentStyle?: StyleProp<ViewStyle>;
 };
 
@@ -37,7 +29,6 @@ export function Screen({
   hasTopInset = false,
   footer,
   onRefresh,
-  isRefreshing = false,
   contentStyle,
 }: ScreenProps): ReactElement {
   const { colors } = useTheme();
@@ -55,9 +46,6 @@ export function Screen({
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
-  const refreshControl = onRefresh && (
-    <RefreshControl refreshing={isRefreshing} onRefresh={onRefresh} tintColor={colors.text.secondary} />
-  );
 
   return (
     <SurfaceContext value={background}>
@@ -71,7 +59,7 @@ export function Screen({
           {variant === 'scroll' ? (
             <ScrollView
               keyboardShouldPersistTaps="handled"
-              refreshControl={refreshControl}
+              refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
               contentContainerStyle={[screenStyles.listContent, styles[background], contentStyle]}
             >
               {children}
