@@ -5,15 +5,15 @@ import { restoreSession } from '../state/session-actions';
 import { applyLanguage } from './apply-language';
 import { DATA_CHANGE_TASKS, REFRESH_TASKS, type SyncTask } from './sync-tasks';
 
-/** Lets the screen show a launch or a change first, and joins a burst of changes into one run. */
-export const SYNC_DELAY_MS = 100;
+/** Lets the screen show a change first, and joins a burst of changes into one run. */
+const DATA_CHANGE_DELAY_MS = 100;
 
 /** Runs the data-change tasks after each store change, until the account closes. */
 export function subscribeToDataChanges(runtime: AppRuntime, account: Account): void {
   let timeout: ReturnType<typeof setTimeout> | undefined;
   const unsubscribe = account.store.subscribe(() => {
     clearTimeout(timeout);
-    timeout = setTimeout(() => void runTasks(runtime, account, DATA_CHANGE_TASKS), SYNC_DELAY_MS);
+    timeout = setTimeout(() => void runTasks(runtime, account, DATA_CHANGE_TASKS), DATA_CHANGE_DELAY_MS);
   });
   account.signal.addEventListener('abort', () => {
     clearTimeout(timeout);

@@ -5,17 +5,16 @@ import { AppState } from 'react-native';
 import { reportError } from '../services/report-error';
 import { useRuntime, useSession } from '../state/context';
 import { handleNotificationEvent } from './background-tasks';
-import { flushDataChanges, SYNC_DELAY_MS, synchronizeAll } from './synchronize';
+import { flushDataChanges, synchronizeAll } from './synchronize';
 
 /** Synchronises at launch, after sign-in, on foreground and on reconnection, and tells TanStack Query of the last two. */
 export function useLifecycleSync(): void {
   const runtime = useRuntime();
   const session = useSession();
 
+  // Not delayed: a change before the first alarm plan would raise no notice of an alarm that it moves into the past.
   useEffect(() => {
-    if (session.account === null) return;
-    const timeout = setTimeout(() => void synchronizeAll(runtime), SYNC_DELAY_MS);
-    return () => clearTimeout(timeout);
+    if (session.account !== null) void synchronizeAll(runtime);
   }, [runtime, session]);
 
   useEffect(() => {
