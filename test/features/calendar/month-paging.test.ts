@@ -10,6 +10,7 @@ test.each([
   ['a short slow drag keeps the month', -60, -50, 0],
   ['a short flick opens the next month', -40, -900, 1],
   ['a drag that is flicked back keeps the month', -150, 2000, 0],
+  ['a flick that ends just past the starting point keeps the month', 24, 2000, 0],
 ])('%s', (_name, translationX, velocityX, expectedStep) => {
   expect(getSwipeStep({ translationX, velocityX }, 390)).toBe(expectedStep);
 });
